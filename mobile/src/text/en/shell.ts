@@ -1,0 +1,9 @@
+export const shell = {
+  navigation: 'Main navigation',
+  home: 'Home',
+  chat: 'Chat',
+  tasks: 'Tasks',
+  feed: 'Feed',
+  more: 'More',
+  offline: 'Offline',
+} as const;
