@@ -1,0 +1,13 @@
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+/** Epoch milliseconds. Rules and tables hold instants in this form, and the wire as ISO 8601. */
+export type Instant = number;
+
+export function toIso(instant: Instant): string;
+export function toIso(instant: Instant | null): string | null;
+export function toIso(instant: Instant | null) {
+  return instant === null ? null : new Date(instant).toISOString();
+}

@@ -1,0 +1,3 @@
+export type * from './contract';
+export * from './distance';
+export * from './wifi-name';

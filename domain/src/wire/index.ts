@@ -1,0 +1,3 @@
+export type * from './definitions';
+export * from './events';
+export * from './fields';
