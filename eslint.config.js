@@ -1,0 +1,71 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+import { boundaries } from './scripts/eslint/boundaries.js';
+import { restrictions } from './scripts/eslint/restrictions.js';
+
+export default defineConfig(
+  globalIgnores([
+    '{.cache,data,dist,playwright-report,test-results}/',
+    'mobile/{.expo,android,dist,ios}/',
+    'mobile/expo-env.d.ts',
+  ]),
+
+  js.configs.recommended,
+  {
+    files: ['mobile/**/*.{js,ts,tsx}'],
+    extends: [expo],
+    // The compiler checks these, and they would parse every library again.
+    rules: {
+      'import/export': 'off',
+      'import/named': 'off',
+      'import/namespace': 'off',
+      'import/no-duplicates': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+    },
+  },
+  { files: ['**/*.{js,mjs,cjs}'], languageOptions: { globals: globals.node } },
+  { files: ['mobile/**/*.js'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    extends: [typescript.configs.recommended],
+    rules: {
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+      // Metro loads images with require, and so do Jest's mock factories.
+      '@typescript-eslint/no-require-imports': 'off',
+      eqeqeq: ['error', 'smart'],
+    },
+  },
+  {
+    files: ['{domain,server,mobile,bench}/src/**/*.{ts,tsx}', 'scripts/**/*.ts'],
+    ignores: ['**/*.test.*', '**/__mocks__/**', 'mobile/src/testing/**'],
+    languageOptions: {
+      parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
+    },
+    rules: {
+      '@typescript-eslint/await-thenable': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-misused-promises': [
+        'error',
+        { checksVoidReturn: { attributes: false } },
+      ],
+    },
+  },
+
+  {
+    plugins: { allone: { rules: { boundaries } } },
+    rules: {
+      'allone/boundaries': 'error',
+      'max-lines': ['error', 300],
+    },
+  },
+  { files: ['**/*.test.*'], rules: { 'max-lines': 'off' } },
+  restrictions,
+);

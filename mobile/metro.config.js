@@ -1,0 +1,13 @@
+const { getConfig } = require('expo/config');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// The app's configuration and public settings are compiled into modules, and Metro's cache does
+// not know: without this a build would keep the values of the one before.
+config.cacheVersion = JSON.stringify([
+  getConfig(__dirname, { isPublicConfig: true }).exp,
+  Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')),
+]);
+
+module.exports = config;

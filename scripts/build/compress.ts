@@ -1,0 +1,19 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import { glob } from 'tinyglobby';
+
+const COMPRESSIBLE = '**/*.{html,js,mjs,css,json,svg,ico,ttf,wasm,webmanifest}';
+
+async function compressFile(file: string) {
+  const content = await readFile(file);
+  const gzipped = await promisify(gzip)(content, { level: constants.Z_BEST_COMPRESSION });
+  await writeFile(`${file}.gz`, gzipped);
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(content));
+}
+
+/** Puts a .br and a .gz copy beside each file, for the server to send as they are. */
+export async function compressFolder(folder: string) {
+  const files = await glob(COMPRESSIBLE, { cwd: folder, absolute: true });
+  await Promise.all(files.map(compressFile));
+}

@@ -1,0 +1,24 @@
+import { fingerprint } from '../lib/fingerprint';
+import { fromRoot } from '../lib/root';
+import { runQuietly } from '../lib/run';
+import { buildIfStale } from './stamps';
+
+export const SERVER_PROGRAM = fromRoot('dist/allone.js');
+
+const INPUTS = [
+  '{domain,server}/{src/**,*.json}',
+  '!server/src/testing/**',
+  '{package,package-lock,tsconfig.base}.json',
+  'tsdown.config.ts',
+];
+
+export function buildServer() {
+  return buildIfStale({
+    name: 'server',
+    output: SERVER_PROGRAM,
+    stamp: fingerprint(INPUTS),
+    async build() {
+      await runQuietly('tsdown', []);
+    },
+  });
+}

@@ -1,0 +1,66 @@
+import { existsSync } from 'node:fs';
+import { mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
+import path from 'node:path';
+import { pickBy } from 'es-toolkit';
+import { EXPO_ENV } from '../lib/expo';
+import { fingerprint } from '../lib/fingerprint';
+import { fromRoot } from '../lib/root';
+import { runQuietly } from '../lib/run';
+import { compressFolder } from './compress';
+import { writeServiceWorker } from './service-worker';
+import { buildIfStale } from './stamps';
+
+/** A quick build leaves out tree shaking and compression, which take most of the time. */
+export type WebMode = 'release' | 'quick';
+
+export const WEB_FOLDER = fromRoot('dist/web');
+
+const INPUTS = [
+  'domain/{src/**,package.json}',
+  'mobile/{src,assets,public}/**',
+  'mobile/{package.json,tsconfig.json,.env*,{app,babel,metro,tamagui}.config.*}',
+  '!mobile/src/testing/**',
+  'package-lock.json',
+  'scripts/{build,service-worker}/**',
+];
+
+const TREE_SHAKING = { EXPO_UNSTABLE_TREE_SHAKING: '1', EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1' };
+
+/** The settings that the app's configuration and code can read while it is built. */
+function appSettings() {
+  return pickBy({ ...process.env }, (_, name) =>
+    /^(EXPO_PUBLIC|ALLONE|GOOGLE_MAPS)_/.test(`${name}`),
+  );
+}
+
+async function exportWeb(mode: WebMode) {
+  // Built aside and then moved, so that a failed build leaves the last one serving.
+  const scratch = await mkdtemp(fromRoot('.cache/build/web-'));
+  const folder = path.join(scratch, 'new');
+  try {
+    await runQuietly('expo', ['export', '--platform', 'web', '--output-dir', folder], {
+      cwd: fromRoot('mobile'),
+      env: { ...EXPO_ENV, NODE_ENV: 'production', ...(mode === 'release' && TREE_SHAKING) },
+    });
+    await rm(path.join(folder, 'metadata.json'), { force: true });
+    await writeServiceWorker(folder);
+    if (mode === 'release') await compressFolder(folder);
+
+    await mkdir(path.dirname(WEB_FOLDER), { recursive: true });
+    if (existsSync(WEB_FOLDER)) await rename(WEB_FOLDER, path.join(scratch, 'old'));
+    await rename(folder, WEB_FOLDER);
+  } finally {
+    await rm(scratch, { recursive: true, force: true });
+  }
+}
+
+export function buildWeb(mode: WebMode) {
+  const inputs = fingerprint(INPUTS, appSettings());
+  return buildIfStale({
+    name: 'web app',
+    output: path.join(WEB_FOLDER, 'index.html'),
+    stamp: `${mode} ${inputs}`,
+    alsoFresh: `release ${inputs}`,
+    build: () => exportWeb(mode),
+  });
+}

@@ -1,0 +1,35 @@
+import { clientsClaim } from 'workbox-core';
+import { createHandlerBoundToURL, precacheAndRoute, type PrecacheEntry } from 'workbox-precaching';
+import { NavigationRoute, registerRoute } from 'workbox-routing';
+
+declare const self: ServiceWorkerGlobalScope;
+declare const BUILD_FILES: PrecacheEntry[];
+
+const SERVER_PATHS = [/^\/(api|socket\.io|healthz|readyz|metrics)([/?]|$)/];
+
+/**
+ * A new build waits, because an open tab still loads screens from the old one and may hold typed
+ * text. It takes over when the last tab is closed or reloaded.
+ */
+async function handOverToNewBuild(): Promise<boolean> {
+  const { waiting } = self.registration;
+  if (!waiting || (await self.clients.matchAll()).length > 1) return false;
+  waiting.postMessage('take-over');
+  return true;
+}
+
+registerRoute(
+  new NavigationRoute(
+    async (options) =>
+      (await handOverToNewBuild())
+        ? new Response('', { headers: { 'Content-Type': 'text/html', Refresh: '0' } })
+        : createHandlerBoundToURL('/index.html')(options),
+    { denylist: SERVER_PATHS },
+  ),
+);
+precacheAndRoute(BUILD_FILES);
+clientsClaim();
+
+self.addEventListener('message', (event) => {
+  if (event.data === 'take-over') event.waitUntil(self.skipWaiting());
+});

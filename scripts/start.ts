@@ -1,0 +1,11 @@
+// npm start -- [--quick]
+import { buildServer, SERVER_PROGRAM } from './build/server';
+import { buildWeb } from './build/web';
+import { main, start, succeeded } from './lib/run';
+
+await main(async (args) => {
+  await buildServer();
+  await buildWeb(args.includes('--quick') ? 'quick' : 'release');
+  const server = start(process.execPath, [SERVER_PROGRAM, 'serve', '--sample']);
+  if (!(await succeeded(server))) process.exitCode = 1;
+});

@@ -1,0 +1,14 @@
+// npm run test:cluster -- [files] [options of Vitest]
+import { startPostgres } from './lib/postgres';
+import { main, run } from './lib/run';
+
+await main(async (args) => {
+  const postgres = await startPostgres({ durable: false });
+  try {
+    await run('vitest', ['run', '--project=server', ...args], {
+      env: { TEST_DATABASE_URL: postgres.url },
+    });
+  } finally {
+    await postgres.stop();
+  }
+});
