@@ -1,11 +1,37 @@
 import { createInstance } from 'i18next';
 
+import { accounts } from './en/accounts';
+import { attendance } from './en/attendance';
+import { chat } from './en/chat';
 import { common } from './en/common';
+import { connection } from './en/connection';
+import { dashboard } from './en/dashboard';
+import { feed } from './en/feed';
+import { frame } from './en/frame';
+import { home } from './en/home';
+import { more } from './en/more';
+import { position } from './en/position';
 import { shell } from './en/shell';
+import { sites } from './en/sites';
+import { tasks } from './en/tasks';
+import { units } from './en/units';
 
 const en = {
+  accounts,
+  attendance,
+  chat,
   common,
+  connection,
+  dashboard,
+  feed,
+  frame,
+  home,
+  more,
+  position,
   shell,
+  sites,
+  tasks,
+  units,
 };
 
 declare module 'i18next' {

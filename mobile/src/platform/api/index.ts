@@ -1,0 +1,3 @@
+export { ApiError, hasCode, isTemporary, messageOf } from './api-error';
+export { api, download } from './call';
+export type { Input, Reply, Upload } from './route';

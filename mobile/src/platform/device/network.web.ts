@@ -1,0 +1,6 @@
+export function watchNetwork(listener: (hasNetwork: boolean) => void) {
+  const report = () => listener(navigator.onLine);
+  window.addEventListener('online', report);
+  window.addEventListener('offline', report);
+  report();
+}

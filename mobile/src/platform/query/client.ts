@@ -1,0 +1,57 @@
+import { DAY, SECOND } from '@allone/domain/calendar';
+import { QueryClient, type Query } from '@tanstack/react-query';
+
+import { hasCode, type ApiError } from '../api/api-error';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    defaultError: ApiError;
+    queryMeta: { persist?: boolean; alsoStaleOn?: string[] };
+  }
+}
+
+export const CACHE_LIFETIME = 7 * DAY;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      staleTime: 30 * SECOND,
+      gcTime: CACHE_LIFETIME,
+      // Try even when the device claims no network; only the retry waits for one.
+      networkMode: 'offlineFirst',
+      retry: (failures, error) => failures < 1 && hasCode(error, 'offline'),
+      retryDelay: SECOND / 2,
+    },
+    // A save fails at once when offline. What may wait goes through the outbox instead.
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+});
+
+/** By whole segments: `/me` covers `/me/devices`, but not `/media`. */
+export function isBelow(path: string, prefix: string): boolean {
+  return `${path}/`.startsWith(prefix.endsWith('/') ? prefix : `${prefix}/`);
+}
+
+/** Refetches what is on screen from below these paths, and the rest when it is next shown. */
+export async function markStale(paths: string[]) {
+  const predicate = ({ queryKey, meta }: Query) =>
+    paths.some(
+      (changed) =>
+        isBelow(String(queryKey[0]), changed) ||
+        meta?.alsoStaleOn?.some((source) => isBelow(source, changed) || isBelow(changed, source)),
+    );
+
+  // A reply that is on its way may predate the change, so it is awaited and then asked for again.
+  // Cancelling it would starve a list whose data changes faster than it loads.
+  const underWay = queryClient.getQueryCache().findAll({ predicate, fetchStatus: 'fetching' });
+  await queryClient.invalidateQueries({ predicate }, { cancelRefetch: false });
+  await queryClient.invalidateQueries(
+    { predicate: (query) => underWay.includes(query) },
+    { cancelRefetch: false },
+  );
+}
+
+/** For pull to refresh, and after any gap in which events were missed. */
+export function refreshAll() {
+  return markStale(['/']);
+}

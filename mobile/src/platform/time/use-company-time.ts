@@ -1,0 +1,40 @@
+import {
+  dateIn,
+  timeIn,
+  wallClockIn,
+  zoneFromOffsets,
+  type Instant,
+  type Zone,
+} from '@allone/domain/calendar';
+
+import { useAccount } from '../session/store';
+import { useClock } from './clock';
+import { formatDate, type DateStyle } from './formats';
+
+/** Epoch milliseconds, or ISO 8601 as it comes from the server. */
+type Moment = Instant | string;
+
+const instantOf = (moment: Moment) => (typeof moment === 'string' ? Date.parse(moment) : moment);
+
+/** Today, and instants as the company's clocks show them. The device's zone plays no part. */
+export function useCompanyTime() {
+  const zone = zoneFromOffsets(useAccount().company.zoneOffsets);
+  const today = useClock((now) => dateIn(zone, now));
+  return { zone, today, ...formatsIn(zone) };
+}
+
+function formatsIn(zone: Zone) {
+  const dateOf = (moment: Moment) => dateIn(zone, instantOf(moment));
+  const time = (moment: Moment) => timeIn(zone, instantOf(moment));
+  const date = (moment: Moment, style?: DateStyle) => formatDate(dateOf(moment), style);
+  return {
+    /** `2027-01-11`. */
+    dateOf,
+    /** `08:05`. */
+    time,
+    /** `08:05:01`. */
+    timeWithSeconds: (moment: Moment) => wallClockIn(zone, instantOf(moment)).slice(11),
+    date,
+    dateTime: (moment: Moment, style?: DateStyle) => `${date(moment, style)}, ${time(moment)}`,
+  };
+}

@@ -1,0 +1,3 @@
+export const chat = {
+  empty: 'Chat is not available yet',
+} as const;

@@ -1,0 +1,3 @@
+export const feed = {
+  empty: 'The feed is not available yet',
+} as const;

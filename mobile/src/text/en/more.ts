@@ -1,0 +1,6 @@
+export const more = {
+  sections: { work: 'Work', company: 'Company', admin: 'Admin' },
+  account: 'Account',
+  theme: 'Theme',
+  themes: { system: 'Same as device', light: 'Light', dark: 'Dark' },
+} as const;

@@ -1,0 +1,3 @@
+export const tasks = {
+  empty: 'Tasks are not available yet',
+} as const;
