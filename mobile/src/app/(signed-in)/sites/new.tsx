@@ -1,0 +1,1 @@
+export { NewSiteScreen as default } from '@/features/sites/site-screen';

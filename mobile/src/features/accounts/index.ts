@@ -1,0 +1,3 @@
+export { LeaveForSignIn } from './gate';
+export { Requires } from './requires';
+export { askToSignOut } from './sign-out';

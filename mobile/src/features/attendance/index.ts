@@ -1,0 +1,2 @@
+export { CheckInCard } from './check-in-card';
+export { HistoryRow } from './history-row';

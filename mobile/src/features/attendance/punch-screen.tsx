@@ -1,0 +1,96 @@
+import type { AttendanceStatus } from '@allone/domain/attendance';
+import type { Site } from '@allone/domain/sites';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+
+import { useApiQuery } from '@/platform/query';
+import { t } from '@/text';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { Loaded } from '@/ui/loaded';
+import { NoticeBar } from '@/ui/notice-bar';
+import { Screen } from '@/ui/screen';
+
+import { EligibilityNotice } from './eligibility-notice';
+import { Evidence } from './evidence';
+import { usePunch, type Direction } from './use-punch';
+import { useWhereabouts } from './use-whereabouts';
+
+// Two routes, so that a check-in can never turn into a check-out under somebody's thumb.
+export const CheckInScreen = () => <PunchScreen direction="in" />;
+export const CheckOutScreen = () => <PunchScreen direction="out" />;
+
+function PunchScreen({ direction }: { direction: Direction }) {
+  const sites = useApiQuery('GET /sites');
+  const status = useApiQuery('GET /attendance/status');
+
+  if (sites.data && status.data?.deviceAllowed) {
+    return <Punch direction={direction} sites={sites.data.items} status={status.data} />;
+  }
+  return (
+    <Screen title={t(`attendance.${direction}.action`)}>
+      <Loaded<unknown> query={sites.data ? status : sites}>
+        {() => (
+          <EmptyState
+            icon={Smartphone}
+            title={t('attendance.obstacles.browser')}
+            message={t('attendance.obstacles.browser_help')}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+interface PunchProps {
+  direction: Direction;
+  sites: Site[];
+  status: AttendanceStatus;
+}
+
+function Punch({ direction, sites, status }: PunchProps) {
+  const whereabouts = useWhereabouts(sites);
+  const { send, busy, failure } = usePunch(direction, whereabouts);
+  const title = t(`attendance.${direction}.action`);
+  const needless = !busy && (direction === 'in') === (status.openRecord !== null);
+
+  function notice() {
+    if (needless) {
+      const key = direction === 'in' ? 'already_in' : 'not_in';
+      return (
+        <NoticeBar
+          title={t(`attendance.obstacles.${key}`)}
+          message={t(`attendance.obstacles.${key}_help`)}
+        />
+      );
+    }
+    if (failure && whereabouts.eligibility.allowed) {
+      return (
+        <NoticeBar
+          tone="danger"
+          message={failure}
+          action={{ label: t('common.retry'), onPress: send }}
+        />
+      );
+    }
+    return <EligibilityNotice {...whereabouts} />;
+  }
+
+  return (
+    <Screen
+      title={title}
+      footer={
+        <>
+          {notice()}
+          <Button
+            label={title}
+            busy={busy}
+            disabled={needless || !whereabouts.eligibility.allowed}
+            onPress={send}
+          />
+        </>
+      }
+    >
+      <Evidence {...whereabouts} />
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export { DashboardTile } from './dashboard-tile';

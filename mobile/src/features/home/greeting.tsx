@@ -1,0 +1,26 @@
+import { useAccount } from '@/platform/session';
+import { formatDate, useClock, useCompanyTime } from '@/platform/time';
+import { t } from '@/text';
+import { YStack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+
+export function Greeting() {
+  const { user, company } = useAccount();
+  const { today, time } = useCompanyTime();
+  const partOfDay = useClock((now) => partOfDayAt(time(now)));
+
+  return (
+    <YStack paddingHorizontal="$lg" paddingVertical="$sm" gap={2}>
+      {/* The whole name, since which part of it is the given one differs by country. */}
+      <Text variant="title">{t(`home.${partOfDay}`, { name: user.fullName })}</Text>
+      <Text variant="detail" tone="secondary">
+        {formatDate(today, 'long')} · {company.name}
+      </Text>
+    </YStack>
+  );
+}
+
+function partOfDayAt(time: string) {
+  if (time < '12:00') return 'morning';
+  return time < '18:00' ? 'afternoon' : 'evening';
+}

@@ -1,0 +1,2 @@
+export { PositionNotice } from './position-notice';
+export { SiteMap } from './site-map';
