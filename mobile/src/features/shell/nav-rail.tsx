@@ -1,0 +1,60 @@
+import { usePathname } from 'expo-router';
+import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { t } from '@/text';
+import { Hairline, HAIRLINE } from '@/ui/hairline';
+import { Logo } from '@/ui/logo';
+import { YStack } from '@/ui/stack';
+
+import { NavButton } from './nav-button';
+import { activeItem, type NavItem } from './nav-item';
+
+interface NavRailProps {
+  items: readonly NavItem[];
+  /** The places that a phone keeps under More. */
+  extras?: readonly NavItem[];
+}
+
+export function NavRail({ items, extras = [] }: NavRailProps) {
+  const insets = useSafeAreaInsets();
+  const active = activeItem([...items, ...extras], usePathname());
+
+  const renderItem = (item: NavItem) => (
+    <NavButton
+      key={item.href}
+      item={item}
+      active={item === active}
+      minHeight={60}
+      paddingTop="$xs"
+      borderRadius="$md"
+    />
+  );
+
+  return (
+    <YStack
+      width={84 + insets.left}
+      paddingTop={insets.top}
+      paddingBottom={insets.bottom}
+      paddingLeft={insets.left}
+      borderRightWidth={HAIRLINE}
+      borderColor="$hairline"
+      backgroundColor="$bar"
+    >
+      <YStack alignItems="center" paddingVertical="$md">
+        <Logo size={32} />
+      </YStack>
+      <ScrollView showsVerticalScrollIndicator={false}>
+        <YStack role="tablist" aria-label={t('shell.navigation')} gap={2} padding="$xs">
+          {items.map(renderItem)}
+          {extras.length > 0 && (
+            <YStack padding="$sm">
+              <Hairline />
+            </YStack>
+          )}
+          {extras.map(renderItem)}
+        </YStack>
+      </ScrollView>
+    </YStack>
+  );
+}

@@ -1,0 +1,36 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+
+import { t } from '@/text';
+
+import { EmptyState } from './empty-state';
+import { ErrorState } from './error-state';
+import { LoadingState } from './loading-state';
+
+interface LoadedProps<Data> {
+  query: Pick<UseQueryResult, 'error' | 'fetchStatus'> & {
+    data: Data | undefined;
+    refetch: () => unknown;
+  };
+  children: (data: Data) => ReactNode;
+}
+
+/** Old data beats a spinner or an error, so those show only when there is nothing else. */
+export function Loaded<Data>({ query, children }: LoadedProps<Data>) {
+  if (query.data !== undefined) return children(query.data);
+
+  if (query.fetchStatus === 'paused') {
+    return (
+      <EmptyState
+        icon={WifiOff}
+        title={t('common.offlineTitle')}
+        message={t('common.offlineMessage')}
+      />
+    );
+  }
+  if (query.error && query.fetchStatus === 'idle') {
+    return <ErrorState message={query.error.message} onRetry={() => query.refetch()} />;
+  }
+  return <LoadingState />;
+}

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+
+import { t } from '@/text';
+
+import { Hairline, HAIRLINE } from '../hairline';
+import { XStack, YStack } from '../stack';
+import { Text } from '../text';
+import type { Confirmation } from './ask';
+import { ChoiceButton } from './choice-button';
+import { Panel } from './panel';
+
+interface DialogProps extends Confirmation {
+  onConfirm: () => void;
+  onCancel: () => void;
+  confirmDisabled?: boolean;
+  children?: ReactNode;
+}
+
+export function Dialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = t('common.cancel'),
+  danger,
+  onConfirm,
+  onCancel,
+  confirmDisabled,
+  children,
+}: DialogProps) {
+  return (
+    <Panel shape="dialog" label={title} onClose={onCancel} dismissible={false}>
+      <ScrollView keyboardShouldPersistTaps="handled" style={{ flexGrow: 0 }}>
+        <YStack gap="$md" padding="$xl">
+          <Text role="heading" weight="bold" textAlign="center">
+            {title}
+          </Text>
+          {message ? (
+            <Text tone="secondary" textAlign="center" userSelect="text">
+              {message}
+            </Text>
+          ) : null}
+          {children}
+        </YStack>
+      </ScrollView>
+      <Hairline />
+      <XStack>
+        {cancelLabel !== null && (
+          <YStack flex={1} borderRightWidth={HAIRLINE} borderColor="$hairline">
+            <ChoiceButton label={cancelLabel} onPress={onCancel} />
+          </YStack>
+        )}
+        <YStack flex={1}>
+          <ChoiceButton
+            label={confirmLabel}
+            tone={danger ? 'danger' : 'brand'}
+            disabled={confirmDisabled}
+            onPress={onConfirm}
+          />
+        </YStack>
+      </XStack>
+    </Panel>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { Modal } from 'react-native';
+
+export interface LayerProps {
+  label: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Draws above the whole app and holds the focus. Android's Back and Escape close it. */
+export function Layer({ label, onClose, children }: LayerProps) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      {children}
+    </Modal>
+  );
+}

@@ -1,0 +1,91 @@
+import { useEffect, useLayoutEffect, useState } from 'react';
+import { AccessibilityInfo, Animated, Easing, Keyboard, Platform, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { InsetGroups } from '../group';
+import { AboveKeyboard } from '../keyboard';
+import { YStack } from '../stack';
+import { contentWidths, radius, space } from '../theme/metrics';
+import { useColors } from '../theme/use-colors';
+import { useIsWide } from '../use-is-wide';
+import { Layer, type LayerProps } from './layer';
+
+interface PanelProps extends LayerProps {
+  /** A dialog is always centred. Sheets rise from the bottom of a phone. */
+  shape: 'dialog' | 'sheet' | 'tallSheet';
+  /** Whether a tap on the scrim closes it. */
+  dismissible?: boolean;
+}
+
+/** The scrim and the rounded box under every sheet and dialog. */
+export function Panel({ shape, dismissible = true, label, onClose, children }: PanelProps) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const centred = useIsWide() || shape === 'dialog';
+  const entrance = useEntrance();
+  // The keyboard of the screen below would cover a sheet. A dialog may bring its own field.
+  useLayoutEffect(() => {
+    if (shape !== 'dialog') Keyboard.dismiss();
+  }, [shape]);
+  const rise = entrance.interpolate({ inputRange: [0, 1], outputRange: [centred ? 8 : 64, 0] });
+
+  return (
+    <Layer label={label} onClose={onClose}>
+      <Animated.View
+        aria-hidden
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim, opacity: entrance }]}
+        onStartShouldSetResponder={() => dismissible}
+        onResponderRelease={onClose}
+      />
+      <AboveKeyboard>
+        <YStack
+          flex={1}
+          pointerEvents="box-none"
+          alignItems="center"
+          justifyContent={centred ? 'center' : 'flex-end'}
+          paddingTop={insets.top + space.xl}
+          paddingBottom={centred ? space.xl : 0}
+        >
+          <Animated.View
+            style={[
+              centred ? styles.centred : { ...styles.docked, paddingBottom: insets.bottom },
+              styles[shape],
+              {
+                backgroundColor: colors.sheet,
+                opacity: entrance,
+                transform: [{ translateY: rise }],
+              },
+              styles.box,
+            ]}
+          >
+            <InsetGroups value={false}>{children}</InsetGroups>
+          </Animated.View>
+        </YStack>
+      </AboveKeyboard>
+    </Layer>
+  );
+}
+
+function useEntrance() {
+  const [progress] = useState(() => new Animated.Value(0));
+  useEffect(() => {
+    const enter = (reduceMotion: boolean) =>
+      Animated.timing(progress, {
+        toValue: 1,
+        duration: reduceMotion ? 0 : 200,
+        easing: Easing.out(Easing.cubic),
+        useNativeDriver: Platform.OS !== 'web',
+      }).start();
+    void AccessibilityInfo.isReduceMotionEnabled().then(enter);
+  }, [progress]);
+  return progress;
+}
+
+const styles = {
+  box: { flexShrink: 1, overflow: 'hidden' },
+  dialog: { width: '84%', maxWidth: 320 },
+  sheet: { width: '100%' },
+  tallSheet: { width: '100%', height: '85%' },
+  centred: { maxWidth: contentWidths.narrow, borderRadius: radius.lg },
+  docked: { borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
+} as const;

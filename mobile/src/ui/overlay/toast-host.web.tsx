@@ -1,0 +1,32 @@
+import { useEffect } from 'react';
+import { createPortal } from 'react-dom';
+
+import { useToastMessage } from './toast';
+import { ToastBubble } from './toast-bubble';
+
+// sonner-native would bring Reanimated and the gesture handler onto the browser's first screen.
+export function ToastHost() {
+  const message = useToastMessage();
+
+  useEffect(() => {
+    if (!message) return;
+    const timer = setTimeout(() => useToastMessage.setState(null, true), message.duration);
+    return () => clearTimeout(timer);
+  }, [message]);
+
+  return createPortal(
+    <div aria-live="polite" style={aboveDialogs}>
+      {message && <ToastBubble message={message} />}
+    </div>,
+    document.body,
+  );
+}
+
+const aboveDialogs = {
+  position: 'fixed',
+  inset: 0,
+  zIndex: 10_000,
+  display: 'grid',
+  placeContent: 'center',
+  pointerEvents: 'none',
+} as const;

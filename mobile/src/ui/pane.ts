@@ -1,0 +1,11 @@
+import type { Href } from 'expo-router';
+import { createContext } from 'react';
+
+interface Pane {
+  /** The route of the list that is on show beside this screen, and so needs no Back. */
+  visibleList?: Href;
+  /** Set for the list while a detail is open, since the detail then names the page. */
+  yieldsTitle?: boolean;
+}
+
+export const PaneContext = createContext<Pane>({});

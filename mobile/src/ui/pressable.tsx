@@ -1,0 +1,76 @@
+import { useStyle, type StackStyleBase, type WithThemeValues } from '@tamagui/core';
+import type { ReactNode } from 'react';
+import { Pressable as NativePressable, type Insets, type Role, type ViewStyle } from 'react-native';
+
+import { controlProps } from './control-props';
+import { YStack } from './stack';
+
+export interface PressableProps extends WithThemeValues<StackStyleBase> {
+  onPress?: () => void;
+  onLongPress?: () => void;
+  /** What a screen reader says, where the text inside is not enough. */
+  label?: string;
+  role?: Role;
+  disabled?: boolean;
+  busy?: boolean;
+  selected?: boolean;
+  checked?: boolean;
+  /** Leaves the focus in the text input that has it. */
+  keepsFocus?: boolean;
+  hitSlop?: Insets | number;
+  testID?: string;
+  children?: ReactNode;
+}
+
+/**
+ * The base of everything that can be tapped. It stands on React Native's Pressable, which in a
+ * browser also answers the keyboard and a long press; Tamagui's own `onPress` does neither.
+ */
+export function Pressable({
+  onPress,
+  onLongPress,
+  label,
+  role = 'button',
+  disabled,
+  busy,
+  selected,
+  checked,
+  keepsFocus,
+  hitSlop,
+  testID,
+  children,
+  ...styleProps
+}: PressableProps) {
+  const style = useStyle(styleProps, { resolveValues: 'value', noMedia: true }) as ViewStyle;
+
+  return (
+    <NativePressable
+      role={role}
+      aria-label={label}
+      aria-busy={busy}
+      aria-checked={checked}
+      disabled={disabled}
+      hitSlop={hitSlop}
+      testID={testID}
+      onPress={onPress && (() => onPress())}
+      onLongPress={onLongPress && (() => onLongPress())}
+      style={style}
+      {...controlProps({ role, selected, disabled, keepsFocus, onPress, onLongPress })}
+    >
+      {({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => (
+        <>
+          {children}
+          {(pressed || hovered) && !disabled && (
+            <YStack
+              position="absolute"
+              inset={0}
+              pointerEvents="none"
+              borderRadius={styleProps.borderRadius}
+              backgroundColor={pressed ? '$press' : '$hover'}
+            />
+          )}
+        </>
+      )}
+    </NativePressable>
+  );
+}

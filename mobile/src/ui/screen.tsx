@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { RefreshControl, ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ScreenFrame, type ScreenFrameProps } from './screen-frame';
+import { YStack } from './stack';
+import { contentWidths } from './theme/metrics';
+import { usePullToRefresh } from './use-pull-to-refresh';
+
+interface ScreenProps extends ScreenFrameProps {
+  /** Pinned under the header: a search, a period or filters. */
+  toolbar?: ReactNode;
+  /** Pinned at the bottom, within the gutter: the screen's main button. */
+  footer?: ReactNode;
+  /** `false` when the content scrolls by itself, as a `List` or a `Table` does. */
+  scroll?: boolean;
+  onRefresh?: () => Promise<unknown>;
+  width?: keyof typeof contentWidths;
+}
+
+export function Screen({
+  toolbar,
+  footer,
+  scroll = true,
+  onRefresh,
+  width = 'regular',
+  children,
+  ...frame
+}: ScreenProps) {
+  const insets = useSafeAreaInsets();
+  const pull = usePullToRefresh(onRefresh);
+  const column = { width: '100%', maxWidth: contentWidths[width], alignSelf: 'center' } as const;
+  // On a tab, the tab bar is what keeps clear of the home bar.
+  const bottomInset = frame.back === false ? 0 : insets.bottom;
+
+  return (
+    <ScreenFrame {...frame} maxWidth={column.maxWidth}>
+      <YStack flex={1} paddingBottom={bottomInset}>
+        {toolbar && <YStack {...column}>{toolbar}</YStack>}
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ flexGrow: 1 }}
+            refreshControl={pull && <RefreshControl {...pull} />}
+          >
+            <YStack {...column} flexGrow={1} gap="$sm" paddingBottom="$xl">
+              {children}
+            </YStack>
+          </ScrollView>
+        ) : (
+          <YStack {...column} flex={1}>
+            {children}
+          </YStack>
+        )}
+        {footer && (
+          <YStack {...column} gap="$sm" paddingHorizontal="$lg" paddingVertical="$md">
+            {footer}
+          </YStack>
+        )}
+      </YStack>
+    </ScreenFrame>
+  );
+}

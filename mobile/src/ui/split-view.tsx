@@ -1,0 +1,53 @@
+import { Stack, usePathname, type Href } from 'expo-router';
+import { createContext, use, type ReactNode } from 'react';
+
+import { EmptyState } from './empty-state';
+import { HAIRLINE } from './hairline';
+import type { Glyph } from './icon';
+import { PaneContext } from './pane';
+import { ScreenBanner } from './screen-banner';
+import { XStack, YStack } from './stack';
+import { useIsWide } from './use-is-wide';
+
+const LIST_WIDTH = 320;
+const IndexContent = createContext<ReactNode>(null);
+
+interface SplitViewProps {
+  /** The list's own route. */
+  href: Href;
+  list: ReactNode;
+  /** Shown in the detail pane until something is chosen. */
+  prompt: string;
+  icon?: Glyph;
+}
+
+/** A route layout: the list beside its detail on a wide screen, a plain stack on a phone. */
+export function SplitView({ href, list, prompt, icon }: SplitViewProps) {
+  const wide = useIsWide();
+  const pathname = usePathname();
+  const banner = use(ScreenBanner);
+
+  return (
+    <XStack flex={1}>
+      {wide && (
+        <YStack width={LIST_WIDTH} borderRightWidth={HAIRLINE} borderColor="$hairline">
+          <PaneContext value={{ yieldsTitle: pathname !== href }}>{list}</PaneContext>
+        </YStack>
+      )}
+      <YStack flex={1}>
+        <IndexContent value={wide ? <EmptyState icon={icon} message={prompt} /> : list}>
+          <PaneContext value={{ visibleList: wide ? href : undefined }}>
+            <ScreenBanner value={wide ? null : banner}>
+              <Stack screenOptions={{ headerShown: false, animation: wide ? 'none' : 'default' }} />
+            </ScreenBanner>
+          </PaneContext>
+        </IndexContent>
+      </YStack>
+    </XStack>
+  );
+}
+
+/** The index route of a `SplitView`'s folder. */
+export function SplitIndex() {
+  return use(IndexContent);
+}

@@ -1,0 +1,83 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Children, isValidElement, type ReactNode } from 'react';
+
+import { HAIRLINE } from './hairline';
+import { Icon } from './icon';
+import { Pressable } from './pressable';
+import { XStack, YStack } from './stack';
+import { Text } from './text';
+import type { Tone } from './theme/tone';
+
+interface StatGridProps {
+  minTileWidth?: number;
+  children: ReactNode;
+}
+
+/** As many tiles to a line as fit, parted by hairlines. It goes inside a `Group`. */
+export function StatGrid({ minTileWidth = 112, children }: StatGridProps) {
+  return (
+    <YStack overflow="hidden" backgroundColor="$surface">
+      <XStack flexWrap="wrap" marginRight={-HAIRLINE} marginBottom={-HAIRLINE}>
+        {Children.toArray(children).map((tile, index) => (
+          <YStack
+            key={isValidElement(tile) ? tile.key : index}
+            flexGrow={1}
+            flexBasis={minTileWidth}
+            borderRightWidth={HAIRLINE}
+            borderBottomWidth={HAIRLINE}
+            borderColor="$hairline"
+          >
+            {tile}
+          </YStack>
+        ))}
+      </XStack>
+    </YStack>
+  );
+}
+
+interface StatTileProps {
+  label: string;
+  value: string | number;
+  detail?: string;
+  tone?: Tone;
+  selected?: boolean;
+  onPress?: () => void;
+}
+
+export function StatTile({ label, value, detail, tone, selected, onPress }: StatTileProps) {
+  const spoken = [`${label}: ${value}`, detail].filter(Boolean).join(', ');
+  const layout = {
+    flexGrow: 1,
+    gap: 2,
+    padding: '$lg',
+    backgroundColor: selected ? '$brandSoft' : '$surface',
+  } as const;
+  const content = (
+    <>
+      <XStack alignItems="center" gap={2}>
+        <Text variant="detail" tone="secondary" flexShrink={1}>
+          {label}
+        </Text>
+        {onPress && <Icon icon={ChevronRight} size={14} color="disabled" />}
+      </XStack>
+      <Text variant="figure" tone={tone}>
+        {value}
+      </Text>
+      {detail ? (
+        <Text variant="caption" tone="secondary">
+          {detail}
+        </Text>
+      ) : null}
+    </>
+  );
+
+  return onPress ? (
+    <Pressable {...layout} label={spoken} selected={selected} onPress={onPress}>
+      {content}
+    </Pressable>
+  ) : (
+    <YStack {...layout} role="group" aria-label={spoken}>
+      {content}
+    </YStack>
+  );
+}

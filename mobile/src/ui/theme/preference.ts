@@ -1,0 +1,26 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useColorScheme } from 'react-native';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+export type ThemePreference = 'system' | 'light' | 'dark';
+
+interface PreferenceState {
+  preference: ThemePreference;
+  setPreference: (preference: ThemePreference) => void;
+}
+
+export const useThemePreference = create<PreferenceState>()(
+  persist((set) => ({ preference: 'system', setPreference: (preference) => set({ preference }) }), {
+    name: 'allone.theme',
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
+
+/** The theme in force, once the person's preference is applied to the system's. */
+export function useScheme(): 'light' | 'dark' {
+  const { preference } = useThemePreference();
+  const system = useColorScheme();
+  if (preference !== 'system') return preference;
+  return system === 'dark' ? 'dark' : 'light';
+}

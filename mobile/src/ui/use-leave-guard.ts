@@ -1,0 +1,28 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect, useRef } from 'react';
+
+import { confirmDiscard } from './overlay/ask';
+import { useUnloadWarning } from './page';
+
+/**
+ * Asks before a screen with unsaved input is left. After a save, call the returned function and
+ * then navigate: the form still counts as dirty until its next render.
+ */
+export function useLeaveGuard(dirty: boolean): () => void {
+  const navigation = useNavigation();
+  const allowed = useRef(false);
+
+  useEffect(() => {
+    if (dirty) allowed.current = false;
+  }, [dirty]);
+
+  useUnloadWarning(dirty);
+  usePreventRemove(dirty, async ({ data }) => {
+    if (allowed.current || (await confirmDiscard())) navigation.dispatch(data.action);
+  });
+
+  return () => {
+    allowed.current = true;
+  };
+}
