@@ -44,7 +44,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['{domain,server,mobile,bench}/src/**/*.{ts,tsx}', 'scripts/**/*.ts'],
+    files: ['{domain,server,mobile}/src/**/*.{ts,tsx}', '{bench,scripts}/**/*.ts'],
     ignores: ['**/*.test.*', '**/__mocks__/**', 'mobile/src/testing/**'],
     languageOptions: {
       parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },

@@ -11,9 +11,10 @@ const SERVER_PATHS = [/^\/(api|socket\.io|healthz|readyz|metrics)([/?]|$)/];
  * A new build waits, because an open tab still loads screens from the old one and may hold typed
  * text. It takes over when the last tab is closed or reloaded.
  */
-async function handOverToNewBuild(): Promise<boolean> {
+async function handOverToNewBuild(request: Request): Promise<boolean> {
   const { waiting } = self.registration;
-  if (!waiting || (await self.clients.matchAll()).length > 1) return false;
+  const isReload = request.cache === 'no-cache' || request.cache === 'reload';
+  if (!waiting || !isReload || (await self.clients.matchAll()).length > 1) return false;
   waiting.postMessage('take-over');
   return true;
 }
@@ -21,7 +22,7 @@ async function handOverToNewBuild(): Promise<boolean> {
 registerRoute(
   new NavigationRoute(
     async (options) =>
-      (await handOverToNewBuild())
+      (await handOverToNewBuild(options.request))
         ? new Response('', { headers: { 'Content-Type': 'text/html', Refresh: '0' } })
         : createHandlerBoundToURL('/index.html')(options),
     { denylist: SERVER_PATHS },
