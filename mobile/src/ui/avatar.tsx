@@ -1,5 +1,4 @@
 import { Image, type ImageSource } from 'expo-image';
-import { StyleSheet } from 'react-native';
 
 import { Badged } from './badge';
 import { colorOf, initialsOf } from './monogram';
@@ -75,7 +74,9 @@ function Portrait({ name, source, size }: Face & { size: number }) {
       >
         {tiny ? [...initials][0] : initials}
       </Text>
-      {source && <Image source={source} alt="" style={StyleSheet.absoluteFill} />}
+      {source && (
+        <Image source={source} alt="" style={{ position: 'absolute', width: size, height: size }} />
+      )}
     </YStack>
   );
 }

@@ -37,7 +37,7 @@ export function Button({
       onPress={onPress}
       disabled={disabled || busy}
       busy={busy}
-      hitSlop={small ? 6 : undefined}
+      reach={small ? 6 : undefined}
       flexDirection="row"
       alignItems="center"
       justifyContent="center"

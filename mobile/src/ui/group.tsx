@@ -4,7 +4,6 @@ import { Hairline } from './hairline';
 import { YStack } from './stack';
 import { Text } from './text';
 import { space } from './theme/metrics';
-import { useIsWide } from './use-is-wide';
 
 /** True where groups stand clear of the screen's edges, as in a form, and so have corners. */
 export const InsetGroups = createContext(false);
@@ -20,8 +19,7 @@ interface GroupProps {
 }
 
 export function Group({ title, footer, inset = space.lg, padded, children }: GroupProps) {
-  const wide = useIsWide();
-  const rounded = use(InsetGroups) || wide;
+  const rounded = use(InsetGroups);
 
   return (
     <YStack>

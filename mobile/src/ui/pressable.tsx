@@ -1,6 +1,6 @@
 import { useStyle, type StackStyleBase, type WithThemeValues } from '@tamagui/core';
 import type { ReactNode } from 'react';
-import { Pressable as NativePressable, type Insets, type Role, type ViewStyle } from 'react-native';
+import { Pressable as NativePressable, type Role, type ViewStyle } from 'react-native';
 
 import { controlProps } from './control-props';
 import { YStack } from './stack';
@@ -17,7 +17,8 @@ export interface PressableProps extends WithThemeValues<StackStyleBase> {
   checked?: boolean;
   /** Leaves the focus in the text input that has it. */
   keepsFocus?: boolean;
-  hitSlop?: Insets | number;
+  /** How far the target reaches above and below a control that is drawn slimmer than 44. */
+  reach?: number;
   testID?: string;
   children?: ReactNode;
 }
@@ -36,7 +37,7 @@ export function Pressable({
   selected,
   checked,
   keepsFocus,
-  hitSlop,
+  reach,
   testID,
   children,
   ...styleProps
@@ -50,7 +51,7 @@ export function Pressable({
       aria-busy={busy}
       aria-checked={checked}
       disabled={disabled}
-      hitSlop={hitSlop}
+      hitSlop={{ top: reach, bottom: reach }}
       testID={testID}
       onPress={onPress && (() => onPress())}
       onLongPress={onLongPress && (() => onLongPress())}
@@ -59,6 +60,10 @@ export function Pressable({
     >
       {({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => (
         <>
+          {/* Browsers know no hitSlop. */}
+          {reach ? (
+            <YStack position="absolute" top={-reach} bottom={-reach} left={0} right={0} />
+          ) : null}
           {children}
           {(pressed || hovered) && !disabled && (
             <YStack

@@ -1,10 +1,13 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { RefreshControl, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { InsetGroups } from './group';
+import { PaneContext } from './pane';
 import { ScreenFrame, type ScreenFrameProps } from './screen-frame';
 import { YStack } from './stack';
 import { contentWidths } from './theme/metrics';
+import { useIsWide } from './use-is-wide';
 import { usePullToRefresh } from './use-pull-to-refresh';
 
 interface ScreenProps extends ScreenFrameProps {
@@ -30,6 +33,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const pull = usePullToRefresh(onRefresh);
   const column = { width: '100%', maxWidth: contentWidths[width], alignSelf: 'center' } as const;
+  const pane = use(PaneContext);
+  const roomy = useIsWide() && !pane.isList;
   // On a tab, the tab bar is what keeps clear of the home bar.
   const bottomInset = frame.back === false ? 0 : insets.bottom;
 
@@ -43,8 +48,14 @@ export function Screen({
             contentContainerStyle={{ flexGrow: 1 }}
             refreshControl={pull && <RefreshControl {...pull} />}
           >
-            <YStack {...column} flexGrow={1} gap="$sm" paddingBottom="$xl">
-              {children}
+            <YStack
+              {...column}
+              flexGrow={1}
+              gap="$sm"
+              paddingHorizontal={roomy ? '$md' : 0}
+              paddingBottom="$xl"
+            >
+              <InsetGroups value={roomy}>{children}</InsetGroups>
             </YStack>
           </ScrollView>
         ) : (

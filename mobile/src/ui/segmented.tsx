@@ -33,7 +33,7 @@ export function Segmented<Value extends string>({
             role="tab"
             selected={selected}
             onPress={() => onChange(option.value)}
-            hitSlop={{ top: 4, bottom: 4 }}
+            reach={4}
             flexGrow={1}
             flexShrink={1}
             minHeight={36}

@@ -31,7 +31,7 @@ export function SplitView({ href, list, prompt, icon }: SplitViewProps) {
     <XStack flex={1}>
       {wide && (
         <YStack width={LIST_WIDTH} borderRightWidth={HAIRLINE} borderColor="$hairline">
-          <PaneContext value={{ yieldsTitle: pathname !== href }}>{list}</PaneContext>
+          <PaneContext value={{ isList: true, yieldsTitle: pathname !== href }}>{list}</PaneContext>
         </YStack>
       )}
       <YStack flex={1}>

@@ -18,8 +18,10 @@ export function useLeaveGuard(dirty: boolean): () => void {
   }, [dirty]);
 
   useUnloadWarning(dirty);
-  usePreventRemove(dirty, async ({ data }) => {
-    if (allowed.current || (await confirmDiscard())) navigation.dispatch(data.action);
+  usePreventRemove(dirty, ({ data }) => {
+    const leave = () => navigation.dispatch(data.action);
+    if (allowed.current) leave();
+    else void confirmDiscard().then((discard) => discard && leave());
   });
 
   return () => {

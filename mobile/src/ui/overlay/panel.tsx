@@ -1,5 +1,5 @@
 import { useEffect, useLayoutEffect, useState } from 'react';
-import { AccessibilityInfo, Animated, Easing, Keyboard, Platform, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Animated, Easing, Keyboard, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { InsetGroups } from '../group';
@@ -33,7 +33,7 @@ export function Panel({ shape, dismissible = true, label, onClose, children }: P
     <Layer label={label} onClose={onClose}>
       <Animated.View
         aria-hidden
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim, opacity: entrance }]}
+        style={[styles.scrim, { backgroundColor: colors.scrim, opacity: entrance }]}
         onStartShouldSetResponder={() => dismissible}
         onResponderRelease={onClose}
       />
@@ -82,6 +82,7 @@ function useEntrance() {
 }
 
 const styles = {
+  scrim: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
   box: { flexShrink: 1, overflow: 'hidden' },
   dialog: { width: '84%', maxWidth: 320 },
   sheet: { width: '100%' },
