@@ -73,6 +73,7 @@ const config: ExpoConfig = {
     serverUrl,
     // Android crashes when a map is mounted without a key, so the app asks first.
     hasMapsKey: { android: Boolean(androidMapsKey), ios: Boolean(iosMapsKey) },
+    webMapsKey: process.env.GOOGLE_MAPS_WEB_KEY || undefined,
   },
 };
 
