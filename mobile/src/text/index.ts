@@ -15,6 +15,7 @@ import { shell } from './en/shell';
 import { sites } from './en/sites';
 import { tasks } from './en/tasks';
 import { units } from './en/units';
+import { validation } from './en/validation';
 
 const en = {
   accounts,
@@ -32,6 +33,7 @@ const en = {
   sites,
   tasks,
   units,
+  validation,
 };
 
 declare module 'i18next' {

@@ -1,8 +1,8 @@
 import { passwordChange } from '@allone/domain/accounts/contract';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type Control } from 'react-hook-form';
 import { z } from 'zod';
 
+import { checkWith } from '@/platform/check-with';
 import { useSubmit } from '@/platform/query';
 import { changePassword } from '@/platform/session';
 import { t } from '@/text';
@@ -18,7 +18,7 @@ const schema = passwordChange
 
 export function usePasswordForm(knownPassword: string, onChanged?: () => void) {
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: checkWith(schema),
     defaultValues: { currentPassword: knownPassword, newPassword: '', repeated: '' },
   });
   const { error, ...submit } = useSubmit(form, async ({ currentPassword, newPassword }) => {

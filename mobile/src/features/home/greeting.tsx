@@ -5,16 +5,15 @@ import { YStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
 export function Greeting() {
-  const { user, company } = useAccount();
+  const { user } = useAccount();
   const { today, time } = useCompanyTime();
   const partOfDay = useClock((now) => partOfDayAt(time(now)));
 
   return (
     <YStack paddingHorizontal="$lg" paddingVertical="$sm" gap={2}>
-      {/* The whole name, since which part of it is the given one differs by country. */}
-      <Text variant="title">{t(`home.${partOfDay}`, { name: user.fullName })}</Text>
+      <Text variant="title">{t(`home.${partOfDay}`)}</Text>
       <Text variant="detail" tone="secondary">
-        {formatDate(today, 'long')} · {company.name}
+        {user.fullName} · {formatDate(today, 'long')}
       </Text>
     </YStack>
   );
