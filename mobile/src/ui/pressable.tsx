@@ -53,8 +53,8 @@ export function Pressable({
       disabled={disabled}
       hitSlop={{ top: reach, bottom: reach }}
       testID={testID}
-      onPress={onPress && (() => onPress())}
-      onLongPress={onLongPress && (() => onLongPress())}
+      onPress={onPress && (() => void onPress())}
+      onLongPress={onLongPress && (() => void onLongPress())}
       style={style}
       {...controlProps({ role, selected, disabled, keepsFocus, onPress, onLongPress })}
     >

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { YStack } from './stack';
 import { tones, type Tone } from './theme/tone';
 
@@ -12,18 +14,17 @@ export function ProgressBar({ label, value, tone = 'brand' }: ProgressBarProps) 
   // Zero out of zero is an empty bar.
   const percent = Math.round(Math.min(Math.max(value || 0, 0), 1) * 100);
   return (
-    <YStack
+    <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      height={6}
-      borderRadius="$full"
-      overflow="hidden"
-      backgroundColor="$hairline"
     >
-      <YStack width={`${percent}%`} height="100%" backgroundColor={`$${tones[tone].ink}`} />
-    </YStack>
+      <YStack height={6} borderRadius="$full" overflow="hidden" backgroundColor="$hairline">
+        <YStack width={`${percent}%`} height="100%" backgroundColor={`$${tones[tone].ink}`} />
+      </YStack>
+    </View>
   );
 }

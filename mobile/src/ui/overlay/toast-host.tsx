@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { toast as sonner, Toaster } from 'sonner-native';
 
-import { useToastMessage } from './toast';
+import { clearToast, useToastMessage } from './toast';
 import { ToastBubble } from './toast-bubble';
 
 export function ToastHost() {
@@ -11,7 +11,10 @@ export function ToastHost() {
   useEffect(() => {
     if (!message) return;
     AccessibilityInfo.announceForAccessibility(message.text);
-    const id = sonner.custom(<ToastBubble message={message} />, { duration: message.duration });
+    const id = sonner.custom(<ToastBubble message={message} />, {
+      duration: message.duration,
+      onAutoClose: clearToast,
+    });
     return () => void sonner.dismiss(id);
   }, [message]);
 

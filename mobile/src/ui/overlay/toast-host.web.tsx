@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { createPortal } from 'react-dom';
 
-import { useToastMessage } from './toast';
+import { clearToast, useToastMessage } from './toast';
 import { ToastBubble } from './toast-bubble';
 
 // sonner-native would bring Reanimated and the gesture handler onto the browser's first screen.
@@ -10,7 +10,7 @@ export function ToastHost() {
 
   useEffect(() => {
     if (!message) return;
-    const timer = setTimeout(() => useToastMessage.setState(null, true), message.duration);
+    const timer = setTimeout(clearToast, message.duration);
     return () => clearTimeout(timer);
   }, [message]);
 

@@ -17,6 +17,10 @@ function show(kind: ToastMessage['kind'], text: string): void {
   useToastMessage.setState({ kind, text, duration }, true);
 }
 
+export function clearToast(): void {
+  useToastMessage.setState(null, true);
+}
+
 export const toast = {
   success: (text: string) => show('success', text),
   error: (text: string) => show('error', text),
