@@ -1,0 +1,123 @@
+import { HOUR, MINUTE } from '@allone/domain/calendar';
+import { addOffice, expect, fixAt, moveTo, shot, submitSignInForm, test } from './support';
+
+test.beforeEach(async ({ company }) => {
+  await company.hr.call('PATCH /company', { body: { browserCheckIn: true } });
+  await addOffice(company);
+});
+
+test('a first day at work, seen live by leadership', async ({
+  server,
+  company,
+  openApp,
+  signIn,
+}) => {
+  const lan = await company.hr.call('POST /users', { body: { fullName: 'Nguyễn Thị Lan' } });
+  const director = await signIn(await company.hire({ role: 'leadership' }), { desktop: true });
+  await director.getByRole('button', { name: /^Dashboard/ }).click();
+  await expect(director.getByText('Live', { exact: true })).toBeVisible();
+  await expect(director.getByLabel(/^Present: 0,/)).toBeVisible();
+
+  // The device's zone is far from the company's, and decides nothing.
+  const page = await openApp({ position: fixAt(20) }, { timezoneId: 'America/Sao_Paulo' });
+  await submitSignInForm(page, {
+    companyCode: company.code,
+    login: lan.employeeCode,
+    password: lan.temporaryPassword,
+  });
+  await page.getByLabel('New password', { exact: true }).fill('a password of my own');
+  await page.getByLabel('Repeat it', { exact: true }).fill('a password of my own');
+  await shot(page, 'set-password');
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await page.getByRole('button', { name: 'Check in' }).click();
+  await expect(page.getByText('You are at Head office')).toBeVisible();
+  await shot(page, 'check-in');
+  await page.getByRole('button', { name: 'Check in' }).click();
+  await expect(page.getByText('Checked in at 08:00, Head office')).toBeVisible();
+  await expect(page.getByText('Since 08:00 at Head office')).toBeVisible();
+  await expect(director.getByLabel(/^Present: 1,/)).toBeVisible();
+  await shot(page, 'home');
+  await shot(director, 'dashboard');
+
+  // The access token has expired by now, and is renewed unseen.
+  server.clock.advance(9 * HOUR + 5 * MINUTE);
+  await page.getByRole('button', { name: 'Check out' }).click();
+  await expect(page.getByText('You are at Head office')).toBeVisible();
+  await page.getByRole('button', { name: 'Check out' }).click();
+  await expect(page.getByText('Checked out at 17:05')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Attendance history' }).click();
+  await expect(page.getByText('08:00 – 17:05 · Head office')).toBeVisible();
+  await expect(page.getByLabel('Hours worked: 9 h 5 min')).toBeVisible();
+  await shot(page, 'history');
+});
+
+test('the screen says why the button is off, until the person arrives', async ({
+  company,
+  signIn,
+}) => {
+  const page = await signIn(await company.hire(), { path: '/check-in' });
+  const button = page.getByRole('button', { name: 'Check in' });
+  await expect(page.getByText('Location permission is needed')).toBeVisible();
+  await expect(button).toBeDisabled();
+  await shot(page, 'check-in-denied');
+
+  await moveTo(page, fixAt(20, 150));
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByText('Location too imprecise, move outdoors')).toBeVisible();
+  await expect(button).toBeDisabled();
+
+  await moveTo(page, fixAt(20));
+  await expect(button).toBeEnabled();
+});
+
+test('a browser is sent to the phone app where the company says so', async ({
+  company,
+  signIn,
+}) => {
+  const page = await signIn(await company.hire(), { path: '/check-in', position: fixAt(20) });
+  await expect(page.getByText('You are at Head office')).toBeVisible();
+
+  await company.hr.call('PATCH /company', { body: { browserCheckIn: false } });
+
+  await expect(page.getByText('Use the phone app')).toBeVisible();
+});
+
+test('a check-in fails offline and is never queued', async ({ company, signIn }) => {
+  const person = await company.hire();
+  const page = await signIn(person, { path: '/check-in', position: fixAt(20) });
+  await expect(page.getByText('You are at Head office')).toBeVisible();
+
+  await page.context().setOffline(true);
+  await page.getByRole('button', { name: 'Check in' }).click();
+  await expect(page.getByRole('alert')).toContainText('You are not checked in');
+  await shot(page, 'check-in-offline');
+
+  const caughtUp = page.waitForResponse('**/api/attendance/status');
+  await page.context().setOffline(false);
+  await caughtUp;
+  expect((await person.call('GET /attendance/status')).records).toEqual([]);
+});
+
+test('a retry after a lost reply is the same check-in', async ({ company, openApp }) => {
+  const person = await company.hire();
+  const page = await openApp({ position: fixAt(20) });
+  // With no socket, nothing else tells the app that the first attempt arrived.
+  await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
+  await page.goto('/check-in');
+  await submitSignInForm(page, person.credentials);
+  const loseReply = async (route) => {
+    await route.fetch();
+    await route.abort();
+  };
+  await page.route('**/api/attendance/check-in', loseReply, { times: 1 });
+
+  await page.getByRole('button', { name: 'Check in' }).click();
+  await moveTo(page, fixAt(30));
+  await expect(page.getByText('30 m', { exact: true })).toBeVisible();
+  await page.getByRole('button', { name: 'Retry' }).click();
+
+  await expect(page.getByText('Checked in at 08:00, Head office')).toBeVisible();
+  expect((await person.call('GET /attendance/status')).records).toHaveLength(1);
+});

@@ -1,0 +1,122 @@
+import { DAY } from '@allone/domain/calendar';
+import { expect, shot, submitSignInForm, test } from './support';
+
+const savedKeys = (page) => page.evaluate(() => Object.keys(localStorage).join());
+
+async function signOut(page) {
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+}
+
+test('a link survives sign-in and reloads', async ({ company, openApp }) => {
+  const page = await openApp({ path: '/attendance' });
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  await page.reload();
+  await submitSignInForm(page, company.hr.credentials);
+  await expect(page.getByText('No attendance in January 2027')).toBeVisible();
+
+  await page.reload();
+  await expect(page.getByText('No attendance in January 2027')).toBeVisible();
+});
+
+test('scripts can read no token and no password', async ({ company, openApp }) => {
+  const page = await openApp();
+  const login = page.waitForResponse('**/api/auth/login');
+  await submitSignInForm(page, company.hr.credentials);
+  const reply = await (await login).json();
+  await expect(page.getByText('Not checked in')).toBeVisible();
+
+  const [cookie] = await page.context().cookies();
+  const readable = await page.evaluate(() =>
+    JSON.stringify([document.cookie, { ...localStorage }, { ...sessionStorage }]),
+  );
+  expect(cookie.httpOnly).toBe(true);
+  expect(reply).not.toHaveProperty('refreshToken');
+  for (const secret of [cookie.value, reply.accessToken, company.hr.credentials.password]) {
+    expect(readable).not.toContain(secret);
+  }
+});
+
+test('somebody who is disabled is thrown out, and their data wiped', async ({
+  company,
+  signIn,
+}) => {
+  const person = await company.hire();
+  const page = await signIn(person);
+  await expect.poll(() => savedKeys(page)).toContain(person.id);
+
+  await company.hr.call('PATCH /users/:id', {
+    params: { id: person.id },
+    body: { status: 'disabled' },
+  });
+
+  await expect(page.getByText('Account disabled')).toBeVisible();
+  await expect(page.getByLabel('Company code', { exact: true })).toHaveValue(company.code);
+  await expect.poll(() => savedKeys(page)).not.toContain(person.id);
+});
+
+test('an expired session leads to sign-in, which says so', async ({ server, company, signIn }) => {
+  const page = await signIn(company.hr);
+  await expect(page.getByText('Not checked in')).toBeVisible();
+
+  server.clock.advance(400 * DAY);
+  await page.reload();
+
+  await expect(page.getByText('Your session has ended')).toBeVisible();
+});
+
+test('a sign-out made offline ends the session once the network is back', async ({
+  server,
+  company,
+  signIn,
+}) => {
+  const page = await signIn(company.hr, { path: '/more' });
+  await expect.poll(() => savedKeys(page)).toContain(company.hr.id);
+  await page.context().route('**/api/**', (route) => route.abort());
+  const [cookie] = await page.context().cookies();
+  await signOut(page);
+  expect(await savedKeys(page)).not.toContain(company.hr.id);
+
+  await page.context().unrouteAll();
+  const logout = page.waitForResponse('**/api/auth/logout');
+  await page.reload();
+  await logout;
+
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  const headers = { cookie: `${cookie.name}=${cookie.value}` };
+  const refusal = await server.client().refusal('POST /auth/refresh', { body: {}, headers });
+  expect(refusal.status).toBe(401);
+});
+
+test('signing out in one tab signs out the others', async ({ company, signIn }) => {
+  const page = await signIn(company.hr);
+  await expect(page.getByText('Not checked in')).toBeVisible();
+  const other = await page.context().newPage();
+  await other.goto('/');
+  await expect(other.getByText('Not checked in')).toBeVisible();
+
+  await signOut(page);
+
+  await expect(other.getByRole('button', { name: 'Sign in' })).toBeVisible();
+});
+
+test('a mistyped password is named, and signs nobody out', async ({ server, company, signIn }) => {
+  const { credentials } = company.hr;
+  const page = await signIn(company.hr, { path: '/change-password' });
+  const current = page.getByLabel('Current password', { exact: true });
+  await current.fill('not my password');
+  await page.getByLabel('New password', { exact: true }).fill('something else');
+  await page.getByLabel('Repeat it', { exact: true }).fill('something else');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(current).toHaveAttribute('aria-invalid', 'true');
+  await shot(page, 'change-password');
+
+  await current.fill(credentials.password);
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByText('Password changed')).toBeVisible();
+  const body = { ...credentials, password: 'something else' };
+  expect((await server.client().call('POST /auth/login', { body })).user.id).toBe(company.hr.id);
+});
