@@ -35,7 +35,7 @@ export function ScreenFrame({
   const insets = useSafeAreaInsets();
   const banner = use(ScreenBanner);
   const pane = use(PaneContext);
-  usePageTitle(pane.yieldsTitle ? undefined : title);
+  usePageTitle(pane.detailOpen ? undefined : title);
 
   const backButton = back !== false && back !== pane.visibleList && (
     <IconButton icon={ChevronLeft} label={t('common.back')} onPress={() => goBack(back)} />

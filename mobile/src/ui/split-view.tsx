@@ -1,4 +1,4 @@
-import { Stack, usePathname, type Href } from 'expo-router';
+import { router, Stack, usePathname, type Href } from 'expo-router';
 import { createContext, use, type ReactNode } from 'react';
 
 import { EmptyState } from './empty-state';
@@ -31,7 +31,7 @@ export function SplitView({ href, list, prompt, icon }: SplitViewProps) {
     <XStack flex={1}>
       {wide && (
         <YStack width={LIST_WIDTH} borderRightWidth={HAIRLINE} borderColor="$hairline">
-          <PaneContext value={{ isList: true, yieldsTitle: pathname !== href }}>{list}</PaneContext>
+          <PaneContext value={{ isList: true, detailOpen: pathname !== href }}>{list}</PaneContext>
         </YStack>
       )}
       <YStack flex={1}>
@@ -45,6 +45,12 @@ export function SplitView({ href, list, prompt, icon }: SplitViewProps) {
       </YStack>
     </XStack>
   );
+}
+
+/** Opens a row of the list. Beside the list, it takes the place of the detail that is open. */
+export function useOpenDetail(): (href: Href) => void {
+  const { detailOpen } = use(PaneContext);
+  return (href) => (detailOpen ? router.replace(href) : router.push(href));
 }
 
 /** The index route of a `SplitView`'s folder. */

@@ -16,7 +16,8 @@ interface NavButtonProps extends PressableProps {
 export function NavButton({ item, active, ...layout }: NavButtonProps) {
   const pathname = usePathname();
   const open = () => {
-    if (pathname !== item.href) router.navigate(item.href);
+    // Singular, or each trip along the rail would leave one more copy of a screen mounted.
+    if (pathname !== item.href) router.navigate(item.href, { dangerouslySingular: true });
   };
 
   return (

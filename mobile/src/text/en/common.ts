@@ -16,6 +16,7 @@ export const common = {
   today: 'Today',
   previous: 'Previous',
   next: 'Next',
+  typeHere: 'Type here',
   choose: 'Choose',
   none: 'None',
   noOptions: 'There is nothing to choose from yet.',
