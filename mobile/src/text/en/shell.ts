@@ -5,5 +5,4 @@ export const shell = {
   tasks: 'Tasks',
   feed: 'Feed',
   more: 'More',
-  offline: 'Offline',
 } as const;
