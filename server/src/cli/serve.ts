@@ -1,0 +1,27 @@
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+import { dirname, join } from 'node:path';
+import { Command } from 'commander';
+import { listen } from '#app/listen';
+import { withApp } from './with-app';
+
+export const serveCommand = new Command('serve')
+  .description('Serve the API, the sockets and the web app')
+  .option('--sample', 'on an empty SQLite store, create the sample company; print its sign-ins')
+  .action(({ sample }: { sample?: true }) =>
+    withApp(async (app) => {
+      const stopped = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+      const signIns = sample && (await (await import('#sample/index')).prepareSample(app));
+      const server = await listen(app, webRoot());
+      console.log(`AllOne is serving at ${server.url}`);
+      if (signIns) console.log(signIns);
+
+      await stopped;
+      await server.close();
+    }),
+  );
+
+function webRoot() {
+  const manifest = createRequire(import.meta.url).resolve('allone/package.json');
+  return join(dirname(manifest), 'dist', 'web');
+}

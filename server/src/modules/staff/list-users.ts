@@ -1,0 +1,31 @@
+import { can } from '@allone/domain/permissions';
+import type { User } from '@allone/domain/staff';
+import type { Actor } from '#platform/auth/index';
+import { fetchPage } from '#platform/database/index';
+import type { Input, Reading } from '#platform/features/index';
+import { presentUser, requireUser, selectUsers, type UserRow } from './user-queries';
+
+export async function listUsers({ db, actor }: Reading, { query }: Input<'GET /users'>) {
+  const users = selectUsers(db).$if(!can(actor, 'administer'), (all) =>
+    all.where('status', '=', 'active'),
+  );
+  const { rows, nextCursor } = await fetchPage(users, query, {
+    by: [
+      ['users.sortName', 'string'],
+      ['users.id', 'string'],
+    ],
+    keyOf: (row) => [row.sortName, row.id],
+  });
+  return { items: rows.map((row) => presentTo(actor, row)), nextCursor };
+}
+
+export async function getUser({ db, actor }: Reading, { params }: Input<'GET /users/:id'>) {
+  return presentTo(actor, await requireUser(db, params.id));
+}
+
+/** A coming last day, and the state of an account, are for HR and the person alone. */
+function presentTo(actor: Actor, row: UserRow): User {
+  const user = presentUser(row);
+  if (actor.id === row.id || can(actor, 'administer')) return user;
+  return { ...user, lastDay: null, mustChangePassword: false, attendanceExempt: false };
+}

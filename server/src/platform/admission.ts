@@ -1,0 +1,30 @@
+import type { Access } from '@allone/domain/wire';
+import type { z } from 'zod';
+import { authorise, identify, type Caller } from './auth/caller';
+import type { SessionKey } from './auth/tokens';
+import { accessRefused, invalidInput } from './errors';
+import { CALLS_PER_MINUTE } from './rate-limiter';
+import type { Services } from './services';
+
+/** The checks that every request and socket event passes before its handler runs. */
+export async function admit(
+  services: Services,
+  key: SessionKey | null,
+  name: string,
+  { access, perMinute }: { access?: Access; perMinute?: number },
+): Promise<Caller> {
+  if (!key) throw accessRefused('unauthenticated');
+  services.rateLimiter.count(key.userId, CALLS_PER_MINUTE);
+  if (perMinute) services.rateLimiter.count(`${key.userId} ${name}`, perMinute);
+
+  const caller = await identify(services.readerOf(key.companyId), key);
+  authorise(caller.actor, access);
+  return caller;
+}
+
+export function validate(schema: z.ZodType | undefined, input: unknown): unknown {
+  if (!schema) return undefined;
+  const parsed = schema.safeParse(input ?? {});
+  if (!parsed.success) throw invalidInput(parsed.error);
+  return parsed.data;
+}

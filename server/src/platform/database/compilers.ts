@@ -1,0 +1,52 @@
+import {
+  OperatorNode,
+  PostgresQueryCompiler,
+  PrimitiveValueListNode,
+  SqliteQueryCompiler,
+  ValueNode,
+  type BinaryOperationNode,
+  type IdentifierNode,
+} from 'kysely';
+import { toSqlName } from './names';
+
+/**
+ * The values of `column in (…)` travel as one parameter, so that a list may be empty or hold
+ * any number of values, and the statement's text stays the same.
+ */
+function listTest({ operator, rightOperand }: BinaryOperationNode) {
+  if (!OperatorNode.is(operator)) return null;
+  if (operator.operator !== 'in' && operator.operator !== 'not in') return null;
+  const negated = operator.operator === 'not in';
+  if (PrimitiveValueListNode.is(rightOperand)) return { negated, values: rightOperand.values };
+  return ValueNode.is(rightOperand) ? { negated, values: rightOperand.value } : null;
+}
+
+export class SqliteCompiler extends SqliteQueryCompiler {
+  protected override compileUnwrappedIdentifier(node: IdentifierNode) {
+    this.append(this.sanitizeIdentifier(toSqlName(node.name)));
+  }
+
+  protected override visitBinaryOperation(node: BinaryOperationNode) {
+    const list = listTest(node);
+    if (!list) return super.visitBinaryOperation(node);
+    this.visitNode(node.leftOperand);
+    this.append(` ${list.negated ? 'not in' : 'in'} (select value from json_each(`);
+    this.appendValue(list.values);
+    this.append('))');
+  }
+}
+
+export class PostgresCompiler extends PostgresQueryCompiler {
+  protected override compileUnwrappedIdentifier(node: IdentifierNode) {
+    this.append(this.sanitizeIdentifier(toSqlName(node.name)));
+  }
+
+  protected override visitBinaryOperation(node: BinaryOperationNode) {
+    const list = listTest(node);
+    if (!list) return super.visitBinaryOperation(node);
+    this.visitNode(node.leftOperand);
+    this.append(list.negated ? ' <> all(' : ' = any(');
+    this.appendValue(list.values);
+    this.append(')');
+  }
+}

@@ -1,0 +1,39 @@
+export default /* sql */ `
+create table departments (
+  company_id string not null references companies (id),
+  id string not null,
+  name string not null,
+  name_key string not null,
+  primary key (company_id, id),
+  unique (company_id, name_key)
+);
+
+create table users (
+  company_id string not null references companies (id),
+  id string not null,
+  full_name string not null,
+  sort_name string not null,
+  employee_code string not null,
+  code_key string not null,
+  email string,
+  phone string,
+  avatar_key string,
+  job_title string,
+  role string not null check (role in ('employee', 'manager', 'hr_admin', 'leadership')),
+  department_id string not null,
+  manager_id string,
+  status string not null check (status in ('active', 'disabled')),
+  start_date string,
+  last_day string,
+  attendance_exempt boolean not null default false,
+  created_at instant not null,
+  primary key (company_id, id),
+  unique (company_id, code_key),
+  unique (company_id, email),
+  foreign key (company_id, department_id) references departments (company_id, id),
+  foreign key (company_id, manager_id) references users (company_id, id)
+);
+create index users_by_name on users (company_id, sort_name, id);
+create index users_by_manager on users (company_id, manager_id);
+create index users_by_department on users (company_id, department_id, sort_name, id);
+`;

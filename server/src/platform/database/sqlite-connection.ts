@@ -1,0 +1,61 @@
+import type Sqlite from 'better-sqlite3';
+import { LRUCache } from 'lru-cache';
+import type { Connection, Outcome } from './engine';
+import { toCodeName } from './names';
+
+type Runner = (parameters: unknown[]) => Outcome;
+
+// SQLite has neither type, so such columns are known by how they were declared.
+const decoders: Record<string, (stored: unknown) => unknown> = {
+  boolean: Boolean,
+  json: (stored) => JSON.parse(String(stored)) as unknown,
+};
+
+function encode(value: unknown) {
+  if (typeof value === 'boolean') return value ? 1n : 0n;
+  // A plain number is bound as a float, which would turn integer division into real division.
+  if (Number.isSafeInteger(value)) return BigInt(value as number);
+  return Array.isArray(value) ? JSON.stringify(value) : value;
+}
+
+function prepare(database: Sqlite.Database, sql: string): Runner {
+  const statement = database.prepare<unknown[], unknown[]>(sql);
+  if (!statement.reader) {
+    return (parameters) => ({ rows: [], changed: statement.run(parameters).changes });
+  }
+
+  const columns = statement.columns().map(({ name, type }, index) => ({
+    index,
+    name: toCodeName(name),
+    decode: decoders[type?.toLowerCase() ?? ''],
+  }));
+  const toRow = (values: unknown[]) => {
+    const row: Record<string, unknown> = {};
+    for (const { index, name, decode } of columns) {
+      const value = values[index];
+      row[name] = decode && value !== null ? decode(value) : value;
+    }
+    return row;
+  };
+  statement.raw(true);
+  return (parameters) => {
+    const rows = statement.all(parameters).map(toRow);
+    return { rows, changed: statement.readonly ? 0 : rows.length };
+  };
+}
+
+export interface SqliteConnection extends Connection {
+  runNow(sql: string): void;
+}
+
+export function sqliteConnection(database: Sqlite.Database): SqliteConnection {
+  const runners = new LRUCache<string, Runner>({
+    max: 1000,
+    memoMethod: (sql) => prepare(database, sql),
+  });
+  return {
+    run: async ({ sql, parameters }) => runners.memo(sql)(parameters.map(encode)),
+    script: async (sql) => void database.exec(sql),
+    runNow: (sql) => void runners.memo(sql)([]),
+  };
+}

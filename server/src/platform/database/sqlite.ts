@@ -1,0 +1,91 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import Sqlite from 'better-sqlite3';
+import { SqliteAdapter } from 'kysely';
+import { SqliteCompiler } from './compilers';
+import { lend, type Connection, type Engine } from './engine';
+import { sqliteConnection } from './sqlite-connection';
+
+const MAX_WRITES_PER_COMMIT = 256;
+const OPTIMIZE_EVERY_MS = 10 * 60_000;
+
+interface Write {
+  work(connection: Connection): Promise<unknown>;
+  resolve(result: unknown): void;
+  reject(error: unknown): void;
+}
+
+/** `file` may be `:memory:`. */
+export function openSqlite(file: string): Engine {
+  const writing = new Sqlite(file);
+  writing.pragma('journal_mode = WAL');
+  writing.pragma('synchronous = FULL');
+  writing.pragma('foreign_keys = ON');
+  writing.pragma('temp_store = MEMORY');
+  const reading = writing.memory ? writing : new Sqlite(file, { readonly: true });
+  const writer = sqliteConnection(writing);
+
+  const waiting: Write[] = [];
+  let draining: Promise<void> | null = null;
+
+  // The planner's statistics, which it needs more as tables grow.
+  const optimize = () => enqueue((connection) => connection.script('pragma optimize = 0x10012'));
+  const optimizer = setInterval(() => void optimize().catch(() => {}), OPTIMIZE_EVERY_MS).unref();
+
+  function enqueue<Result>(work: (connection: Connection) => Promise<Result>) {
+    return new Promise<Result>((resolve, reject) => {
+      waiting.push({ work, resolve, reject });
+      draining ??= drain();
+    });
+  }
+
+  /** Writes that arrive in one turn of the event loop share a commit, and so one disk sync. */
+  async function drain() {
+    while (waiting.length > 0) {
+      await nextTurn();
+      await commitTogether(waiting.splice(0, MAX_WRITES_PER_COMMIT));
+    }
+    draining = null;
+  }
+
+  async function commitTogether(writes: Write[]) {
+    try {
+      writer.runNow('begin immediate');
+      const answers: (() => void)[] = [];
+      for (const write of writes) answers.push(await attempt(write));
+      writer.runNow('commit');
+      for (const answer of answers) answer();
+    } catch (error) {
+      if (writing.inTransaction) writer.runNow('rollback');
+      for (const write of writes) write.reject(error);
+    }
+  }
+
+  async function attempt(write: Write) {
+    writer.runNow('savepoint write');
+    try {
+      const result = await lend(writer, (connection) => write.work(connection));
+      writer.runNow('release write');
+      return () => write.resolve(result);
+    } catch (error) {
+      // After a full disk or an I/O error, SQLite has dropped the whole transaction.
+      if (!writing.inTransaction) throw error;
+      writer.runNow('rollback to write');
+      writer.runNow('release write');
+      return () => write.reject(error);
+    }
+  }
+
+  return {
+    name: 'sqlite',
+    compiler: new SqliteCompiler(),
+    adapter: new SqliteAdapter(),
+    reader: sqliteConnection(reading),
+    transaction: enqueue,
+    async close() {
+      clearInterval(optimizer);
+      await draining;
+      reading.close();
+      writing.close();
+    },
+  };
+}

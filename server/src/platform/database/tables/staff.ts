@@ -1,0 +1,33 @@
+import type { CalendarDate, Instant } from '@allone/domain/calendar';
+import type { Role } from '@allone/domain/permissions';
+import type { Generated } from 'kysely';
+
+export interface StaffTables {
+  departments: {
+    id: string;
+    name: string;
+    /** The name in lower case, which is unique. */
+    nameKey: string;
+  };
+  users: {
+    id: string;
+    fullName: string;
+    /** The name without case or accents. */
+    sortName: string;
+    employeeCode: string;
+    /** The code in lower case, which is unique. */
+    codeKey: string;
+    email: string | null;
+    phone: string | null;
+    avatarKey: string | null;
+    jobTitle: string | null;
+    role: Role;
+    departmentId: string;
+    managerId: string | null;
+    status: 'active' | 'disabled';
+    startDate: CalendarDate | null;
+    lastDay: CalendarDate | null;
+    attendanceExempt: Generated<boolean>;
+    createdAt: Instant;
+  };
+}

@@ -1,0 +1,3 @@
+export type * from './context';
+export { extensionPoint } from './extension-points';
+export * from './feature';

@@ -1,0 +1,32 @@
+import { fastifyCookie } from '@fastify/cookie';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { Visit } from '../features';
+import type { Services } from '../services';
+
+const REFRESH_COOKIE = 'allone_refresh';
+const COOKIE_LIFE_SECONDS = 365 * 24 * 60 * 60;
+
+export function bearerTokenOf({ headers }: FastifyRequest) {
+  return headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+}
+
+export function visitOf(services: Services, request: FastifyRequest, reply: FastifyReply): Visit {
+  const { cookie = '', origin } = request.headers;
+  return {
+    services,
+    bearerToken: bearerTokenOf(request),
+    fromBrowser: origin !== undefined,
+    refreshCookie: fastifyCookie.parse(cookie)[REFRESH_COOKIE],
+    setRefreshCookie(token) {
+      const header = fastifyCookie.serialize(REFRESH_COOKIE, token ?? '', {
+        httpOnly: true,
+        sameSite: 'strict',
+        path: '/api/auth',
+        // The page's own origin tells this rightly behind a proxy too.
+        secure: origin?.startsWith('https:') ?? false,
+        maxAge: token ? COOKIE_LIFE_SECONDS : 0,
+      });
+      reply.header('set-cookie', header);
+    },
+  };
+}

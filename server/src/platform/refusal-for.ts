@@ -1,0 +1,15 @@
+import { violationOf } from './database/violations';
+import { conflict, notFound, Refusal } from './errors';
+import type { Log } from './log';
+
+/** What the caller is told of an error. Anything unforeseen is logged, and its details kept back. */
+export function refusalFor(error: unknown, log: Pick<Log, 'error'>, where: string): Refusal {
+  if (error instanceof Refusal) return error;
+
+  const violation = violationOf(error);
+  if (violation === 'duplicate') return conflict('already_exists', 'This already exists');
+  if (violation === 'missingReference') return notFound('Something that this refers to was');
+
+  log.error({ err: error, where }, 'request failed');
+  return new Refusal(500, 'server_error', 'Something went wrong on the server. Try again');
+}

@@ -1,0 +1,50 @@
+type Member = readonly [fullName: string, jobTitle: string, email?: string];
+
+/** Invented people. The first in each department is its manager. */
+export const departments: Record<string, [Member, ...Member[]]> = {
+  Sales: [
+    ['Lina Okafor', 'Head of sales', 'manager@demo.example'],
+    ['Nguyễn Minh Đức', 'Account executive', 'employee@demo.example'],
+    ['Sofia Álvarez', 'Account executive'],
+    ['Tom Becker', 'Export sales'],
+    ['Phạm Ngọc Ánh', 'Customer care'],
+    ['Priya Raman', 'Marketing lead'],
+    ['王小明', 'Designer'],
+  ],
+  Finance: [
+    ['Daniel Cho', 'Finance manager'],
+    ['Võ Thị Lan', 'Accountant'],
+    ['Amira Haddad', 'Payroll officer'],
+    ['Jonas Lindqvist', 'Buyer'],
+  ],
+  Factory: [
+    ['Lê Văn Hùng', 'Plant manager'],
+    ['Bùi Quang Huy', 'Line lead'],
+    ['Carlos Mendes', 'Line lead'],
+    ['Đặng Thị Mai', 'Line lead'],
+    ['Emeka Nwosu', 'Machine operator'],
+    ['Fatima Zahra', 'Quality inspector'],
+    ['Hoàng Gia Bảo', 'Machine operator'],
+    ['Ivan Petrov', 'Maintenance technician'],
+    ['Kenji Sato', 'Tea blender'],
+    ['Lý Thanh Tâm', 'Packer'],
+    ['Maria Santos', 'Packer'],
+    ['Ngô Đình Khoa', 'Forklift driver'],
+    ['Omar Farouk', 'Machine operator'],
+    ['Rosa Quispe', 'Packer'],
+    ['Samuel Adeyemi', 'Warehouse keeper'],
+    ['Trịnh Hải Yến', 'Quality inspector'],
+    ['Wanjiru Kamau', 'Packer'],
+    ['Yusuf Demir', 'Machine operator'],
+  ],
+  Shops: [
+    ['Grace Tan', 'Retail manager'],
+    ['Anna Kowalska', 'Shop assistant'],
+    ['Ben Carter', 'Barista'],
+    ['Chloé Martin', 'Shop assistant'],
+    ['Dương Mỹ Linh', 'Barista'],
+    ['Min-jun Park', 'Shop assistant'],
+    ['Noor Rahman', 'Barista'],
+    ['Zoe Mitchell', 'Shop assistant'],
+  ],
+};
