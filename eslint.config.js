@@ -66,6 +66,6 @@ export default defineConfig(
       'max-lines': ['error', 300],
     },
   },
-  { files: ['**/*.test.*'], rules: { 'max-lines': 'off' } },
+  { files: ['**/*.{test,spec}.*'], rules: { 'max-lines': 'off' } },
   restrictions,
 );

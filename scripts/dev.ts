@@ -1,8 +1,10 @@
 // npm run dev -- [options of `expo start`]
+import type { ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer, type IncomingMessage } from 'node:http';
 import getPort from 'get-port';
 import { createProxyServer } from 'http-proxy-3';
+import { build } from 'tsdown';
 import { EXPO_ENV } from './lib/expo';
 import { freePort } from './lib/ports';
 import { fromRoot } from './lib/root';
@@ -26,6 +28,28 @@ function createFrontDoor(serverPort: number, expoPort: number) {
   });
 }
 
+/** Runs a bundle rather than the source, so that workers are found as they are in a release. */
+async function serveWithReload(port: number) {
+  const outDir = fromRoot('.cache/dev');
+  let server: ChildProcess | undefined;
+  const stopServer = async () => server && (await stop(server));
+  await build({
+    watch: true,
+    outDir,
+    clean: [`${outDir}/*`],
+    logLevel: 'warn',
+    async onSuccess(_config, superseded) {
+      await stopServer();
+      if (superseded.aborted) return;
+      server = start(process.execPath, [`${outDir}/allone.js`, 'serve', '--sample'], {
+        env: { PORT: `${port}`, HOST: '127.0.0.1' },
+        stdio: ['ignore', 'inherit', 'inherit'],
+      });
+    },
+  });
+  return stopServer;
+}
+
 await main(async (args) => {
   const { PORT = '4000', HOST = '127.0.0.1' } = process.env;
   const serverPort = await freePort();
@@ -36,11 +60,7 @@ await main(async (args) => {
     throw new Failure(`Cannot listen on ${HOST}:${PORT}. Set PORT to a free port.`);
   });
 
-  const server = start(
-    'tsx',
-    ['watch', '--clear-screen=false', 'server/src/cli/main.ts', 'serve', '--sample'],
-    { env: { PORT: `${serverPort}`, HOST: '127.0.0.1' }, stdio: ['ignore', 'inherit', 'inherit'] },
-  );
+  const stopServer = await serveWithReload(serverPort);
   const reach = HOST === '127.0.0.1' ? '--localhost' : '--lan';
   const expo = start('expo', ['start', '--port', `${expoPort}`, ...args, reach], {
     cwd: fromRoot('mobile'),
@@ -49,7 +69,7 @@ await main(async (args) => {
   });
   console.log(`\nOpen http://${HOST}:${PORT}, which serves both the app and the API.\n`);
 
-  const endedWell = await Promise.race([succeeded(server), succeeded(expo)]);
-  await Promise.all([stop(server), stop(expo)]);
+  const endedWell = await succeeded(expo);
+  await stopServer();
   process.exit(endedWell ? 0 : 1);
 });

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, request, type Page } from '@playwright/test';
 import { omit } from 'es-toolkit';
-import { accounts as text } from '../../mobile/src/text/en/accounts';
 
 export interface Credentials {
   companyCode: string;
@@ -31,8 +30,8 @@ export async function signedInStorage(origin: string, credentials: Credentials) 
 
 /** Fills in the real form. It does not wait, so the test can expect a refusal too. */
 export async function submitSignInForm(page: Page, credentials: Credentials) {
-  await page.getByLabel(text.companyCode, { exact: true }).fill(credentials.companyCode);
+  await page.getByLabel('Company code', { exact: true }).fill(credentials.companyCode);
   await page.getByLabel('ID or e-mail', { exact: true }).fill(credentials.login);
-  await page.getByLabel(text.password, { exact: true }).fill(credentials.password);
-  await page.getByRole('button', { name: text.signIn, exact: true }).click();
+  await page.getByLabel('Password', { exact: true }).fill(credentials.password);
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
 }

@@ -1,6 +1,8 @@
-import { readFile, writeFile } from 'node:fs/promises';
+import { readFile, stat, writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+import { sum } from 'es-toolkit';
 import { glob } from 'tinyglobby';
 
 const COMPRESSIBLE = '**/*.{html,js,mjs,css,json,svg,ico,ttf,wasm,webmanifest}';
@@ -16,4 +18,13 @@ async function compressFile(file: string) {
 export async function compressFolder(folder: string) {
   const files = await glob(COMPRESSIBLE, { cwd: folder, absolute: true });
   await Promise.all(files.map(compressFile));
+}
+
+/** The compressed size of the scripts that the page loads whichever screen is opened. */
+export async function sharedScriptKilobytes(folder: string, extension: 'br' | 'gz') {
+  const page = await readFile(path.join(folder, 'index.html'), 'utf8');
+  const sizes = [...page.matchAll(/<script src="([^"]+)"/g)].map(
+    async ([, script]) => (await stat(path.join(folder, `${script}.${extension}`))).size,
+  );
+  return Math.round(sum(await Promise.all(sizes)) / 1000);
 }

@@ -6,7 +6,7 @@ import { EXPO_ENV } from '../lib/expo';
 import { fingerprint } from '../lib/fingerprint';
 import { fromRoot } from '../lib/root';
 import { runQuietly } from '../lib/run';
-import { compressFolder } from './compress';
+import { compressFolder, sharedScriptKilobytes } from './compress';
 import { writeServiceWorker } from './service-worker';
 import { buildIfStale } from './stamps';
 
@@ -44,7 +44,12 @@ async function exportWeb(mode: WebMode) {
     });
     await rm(path.join(folder, 'metadata.json'), { force: true });
     await writeServiceWorker(folder);
-    if (mode === 'release') await compressFolder(folder);
+    if (mode === 'release') {
+      await compressFolder(folder);
+      const brotli = await sharedScriptKilobytes(folder, 'br');
+      const gzip = await sharedScriptKilobytes(folder, 'gz');
+      console.log(`Every screen loads ${brotli} kB of scripts with Brotli, ${gzip} kB with gzip.`);
+    }
 
     await mkdir(path.dirname(WEB_FOLDER), { recursive: true });
     if (existsSync(WEB_FOLDER)) await rename(WEB_FOLDER, path.join(scratch, 'old'));

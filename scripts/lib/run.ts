@@ -8,13 +8,16 @@ export class Failure extends Error {}
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
 const running = new Set<ChildProcess>();
+let interrupted = false;
 
 function stopRunning() {
+  interrupted = true;
   for (const child of running) child.kill('SIGTERM');
 }
 
 /** Starts a program in the repository's root. A signal that stops this script stops it too. */
 export function start(command: string, args: string[], options: SpawnOptions = {}): ChildProcess {
+  if (interrupted) throw new Failure('Interrupted.');
   const child = spawn(command, args, {
     cwd: ROOT,
     stdio: 'inherit',
