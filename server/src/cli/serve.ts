@@ -1,8 +1,7 @@
 import { once } from 'node:events';
-import { createRequire } from 'node:module';
-import { dirname, join } from 'node:path';
 import { Command } from 'commander';
 import { listen } from '#app/listen';
+import { builtWebApp } from '#platform/built-files';
 import { withApp } from './with-app';
 
 export const serveCommand = new Command('serve')
@@ -12,7 +11,7 @@ export const serveCommand = new Command('serve')
     withApp(async (app) => {
       const stopped = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
       const signIns = sample && (await (await import('#sample/index')).prepareSample(app));
-      const server = await listen(app, webRoot());
+      const server = await listen(app, builtWebApp);
       console.log(`AllOne is serving at ${server.url}`);
       if (signIns) console.log(signIns);
 
@@ -20,8 +19,3 @@ export const serveCommand = new Command('serve')
       await server.close();
     }),
   );
-
-function webRoot() {
-  const manifest = createRequire(import.meta.url).resolve('allone/package.json');
-  return join(dirname(manifest), 'dist', 'web');
-}
