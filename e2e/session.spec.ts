@@ -105,7 +105,7 @@ test('signing out in one tab signs out the others', async ({ company, signIn }) 
 test('a mistyped password is named, and signs nobody out', async ({ server, company, signIn }) => {
   const { credentials } = company.hr;
   const page = await signIn(company.hr, { path: '/change-password' });
-  const current = page.getByLabel('Current password', { exact: true });
+  const current = page.getByLabel('Old password', { exact: true });
   await current.fill('not my password');
   await page.getByLabel('New password', { exact: true }).fill('something else');
   await page.getByLabel('Repeat it', { exact: true }).fill('something else');

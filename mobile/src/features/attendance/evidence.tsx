@@ -7,7 +7,7 @@ import { Row } from '@/ui/row';
 import type { Whereabouts } from './use-whereabouts';
 
 /** The map, and the same facts as text. */
-export function Evidence({ eligibility, position: { fix }, wifi }: Whereabouts) {
+export function Evidence({ eligibility, position: { fix }, wifi, onlySite }: Whereabouts) {
   const { site, distanceM, allowed } = eligibility;
   const unknown = t('attendance.unknown');
   const accuracy =
@@ -17,7 +17,7 @@ export function Evidence({ eligibility, position: { fix }, wifi }: Whereabouts) 
 
   return (
     <Group>
-      {(site ?? fix) && <SiteMap site={site} position={fix} />}
+      <SiteMap site={site ?? onlySite} position={fix} />
       {site && (
         <Row title={t(allowed ? 'attendance.site' : 'attendance.nearestSite')} value={site.name} />
       )}

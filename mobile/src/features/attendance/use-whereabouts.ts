@@ -13,7 +13,10 @@ export function useWhereabouts(sites: Site[]) {
   const mock = isSimulator || (position.fix?.mocked ?? null);
   const evidence = { position: position.fix, wifiName: wifi?.name ?? null, mock: mock === true };
 
-  return { position, wifi, mock, eligibility: judgeEligibility(evidence, sites) };
+  // With one site, the map can show it before there is a position.
+  const onlySite = sites.length === 1 ? (sites[0] ?? null) : null;
+
+  return { position, wifi, mock, onlySite, eligibility: judgeEligibility(evidence, sites) };
 }
 
 export type Whereabouts = ReturnType<typeof useWhereabouts>;

@@ -1,5 +1,5 @@
 import type { Site } from '@allone/domain/sites';
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 
@@ -12,7 +12,7 @@ import { List } from '@/ui/list';
 import { Loaded } from '@/ui/loaded';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
-import { SplitView } from '@/ui/split-view';
+import { SplitView, useOpenDetail } from '@/ui/split-view';
 
 export function SitesLayout() {
   return (
@@ -24,7 +24,8 @@ export function SitesLayout() {
 
 function SiteList() {
   const sites = useApiQuery('GET /sites');
-  const add = { label: t('sites.add'), onPress: () => router.navigate('/sites/new') };
+  const open = useOpenDetail();
+  const add = { label: t('sites.add'), onPress: () => open('/sites/new') };
 
   return (
     <Screen title={t('sites.title')} back="/more" actions={[{ ...add, icon: Plus }]} scroll={false}>
@@ -53,6 +54,7 @@ function SiteList() {
 
 function SiteRow({ site }: { site: Site }) {
   const href = `/sites/${site.id}` as const;
+  const open = useOpenDetail();
   const selected = usePathname() === href;
   const radius = t('sites.radiusSummary', { radius: formatDistance(site.radiusM) });
   const count = site.wifiNames.length;
@@ -64,7 +66,7 @@ function SiteRow({ site }: { site: Site }) {
       title={site.name}
       subtitle={count > 0 ? `${radius} · ${t('sites.networks', { count })}` : radius}
       selected={selected}
-      onPress={() => router.navigate(href)}
+      onPress={() => open(href)}
     />
   );
 }

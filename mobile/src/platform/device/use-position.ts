@@ -1,4 +1,5 @@
 import { SECOND } from '@allone/domain/calendar';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { onForegroundChange } from './foreground';
@@ -13,10 +14,11 @@ export type Position =
 
 const asking: Position = { status: 'asking', fix: null };
 
-/** Follows the device's position while mounted. Nobody is tracked at other times. */
+/** Follows the device's position while the screen is in view. Nobody is tracked at other times. */
 export function usePosition(): Position & { retry: () => void } {
   const [position, setPosition] = useState<Position>(asking);
   const [attempt, setAttempt] = useState(0);
+  const focused = useIsFocused();
 
   function retry() {
     setPosition(asking);
@@ -26,7 +28,11 @@ export function usePosition(): Position & { retry: () => void } {
   // The person may be back from Settings, or somewhere else altogether.
   useEffect(() => onForegroundChange((active) => active && retry()), []);
 
+  // A screen stays mounted below the next one, and its fix would be old on return.
+  useEffect(() => () => setPosition(asking), [focused]);
+
   useEffect(() => {
+    if (!focused) return;
     let timer: ReturnType<typeof setTimeout> | undefined;
     const after = (delay: number, action: () => void) => {
       clearTimeout(timer);
@@ -52,7 +58,7 @@ export function usePosition(): Position & { retry: () => void } {
       clearTimeout(timer);
       stop();
     };
-  }, [attempt]);
+  }, [attempt, focused]);
 
   return { ...position, retry };
 }

@@ -14,6 +14,8 @@ export function createAccountStore<State extends object>(name: string, initial: 
       name,
       storage: createJSONStorage(() => accountStorage),
       skipHydration: true,
+      // Not over the current state, which a late write by the last person may have touched.
+      merge: (saved) => ({ ...initial, ...(saved as Partial<State> | undefined) }),
     }),
   );
   onSignIn(() => store.persist.rehydrate());

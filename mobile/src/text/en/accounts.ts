@@ -14,7 +14,7 @@ export const accounts = {
   welcome: 'Welcome, {{name}}. Replace your temporary password with one that only you know.',
   changePassword: 'Change password',
   temporaryPassword: 'Temporary password',
-  currentPassword: 'Current password',
+  currentPassword: 'Old password',
   newPassword: 'New password',
   repeatPassword: 'Repeat it',
   passwordRule: 'Use at least 8 characters.',

@@ -1,0 +1,38 @@
+import { QueryObserver } from '@tanstack/react-query';
+
+import { markStale, queryClient } from './client';
+
+afterEach(() => queryClient.clear());
+
+test.each([
+  ['/me', undefined, '/me', true],
+  ['/me/devices', undefined, '/me', true],
+  ['/media', undefined, '/me', false],
+  ['/sites', undefined, '/sites/1', false],
+  ['/sites', undefined, '/', true],
+  ['/home', ['/tasks'], '/tasks/1', true],
+  ['/home', ['/tasks'], '/sites', false],
+])(
+  '%s, also made from %j, after a change to %s is stale: %s',
+  async (path, alsoStaleOn, changed, stale) => {
+    await queryClient.fetchQuery({ queryKey: [path], queryFn: () => 1, meta: { alsoStaleOn } });
+    await markStale([changed]);
+
+    expect(queryClient.getQueryState([path]).isInvalidated).toBe(stale);
+  },
+);
+
+test('a reply that was on its way during a change is fetched again', async () => {
+  let stored = 'before';
+  const observer = new QueryObserver(queryClient, {
+    queryKey: ['/sites'],
+    queryFn: async () => stored,
+  });
+  const stop = observer.subscribe(() => undefined);
+
+  stored = 'after';
+  await markStale(['/sites']);
+
+  expect(observer.getCurrentResult().data).toBe('after');
+  stop();
+});
