@@ -4,7 +4,7 @@ import { main, run } from './lib/run';
 import { runSteps, type Step } from './lib/steps';
 
 function script(name: string, ...args: string[]): Step {
-  return { name, command: ['npm', 'run', '--silent', name, '--', ...args] };
+  return { name, command: ['npm', 'run', name, '--', ...args] };
 }
 
 await main(async () => {
@@ -22,5 +22,5 @@ await main(async () => {
   await runSteps(steps, Math.ceil(availableParallelism() / 2));
 
   // The browser has the machine to itself, and is given the release build that users get.
-  await run('npm', ['run', '--silent', 'test:e2e']);
+  await run('npm', ['run', 'test:e2e']);
 });
