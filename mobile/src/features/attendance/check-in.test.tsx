@@ -1,0 +1,57 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+import { openSettings } from 'expo-linking';
+
+import { openApp, press, signInThroughForm, withServer } from '@/testing/app';
+import { phone } from '@/testing/phone';
+
+const server = withServer();
+
+async function openCheckIn(prepare) {
+  const site = await server.addOffice();
+  const worker = await server.hire();
+  prepare(site);
+  openApp();
+  await signInThroughForm(worker.credentials);
+  await press('Check in');
+  const records = async () => (await server.call(worker.id, 'GET /attendance/records')).items;
+  return { worker, records };
+}
+
+test('acceptance 4: on a listed Wi-Fi with no GPS fix, check-in succeeds by Wi-Fi', async () => {
+  const { worker, records } = await openCheckIn(
+    (site) => (phone.wifi = { ssid: site.wifiNames[0] }),
+  );
+  await screen.findByText('Confirmed by the Wi-Fi network.');
+  await press('Check in');
+
+  await screen.findByRole('button', { name: 'Check out' });
+  expect(await records()).toMatchObject([{ method: 'wifi', lat: null }]);
+
+  // The token is in the keychain alone, and the password is nowhere.
+  const [token] = phone.keychain.values();
+  const stored = String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  expect(token).toMatch(/^eyJ/);
+  expect(stored).not.toContain(token);
+  expect(stored).not.toContain(worker.credentials.password);
+});
+
+test('a mock location blocks check-in, even on the listed Wi-Fi', async () => {
+  const { records } = await openCheckIn(({ lat, lng, wifiNames: [ssid] }) => {
+    phone.fix = { lat, lng, accuracyM: 5, mocked: true };
+    phone.wifi = { ssid };
+  });
+  await screen.findByText('Mock location detected');
+  expect(screen.getByRole('button', { name: 'Check in' })).toBeDisabled();
+  expect(await records()).toEqual([]);
+});
+
+test('a denied permission is explained, with a link to Settings', async () => {
+  await openCheckIn(() => {
+    phone.permission = { status: 'denied', granted: false };
+    phone.wifi = { ssid: null };
+  });
+  await screen.findByText('Location permission is needed');
+  await press('Open Settings');
+  expect(openSettings).toHaveBeenCalled();
+});

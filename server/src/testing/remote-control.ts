@@ -1,0 +1,44 @@
+import type { RouteName, Sent } from '@allone/domain/contract';
+import type { TestRequest } from './api-client';
+import { addOffice } from './places';
+import { startTestServer } from './test-server';
+
+// A test server in a process of its own, for the phone's tests: Jest cannot load the server.
+
+const server = await startTestServer();
+const company = await server.createCompany();
+const people = new Map([[company.hr.id, company.hr]]);
+
+const commands = {
+  describe: () => ({
+    url: server.url,
+    hr: { id: company.hr.id, credentials: company.hr.credentials },
+  }),
+  setClock: (time: string) => server.clock.set(time),
+  addOffice: (fields?: object) => addOffice(company, fields),
+  call: (personId: string, name: RouteName, request?: TestRequest) =>
+    people.get(personId)?.call(name, request),
+  async hire(fields?: Partial<Sent<'POST /users', 'body'>>) {
+    const person = await company.hire(fields);
+    people.set(person.id, person);
+    return { id: person.id, credentials: person.credentials };
+  },
+};
+
+interface Command {
+  number: number;
+  name: keyof typeof commands;
+  args: unknown[];
+}
+
+async function obey({ number, name, args }: Command) {
+  try {
+    const command = commands[name] as (...args: unknown[]) => unknown;
+    process.send?.({ number, result: await command(...args) });
+  } catch (error) {
+    process.send?.({ number, error: String(error) });
+  }
+}
+
+process.on('message', (command: Command) => void obey(command));
+process.on('disconnect', () => void server.close().then(() => process.exit()));
