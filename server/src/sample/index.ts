@@ -2,12 +2,27 @@ import type { App } from '#app/open-app';
 import { randomPassword } from '#platform/auth/passwords';
 import { storedSetting } from '#platform/stored-settings';
 import { addAttendance } from './attendance';
+import { addChat } from './chat';
 import { createSampleCompany, SAMPLE_CODE, signInsByRole } from './company';
+import { addDocuments } from './documents';
+import { addFeed } from './feed';
+import { addLibrary } from './library';
 import { sampleOf, type Sample } from './sample';
+import { addShifts } from './shifts';
 import { addSites } from './sites';
+import { addTasks } from './tasks';
 
 /** Each runs at every start, and adds only what is missing up to the present moment. */
-const parts: ((sample: Sample) => Promise<void>)[] = [addSites, addAttendance];
+const parts: ((sample: Sample) => Promise<void>)[] = [
+  addSites,
+  addShifts,
+  addAttendance,
+  addChat,
+  addTasks,
+  addFeed,
+  addDocuments,
+  addLibrary,
+];
 
 /** Creates the sample company on an empty SQLite store, and describes how to sign in to it. */
 export async function prepareSample({ database, services }: App) {

@@ -1,2 +1,3 @@
 export { CheckInCard } from './check-in-card';
 export { HistoryRow } from './history-row';
+export { useAttendancePlaces } from './places';

@@ -1,1 +1,2 @@
 export { DashboardTile } from './dashboard-tile';
+export { useDashboardPlaces } from './places';

@@ -1,7 +1,21 @@
+import { useChatBackground } from '@/features/chat';
+import { useCommentBackground } from '@/features/comments';
+import { useLibraryBackground } from '@/features/library';
+import { useMediaBackground } from '@/features/media';
+import { useNotificationBackground } from '@/features/notifications';
+import { useShiftBackground } from '@/features/shifts';
+import { useTaskBackground } from '@/features/tasks';
 import { useFreshData } from '@/platform/query';
 
-/** The hooks that run for as long as somebody is signed in, whatever the screen. One a line. */
+/** The hooks that run for as long as somebody is signed in, whatever the screen. */
 export function Background() {
   useFreshData();
+  useChatBackground();
+  useCommentBackground();
+  useLibraryBackground();
+  useMediaBackground();
+  useNotificationBackground();
+  useShiftBackground();
+  useTaskBackground();
   return null;
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
 
 import { askToSignOut } from '@/features/accounts';
+import { placeSections, type Place } from '@/features/shell';
 import { t } from '@/text';
 import { Badge } from '@/ui/badge';
 import { Group } from '@/ui/group';
@@ -12,7 +13,7 @@ import { Text } from '@/ui/text';
 import { ROW_HEIGHT } from '@/ui/theme/metrics';
 
 import { AccountCard } from './account-card';
-import { sections, usePlaces, type Place } from './places';
+import { usePlaces } from './places';
 import { ThemeRow } from './theme-row';
 
 const sectionTones = { work: 'brand', company: 'info', admin: 'warning' } as const;
@@ -23,7 +24,7 @@ export function MoreScreen() {
   return (
     <Screen title={t('shell.more')} back={false}>
       <AccountCard />
-      {sections.map((section) => (
+      {placeSections.map((section) => (
         <Menu
           key={section}
           section={section}

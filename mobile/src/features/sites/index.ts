@@ -1,2 +1,3 @@
 export { PositionNotice } from './position-notice';
 export { SiteMap } from './site-map';
+export { useSitePlaces } from './places';

@@ -1,0 +1,3 @@
+import type { RouteTable } from '../wire';
+
+export const operationRoutes = {} satisfies RouteTable;

@@ -1,0 +1,1 @@
+export { useApprovalPlaces } from './places';

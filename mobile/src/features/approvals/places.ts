@@ -1,0 +1,5 @@
+import type { Place } from '@/features/shell';
+
+export function useApprovalPlaces(): Place[] {
+  return [];
+}

@@ -1,0 +1,1 @@
+export { useAuditPlaces } from './places';

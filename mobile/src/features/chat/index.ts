@@ -1,0 +1,1 @@
+export { useChatBackground } from './background';

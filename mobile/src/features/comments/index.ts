@@ -1,0 +1,1 @@
+export { useCommentBackground } from './background';

@@ -1,0 +1,1 @@
+export { useCompanyPlaces } from './places';

@@ -1,0 +1,1 @@
+export { useDocumentPlaces } from './places';

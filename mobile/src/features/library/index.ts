@@ -1,0 +1,2 @@
+export { useLibraryPlaces } from './places';
+export { useLibraryBackground } from './background';

@@ -1,0 +1,1 @@
+export { useMediaBackground } from './background';

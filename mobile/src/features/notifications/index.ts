@@ -1,0 +1,1 @@
+export { useNotificationBackground } from './background';

@@ -1,0 +1,2 @@
+export { useShiftPlaces } from './places';
+export { useShiftBackground } from './background';

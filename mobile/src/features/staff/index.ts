@@ -1,0 +1,1 @@
+export { useStaffPlaces } from './places';

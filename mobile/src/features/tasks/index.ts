@@ -1,0 +1,1 @@
+export { useTaskBackground } from './background';

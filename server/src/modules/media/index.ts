@@ -1,0 +1,3 @@
+import type { Feature } from '#platform/features/index';
+
+export const mediaFeature: Feature = {};

@@ -1,0 +1,1 @@
+export type ShiftTables = Record<never, never>;

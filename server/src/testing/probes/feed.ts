@@ -1,0 +1,3 @@
+import type { Probes } from './probe';
+
+export const feedProbes: Probes = {};
