@@ -1,1 +1,3 @@
-export type SearchTables = Record<never, never>;
+export interface SearchTables {
+  searchTerms: { shelf: string; term: string; recordId: string };
+}
