@@ -1,1 +1,3 @@
-export const outbox = {} as const;
+export const outbox = {
+  notSaved: 'This could not be saved on the device. Free some space and try again.',
+} as const;
