@@ -1,6 +1,16 @@
 import { z } from 'zod';
 import { roles } from '../permissions';
-import { clearable, date, id, listOf, pageQuery, requiredText, type RouteTable } from '../wire';
+import {
+  clearable,
+  date,
+  id,
+  listOf,
+  pageQuery,
+  queryFlag,
+  requiredText,
+  text,
+  type RouteTable,
+} from '../wire';
 
 export const user = z.object({
   id,
@@ -51,13 +61,29 @@ export const userFields = z.object({
   attendanceExempt: z.boolean().optional(),
 });
 
+export const userFilter = z.object({
+  /** The beginnings of words in a name, job title, code or e-mail address. */
+  search: text(100).optional(),
+  departmentId: id.optional(),
+  role: z.enum(roles).optional(),
+  /** Only HR sees people who have left. */
+  status: user.shape.status.optional(),
+  /** Only the caller and everyone below them. */
+  team: queryFlag.optional(),
+});
+export type UserFilter = z.infer<typeof userFilter>;
+
 export const department = z.object({ id, companyId: id, name: z.string() });
 export type Department = z.infer<typeof department>;
 
 export const departmentFields = z.object({ name: requiredText(80) });
 
 export const staffRoutes = {
-  'GET /users': { summary: 'List people by name', query: pageQuery, reply: listOf(user) },
+  'GET /users': {
+    summary: 'List people by name',
+    query: pageQuery.extend(userFilter.shape),
+    reply: listOf(user),
+  },
   'GET /users/:id': { summary: 'One person', reply: user },
   'POST /users': {
     summary: 'Create an account. Its temporary password is shown only in this reply',

@@ -1,1 +1,6 @@
+export { DepartmentField } from './pickers/department-field';
+export { PeopleSheet } from './pickers/people-sheet';
+export { PersonField } from './pickers/person-field';
+export { nameOf, PersonAvatar, PersonRow } from './person-row';
 export { useStaffPlaces } from './places';
+export { useDepartments } from './use-departments';

@@ -1,1 +1,4 @@
-export const staff = {} as const;
+export const staff = {
+  nameOfLeaver: '{{name}} (left)',
+  search: 'Search people',
+} as const;

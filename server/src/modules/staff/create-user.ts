@@ -5,6 +5,7 @@ import { saveCredentials } from '#platform/auth/index';
 import type { Db } from '#platform/database/index';
 import type { Change, Input } from '#platform/features/index';
 import { newId } from '#platform/ids';
+import { staffChanges } from './extension-points';
 import { findUserByLogin, loginKey, presentUser, requireUser } from './user-queries';
 import { checkUser, lockStaffList } from './user-rules';
 
@@ -39,8 +40,11 @@ export async function createUser(change: Change, { body }: Pick<Input<'POST /use
 
   const { id, ...after } = fields;
   await audit(change, { action: 'user.created', subject: { id, name: fields.fullName }, after });
+  const user = await requireUser(db, id);
+  for (const react of staffChanges.providers(change))
+    await react(change, [{ before: null, after: user }]);
   change.markStale('everyone', '/users');
-  return { ...presentUser(await requireUser(db, id)), temporaryPassword: password };
+  return { ...presentUser(user), temporaryPassword: password };
 }
 
 /** Unlike the numbers that payroll systems hand out, so that a later import never meets one. */

@@ -9,8 +9,25 @@ import {
 import { getUser, listUsers } from './list-users';
 import { updateUser } from './update-user';
 
-export { isAbove, teamOf } from './reporting-lines';
-export { findUserByLogin, loginKey, presentPerson, presentUser, requireUser } from './user-queries';
+export { activeAdminIds, approversOf, leads, mayDecideFor, maySee } from './authority';
+export {
+  handOver,
+  lastShiftEnd,
+  staffChanges,
+  type HandOverPart,
+  type StaffChange,
+  type StaffRecord,
+} from './extension-points';
+export { isAbove, managersOf, teamOf } from './reporting-lines';
+export {
+  findUserByLogin,
+  loginKey,
+  peopleByIds,
+  presentPerson,
+  presentUser,
+  requireActiveUser,
+  requireUser,
+} from './user-queries';
 export { createDepartment, createUser, requireDepartment, updateUser };
 
 export const staffFeature: Feature = {

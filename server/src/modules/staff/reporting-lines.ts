@@ -1,4 +1,4 @@
-import type { Db } from '#platform/database/index';
+import { prepare, type Db } from '#platform/database/index';
 
 /** A subquery for everyone below a person, at any depth: `where('userId', 'in', teamOf(db, id))`. */
 export function teamOf(db: Db, leaderId: string) {
@@ -19,24 +19,34 @@ export function teamOf(db: Db, leaderId: string) {
     .select('team.id');
 }
 
-/** Whether the leader is above the person, at any depth. */
-export async function isAbove(db: Db, leaderId: string, personId: string) {
-  const found = await db
-    .withRecursive('above(id)', (query) =>
+const findLine = prepare((db, { personId }: { personId: string }) =>
+  db
+    .withRecursive('line(id, managerId, role, status)', (query) =>
       query
         .selectFrom('users')
-        .select('managerId as id')
+        .select(['id', 'managerId', 'role', 'status'])
         .where('id', '=', personId)
         .union(
           query
-            .selectFrom('above')
-            .innerJoin('users', 'users.id', 'above.id')
-            .select('users.managerId as id'),
+            .selectFrom('line')
+            .innerJoin('users', 'users.id', 'line.managerId')
+            .select(['users.id', 'users.managerId', 'users.role', 'users.status']),
         ),
     )
-    .selectFrom('above')
-    .select('id')
-    .where('id', '=', leaderId)
-    .executeTakeFirst();
-  return found !== undefined;
+    .selectFrom('line')
+    .selectAll(),
+);
+
+/** Everyone above a person, nearest first, leavers included. */
+export async function managersOf(db: Db, personId: string) {
+  const line = new Map((await findLine(db, { personId })).map((row) => [row.id, row]));
+  const managerOf = (id: string) => line.get(line.get(id)?.managerId ?? '');
+  const managers = [];
+  for (let next = managerOf(personId); next; next = managerOf(next.id)) managers.push(next);
+  return managers;
+}
+
+/** Whether the leader is above the person, at any depth. */
+export async function isAbove(db: Db, leaderId: string, personId: string) {
+  return (await managersOf(db, personId)).some(({ id }) => id === leaderId);
 }

@@ -2,6 +2,7 @@ import { fold } from '@allone/domain/search';
 import { audit } from '#platform/audit';
 import { accessChanged, endSessionsOf } from '#platform/auth/index';
 import type { Change, Input } from '#platform/features/index';
+import { staffChanges } from './extension-points';
 import { loginKey, presentUser, requireUser } from './user-queries';
 import { checkAnAdminRemains, checkUser, lockStaffList } from './user-rules';
 
@@ -31,6 +32,7 @@ export async function updateUser(
     before,
     after: body,
   });
+  for (const react of staffChanges.providers(change)) await react(change, [{ before, after }]);
   change.markStale('everyone', '/users');
   change.markStale([id], '/me');
   return presentUser(after);

@@ -1,7 +1,8 @@
 import type { Person, User } from '@allone/domain/staff';
+import { compact } from 'es-toolkit';
 import type { InferResult } from 'kysely';
-import type { Db } from '#platform/database/index';
-import { notFound } from '#platform/errors';
+import { prepare, type Db } from '#platform/database/index';
+import { invalid, notFound } from '#platform/errors';
 
 export const selectUsers = (db: Db) =>
   db
@@ -16,6 +17,24 @@ export async function requireUser(db: Db, id: string): Promise<UserRow> {
   const user = await selectUsers(db).where('users.id', '=', id).executeTakeFirst();
   if (!user) throw notFound('Person');
   return user;
+}
+
+/** For somebody named in a request: a 404 if unknown, and an error on the field if they have left. */
+export async function requireActiveUser(db: Db, id: string, field = 'userId'): Promise<UserRow> {
+  const user = await requireUser(db, id);
+  if (user.status === 'disabled') throw invalid(field, `${user.fullName} has left`);
+  return user;
+}
+
+const findPeople = prepare((db, { ids }: { ids: string[] }) =>
+  db.selectFrom('users').select(['id', 'fullName', 'avatarKey', 'status']).where('id', 'in', ids),
+);
+
+/** Leavers are included. Nulls, repeats and unknown ids are passed over. */
+export async function peopleByIds(db: Db, ids: Iterable<string | null | undefined>) {
+  const wanted = compact([...new Set(ids)]);
+  const rows = wanted.length > 0 ? await findPeople(db, { ids: wanted }) : [];
+  return new Map<string, Person>(rows.map((row) => [row.id, presentPerson(row)]));
 }
 
 /** Employee codes and e-mail addresses are compared in this form. */
