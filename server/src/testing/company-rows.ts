@@ -6,7 +6,7 @@ const tableLists = {
   postgres: 'select tablename as name from pg_tables where schemaname = current_schema()',
 };
 
-const serverTables = ['migrations', 'settings', 'throttles'];
+const serverTables = ['migrations', 'settings', 'socket_io_attachments', 'throttles'];
 
 /** Every table that belongs to companies, found by asking the database. */
 export async function companyTables(server: TestServer) {
