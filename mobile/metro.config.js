@@ -10,4 +10,7 @@ config.cacheVersion = JSON.stringify([
   Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')),
 ]);
 
+// The PDF viewer's image decoders, character maps and standard fonts.
+config.resolver.assetExts.push('wasm', 'bcmap', 'pfb');
+
 module.exports = config;
