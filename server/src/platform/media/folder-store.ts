@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import type { MediaStore } from './media-store';
+
+/** Keeps media in `<dataDir>/media/<company>/`. */
+export function createFolderStore(dataDir: string): MediaStore {
+  const pathOf = (companyId: string, name: string) => join(dataDir, 'media', companyId, name);
+
+  return {
+    async put(companyId, name, bytes) {
+      const path = pathOf(companyId, name);
+      const folder = dirname(path);
+      if (await mkdir(folder, { recursive: true, mode: 0o700 })) {
+        await Promise.all([syncFolder(dirname(folder)), syncFolder(dataDir)]);
+      }
+
+      const partial = `${path}.${randomUUID()}.partial`;
+      try {
+        await writeFile(partial, bytes, { mode: 0o600, flush: true });
+        await rename(partial, path);
+      } catch (error) {
+        await rm(partial, { force: true });
+        throw error;
+      }
+      await syncFolder(folder);
+    },
+
+    get: (companyId, name) =>
+      readFile(pathOf(companyId, name)).catch((error: NodeJS.ErrnoException) => {
+        if (error.code === 'ENOENT') return null;
+        throw error;
+      }),
+
+    remove: (companyId, name) => rm(pathOf(companyId, name), { force: true }),
+  };
+}
+
+/** A new name is durable only once its folder is. Windows neither needs nor allows this. */
+async function syncFolder(path: string) {
+  if (process.platform === 'win32') return;
+  const folder = await open(path, 'r');
+  await folder.sync().finally(() => folder.close());
+}
