@@ -1,3 +1,4 @@
+export * from './access-point';
 export type * from './contract';
 export * from './distance';
 export * from './wifi-name';

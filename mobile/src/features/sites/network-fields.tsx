@@ -1,72 +1,46 @@
-import { siteFields } from '@allone/domain/sites/contract';
-import { uniq, without } from 'es-toolkit';
-import Plus from 'lucide-react-native/icons/plus';
+import Globe from 'lucide-react-native/icons/globe';
+import Router from 'lucide-react-native/icons/router';
 import Wifi from 'lucide-react-native/icons/wifi';
-import X from 'lucide-react-native/icons/x';
-import { useController } from 'react-hook-form';
 
 import { useWifi } from '@/platform/device/use-wifi';
+import { useApiQuery } from '@/platform/query';
 import { t } from '@/text';
+import { SwitchField } from '@/ui/form/switch-field';
 import { Group } from '@/ui/group';
-import { IconButton } from '@/ui/icon-button';
-import { askText } from '@/ui/overlay/ask';
-import { toast } from '@/ui/overlay/toast';
-import { Row } from '@/ui/row';
 
-import type { SiteFormState } from './use-site-form';
+import { ListField } from './list-field';
+import { useSiteList, type SiteFormState } from './use-site-form';
 
 export function NetworkFields({ form }: { form: SiteFormState }) {
-  const { field } = useController({ control: form.control, name: 'wifiNames' });
-  const names = field.value ?? [];
-  const current = useWifi()?.name;
+  const wifi = useWifi();
+  const address = useApiQuery('GET /sites/my-address', {}, { persist: false }).data?.address;
+  const names = useSiteList(form, 'wifiNames');
+  const accessPoints = useSiteList(form, 'accessPoints');
 
-  function add(name: string | null) {
-    if (name === null) return;
-    const { data, error } = siteFields.shape.wifiNames.safeParse([...names, name]);
-    if (data) field.onChange(uniq(data));
-    else toast.error(error?.issues[0]?.message ?? '');
-  }
-
-  async function askForName() {
-    const label = t('sites.networkName');
-    add(await askText({ title: t('sites.addNetwork'), label, confirmLabel: t('common.add') }));
+  function addThisNetwork() {
+    if (wifi?.name) names.add(wifi.name);
+    if (wifi?.bssid) accessPoints.add(wifi.bssid);
   }
 
   return (
-    <Group title={t('sites.wifi')} footer={t('sites.wifiHelp')} inset={68}>
-      {names.map((name) => (
-        <Row
-          key={name}
-          icon={Wifi}
-          tone="info"
-          title={name}
-          control={
-            <IconButton
-              icon={X}
-              size={20}
-              label={t('sites.removeNetwork', { name })}
-              onPress={() => field.onChange(without(names, name))}
-            />
-          }
-        />
-      ))}
-      {current && !names.includes(current) && (
-        <Row
-          icon={Plus}
-          tone="brand"
-          title={t('sites.addThisNetwork')}
-          subtitle={current}
-          chevron={false}
-          onPress={() => add(current)}
-        />
-      )}
-      <Row
-        icon={Plus}
-        tone="brand"
-        title={t('sites.addNetwork')}
-        chevron={false}
-        onPress={askForName}
+    <>
+      <ListField
+        form={form}
+        name="wifiNames"
+        icon={Wifi}
+        current={wifi?.name}
+        onAddCurrent={addThisNetwork}
       />
-    </Group>
+      <ListField form={form} name="accessPoints" icon={Router} current={wifi?.bssid} />
+      <ListField form={form} name="addressRanges" icon={Globe} current={address} />
+      <Group>
+        <SwitchField
+          control={form.control}
+          name="requireNetwork"
+          label={t('sites.requireNetwork')}
+          hint={t('sites.requireNetworkHelp')}
+        />
+      </Group>
+    </>
   );
 }

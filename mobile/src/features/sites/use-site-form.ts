@@ -1,14 +1,23 @@
 import { siteFields, type Site } from '@allone/domain/sites/contract';
-import { useForm } from 'react-hook-form';
+import { uniq, without } from 'es-toolkit';
+import { useController, useForm } from 'react-hook-form';
 
 import { checkWith } from '@/platform/check-with';
+import { toast } from '@/ui/overlay/toast';
 
 const DEFAULT_RADIUS_M = 100;
 
 export function useSiteForm(site?: Site) {
   return useForm({
     resolver: checkWith(siteFields),
-    defaultValues: { name: '', radiusM: DEFAULT_RADIUS_M, wifiNames: [] },
+    defaultValues: {
+      name: '',
+      radiusM: DEFAULT_RADIUS_M,
+      wifiNames: [],
+      accessPoints: [],
+      addressRanges: [],
+      requireNetwork: false,
+    },
     // A cached site may be old. Its newer copy fills the fields that have not been touched.
     values: site && siteFields.parse(site),
     resetOptions: { keepDirtyValues: true },
@@ -16,3 +25,20 @@ export function useSiteForm(site?: Site) {
 }
 
 export type SiteFormState = ReturnType<typeof useSiteForm>;
+
+export type SiteListName = 'wifiNames' | 'accessPoints' | 'addressRanges';
+
+/** Each entry is checked as it is added, since a list has no place for an error. */
+export function useSiteList({ control }: SiteFormState, name: SiteListName) {
+  const { field } = useController({ control, name });
+  const values = field.value ?? [];
+  return {
+    values,
+    add(value: string) {
+      const { data, error } = siteFields.shape[name].safeParse([...values, value]);
+      if (data) field.onChange(uniq(data));
+      else toast.error(error?.issues[0]?.message ?? '');
+    },
+    remove: (value: string) => field.onChange(without(values, value)),
+  };
+}

@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { addOffice, fixAt, OFFICE, setUp } from '#testing/vitest';
 
@@ -10,6 +11,27 @@ test('Wi-Fi names are stored as phones report them, and unknown ones are refused
     const request = { params: { id: site.id }, body: { wifiNames: [name] } };
     expect((await hr.refusal('PATCH /sites/:id', request)).fields).toHaveProperty(['wifiNames.0']);
   }
+});
+
+test('access points and addresses are checked, and a site can require only what it lists', async () => {
+  const { company, hr } = await setUp();
+  const { id } = await addOffice(company);
+  const edit = (body) => ['PATCH /sites/:id', { params: { id }, body }];
+
+  for (const [body, field] of [
+    [{ accessPoints: ['02:00:00:00:00:00'] }, 'accessPoints.0'],
+    [{ accessPoints: ['the lobby'] }, 'accessPoints.0'],
+    [{ addressRanges: ['203.0.113.0/33'] }, 'addressRanges.0'],
+    [{ requireNetwork: true }, 'requireNetwork'],
+  ]) {
+    expect((await hr.refusal(...edit(body))).fields).toHaveProperty([field]);
+  }
+  const accessPoints = ['3C-84-6A-0B-1F-E2', '3c:84:6a:b:1f:e2'];
+  expect(await hr.call(...edit({ accessPoints, requireNetwork: true }))).toMatchObject({
+    accessPoints: ['3c:84:6a:0b:1f:e2'],
+    requireNetwork: true,
+  });
+  expect(await hr.call('GET /sites/my-address')).toEqual({ address: '127.0.0.1' });
 });
 
 test('an edit changes only the fields that it names', async () => {
@@ -25,7 +47,9 @@ test.for(['employee', 'manager', 'leadership'])('%s sees sites and cannot edit',
   const site = await addOffice(company);
   const person = await company.hire({ role });
   const request = { params: { id: site.id }, body: { name: 'Mine', ...OFFICE, radiusM: 100 } };
-  expect((await person.call('GET /sites')).items).toEqual([site]);
+  const withoutSecrets = omit(site, ['accessPoints', 'addressRanges']);
+  expect((await person.call('GET /sites')).items).toEqual([withoutSecrets]);
+  expect(await person.call('GET /sites/:id', request)).toEqual(withoutSecrets);
   for (const route of ['POST /sites', 'PATCH /sites/:id', 'DELETE /sites/:id']) {
     expect((await person.refusal(route, request)).status).toBe(403);
   }

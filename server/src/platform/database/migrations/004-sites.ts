@@ -7,6 +7,9 @@ create table sites (
   lng float not null,
   radius_m integer not null check (radius_m between 50 and 1000),
   wifi_names json not null,
+  access_points json not null default '[]',
+  address_ranges json not null default '[]',
+  require_network boolean not null default false,
   removed_at instant,
   primary key (company_id, id)
 );

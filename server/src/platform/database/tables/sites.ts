@@ -1,4 +1,5 @@
 import type { Instant } from '@allone/domain/calendar';
+import type { ColumnType, Generated } from 'kysely';
 import type { Json } from './columns';
 
 export interface SiteTables {
@@ -9,6 +10,9 @@ export interface SiteTables {
     lng: number;
     radiusM: number;
     wifiNames: Json<string[]>;
+    accessPoints: ColumnType<string[], string | undefined, string>;
+    addressRanges: ColumnType<string[], string | undefined, string>;
+    requireNetwork: Generated<boolean>;
     removedAt: Instant | null;
   };
 }
