@@ -1,0 +1,74 @@
+import { splitMentions, type Mention } from '@allone/domain/mentions';
+import { useEffect } from 'react';
+import { Linking, Text as NativeText } from 'react-native';
+import { create } from 'zustand';
+
+import type { findLinks } from './find-links';
+import { Text } from './text';
+import { useColors } from './theme/use-colors';
+
+// The list of top-level domains is too large for the first screen.
+const useLinkFinder = create<{ find?: typeof findLinks }>(() => ({}));
+
+function loadLinkFinder() {
+  import('./find-links').then(
+    (loaded) => useLinkFinder.setState({ find: loaded.findLinks }),
+    () => undefined,
+  );
+}
+
+interface RichTextProps {
+  text: string;
+  mentions?: readonly Mention[];
+  /** The `userId`s whose mentions stand out, such as the reader's own. */
+  highlight?: readonly string[];
+  numberOfLines?: number;
+}
+
+/** What somebody wrote, with its mentions coloured and links that open. Markup stays text. */
+export function RichText({ text, mentions = [], highlight = [], numberOfLines }: RichTextProps) {
+  const colors = useColors();
+  return (
+    <Text numberOfLines={numberOfLines}>
+      {splitMentions(text, mentions).map((part, index) =>
+        part.mention ? (
+          <NativeText
+            key={index}
+            style={{
+              color: highlight.includes(part.mention.userId) ? colors.warning : colors.link,
+            }}
+          >
+            {part.text}
+          </NativeText>
+        ) : (
+          <Linked key={index} text={part.text} />
+        ),
+      )}
+    </Text>
+  );
+}
+
+function Linked({ text }: { text: string }) {
+  const { find } = useLinkFinder();
+  const colors = useColors();
+  const mayHoldLink = /\S\.\S|:\/\//.test(text);
+  useEffect(() => {
+    if (mayHoldLink && !find) loadLinkFinder();
+  }, [mayHoldLink, find]);
+
+  const links = mayHoldLink && find ? find(text) : [];
+  return [
+    ...links.flatMap(({ start, value, href }, index) => [
+      text.slice(links[index - 1]?.end ?? 0, start),
+      <NativeText
+        key={start}
+        role="link"
+        onPress={() => void Linking.openURL(href).catch(() => undefined)}
+        style={{ color: colors.link, textDecorationLine: 'underline' }}
+      >
+        {value}
+      </NativeText>,
+    ]),
+    text.slice(links.at(-1)?.end ?? 0),
+  ];
+}
