@@ -49,7 +49,7 @@ test.for(['employee', 'manager', 'leadership'])('%s sees sites and cannot edit',
   const request = { params: { id: site.id }, body: { name: 'Mine', ...OFFICE, radiusM: 100 } };
   const withoutSecrets = omit(site, ['accessPoints', 'addressRanges']);
   expect((await person.call('GET /sites')).items).toEqual([withoutSecrets]);
-  expect(await person.call('GET /sites/:id', request)).toEqual(withoutSecrets);
+  expect(await person.call('GET /sites/:id', { params: request.params })).toEqual(withoutSecrets);
   for (const route of ['POST /sites', 'PATCH /sites/:id', 'DELETE /sites/:id']) {
     expect((await person.refusal(route, request)).status).toBe(403);
   }
