@@ -11,6 +11,7 @@ import type { Change, Unattended } from './features';
 import type { Provision } from './features/extension-points';
 import { transact } from './features/transact';
 import type { Log } from './log';
+import { createFolderStore, type MediaStore } from './media';
 import { createRateLimiter, type RateLimiter } from './rate-limiter';
 import { createRealtime, type Realtime } from './realtime/realtime';
 import { storedSetting } from './stored-settings';
@@ -25,6 +26,7 @@ export interface Services {
   throttle: Throttle;
   rateLimiter: RateLimiter;
   realtime: Realtime;
+  media: MediaStore;
   provisions: Provision[];
   /** A secret of this server for one purpose, the same in every process. */
   secretFor(purpose: string): string;
@@ -56,6 +58,7 @@ export async function createServices({ config, clock, log, database }: Foundatio
     throttle: createThrottle(database, clock, config.rateLimitScale),
     rateLimiter: createRateLimiter(clock, config.rateLimitScale),
     realtime: createRealtime(),
+    media: createFolderStore(config.dataDir),
     provisions: [],
     secretFor,
     readerOf: (companyId) => database.forCompany(companyId),

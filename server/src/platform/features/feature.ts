@@ -23,6 +23,8 @@ export interface Download {
   name: string;
   contentType: string;
   bytes: Uint8Array;
+  /** Any origin may read it, because its address is the only credential. */
+  crossOrigin?: true;
 }
 
 /** A route's validated input. */

@@ -22,7 +22,12 @@ export async function readUpload(request: FastifyRequest, maxBytes: number): Pro
   }
 }
 
-export function sendDownload(reply: FastifyReply, { name, contentType, bytes }: Download) {
+export function sendDownload(reply: FastifyReply, download: Download) {
+  const { name, contentType, bytes, crossOrigin } = download;
+  if (crossOrigin) {
+    reply.header('access-control-allow-origin', '*');
+    reply.header('cross-origin-resource-policy', 'cross-origin');
+  }
   return reply
     .type(contentType)
     .header('content-disposition', contentDisposition(name))

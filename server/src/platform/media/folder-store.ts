@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { MediaStore } from './media-store';
 
@@ -26,14 +26,22 @@ export function createFolderStore(dataDir: string): MediaStore {
       await syncFolder(folder);
     },
 
-    get: (companyId, name) =>
-      readFile(pathOf(companyId, name)).catch((error: NodeJS.ErrnoException) => {
-        if (error.code === 'ENOENT') return null;
-        throw error;
-      }),
+    get: (companyId, name) => readFile(pathOf(companyId, name)).catch(nullIfMissing),
 
     remove: (companyId, name) => rm(pathOf(companyId, name), { force: true }),
+
+    async *list(companyId) {
+      for (const name of (await readdir(pathOf(companyId, '')).catch(nullIfMissing)) ?? []) {
+        const file = await stat(pathOf(companyId, name)).catch(nullIfMissing);
+        if (file) yield { name, size: file.size, modifiedAt: file.mtimeMs };
+      }
+    },
   };
+}
+
+function nullIfMissing(error: NodeJS.ErrnoException) {
+  if (error.code === 'ENOENT') return null;
+  throw error;
 }
 
 /** A new name is durable only once its folder is. Windows neither needs nor allows this. */

@@ -1,2 +1,3 @@
 export { createFolderStore } from './folder-store';
 export * from './media-store';
+export { unusableFile } from './unusable-file';

@@ -8,6 +8,7 @@ export interface MediaStore {
   get(companyId: string, name: string): Promise<Buffer | null>;
   /** A name that is not there is no error. */
   remove(companyId: string, name: string): Promise<void>;
+  list(companyId: string): AsyncIterable<{ name: string; size: number; modifiedAt: number }>;
 }
 
 export const thumbnailName = (key: string) => `${key}.thumbnail`;

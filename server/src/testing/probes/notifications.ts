@@ -1,3 +1,7 @@
-import type { Probes } from './probe';
+import { noInput, type Probes } from './probe';
 
-export const notificationProbes: Probes = {};
+export const notificationProbes: Probes = {
+  'GET /notifications': noInput,
+  'GET /notifications/unread': noInput,
+  'POST /notifications/read': noInput,
+};

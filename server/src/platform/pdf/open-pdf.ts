@@ -1,0 +1,44 @@
+import { once } from 'node:events';
+import { SECOND } from '@allone/domain/calendar';
+import { startWorker } from '../start-worker';
+
+const PATIENCE = 60 * SECOND;
+
+export type PdfQuestion =
+  | { ask: 'pageCount' }
+  | { ask: 'allPagesLoad' }
+  | { ask: 'render'; index: number; longSide: number };
+
+/** Four bytes a pixel: red, green, blue and alpha. */
+export interface Bitmap {
+  width: number;
+  height: number;
+  pixels: Uint8Array;
+}
+
+export type Pdf = ReturnType<typeof openPdf>;
+
+/**
+ * Reads a PDF in a thread of its own, so that a slow or hostile one stalls nothing, and all its
+ * memory returns at `close`. Ask one thing at a time. After a failure, only close it.
+ */
+export function openPdf(bytes: Uint8Array) {
+  const worker = startWorker('pdf', import.meta.url, { workerData: bytes });
+  const failure = new Promise<never>((_, reject) => worker.on('error', reject));
+  failure.catch(() => {});
+
+  async function ask<Answer>(question: PdfQuestion) {
+    worker.postMessage(question);
+    const answered = once(worker, 'message', { signal: AbortSignal.timeout(PATIENCE) });
+    const [answer] = (await Promise.race([answered, failure])) as [Answer];
+    return answer;
+  }
+
+  return {
+    pageCount: () => ask<number>({ ask: 'pageCount' }),
+    allPagesLoad: () => ask<boolean>({ ask: 'allPagesLoad' }),
+    /** Draws a page, counted from 0, with its longer side that many pixels. */
+    render: (index: number, longSide: number) => ask<Bitmap>({ ask: 'render', index, longSide }),
+    close: () => worker.terminate(),
+  };
+}
