@@ -42,7 +42,7 @@ async function serveWithReload(port: number) {
       await stopServer();
       if (superseded.aborted) return;
       server = start(process.execPath, [`${outDir}/allone.js`, 'serve', '--sample'], {
-        env: { PORT: `${port}`, HOST: '127.0.0.1' },
+        env: { PORT: `${port}`, HOST: '127.0.0.1', LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn' },
         stdio: ['ignore', 'inherit', 'inherit'],
       });
     },

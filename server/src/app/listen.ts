@@ -1,3 +1,5 @@
+import type { FastifyInstance } from 'fastify';
+import { isFromNewerVersion } from '#platform/database/migrate';
 import { OperatorError } from '#platform/errors';
 import { createHttp } from '#platform/http/create-http';
 import { repeat } from '#platform/jobs/repeat';
@@ -5,15 +7,33 @@ import { runSweeps, SWEEP_EVERY_MS } from '#platform/jobs/sweeps';
 import { serveSockets } from '#platform/realtime/serve-sockets';
 import type { App } from './open-app';
 
+/** How long a stopping server waits for requests that are under way. */
+const GRACE_MS = 20_000;
+
 /** Serves the API, the sockets and the web build from one port, and starts the timed work. */
-export async function listen({ config, services, features }: App, webRoot?: string) {
-  const http = await createHttp(services, features, webRoot);
+export async function listen(app: App, webRoot?: string) {
+  const { config, database, services, features } = app;
+  const stopping = new AbortController();
+
+  async function notReadyBecause() {
+    if (stopping.signal.aborted) return 'stopping';
+    return isFromNewerVersion(database.engine).then(
+      (outdated) => (outdated ? 'outdated' : null),
+      () => 'database_unreachable',
+    );
+  }
+
+  const http = await createHttp(services, features, { ...config, webRoot, notReadyBecause });
+  const stopRelay = await joinOtherProcesses(app);
   const stopSockets = serveSockets(http.server, services, features);
-  const stopSweeps = repeat(SWEEP_EVERY_MS, services.log, () => runSweeps(services, features));
+  const stopSweeps = repeat(SWEEP_EVERY_MS, services.log, () =>
+    runSweeps(services, features, stopping.signal),
+  );
 
   async function close() {
-    await Promise.all([stopSweeps(), stopSockets()]);
-    await http.close();
+    stopping.abort();
+    await Promise.all([drain(http), stopSweeps(), stopSockets()]);
+    await stopRelay?.();
   }
 
   const { host, port } = config;
@@ -26,4 +46,19 @@ export async function listen({ config, services, features }: App, webRoot?: stri
     );
   });
   return { url, close };
+}
+
+async function joinOtherProcesses({ config: { store }, services }: App) {
+  if (store.kind !== 'postgres') return undefined;
+  const { startRelay } = await import('#platform/realtime/relay');
+  return startRelay(store.url, services.realtime, services.log);
+}
+
+/** Takes no new connections, and closes each open one once its request is answered. */
+async function drain(http: FastifyInstance) {
+  const closeIdle = setInterval(() => http.server.closeIdleConnections(), 20);
+  const giveUp = setTimeout(() => http.server.closeAllConnections(), GRACE_MS);
+  await http.close();
+  clearInterval(closeIdle);
+  clearTimeout(giveUp);
 }

@@ -50,7 +50,12 @@ async function attempt(name, person, request) {
 }
 
 test('only these routes need no token', () => {
-  expect(publicRoutes).toEqual(['POST /auth/login', 'POST /auth/refresh', 'POST /auth/logout']);
+  expect(publicRoutes).toEqual([
+    'POST /auth/login',
+    'POST /auth/refresh',
+    'POST /auth/logout',
+    'GET /media/:key/content',
+  ]);
 });
 
 test('every other route refuses a request with no token or a made-up one', async () => {

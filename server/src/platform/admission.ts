@@ -1,8 +1,9 @@
+import { isOlder, VERSION_PATTERN } from '@allone/domain/operations';
 import type { Access } from '@allone/domain/wire';
 import type { z } from 'zod';
 import { authorise, identify, type Caller } from './auth/caller';
 import type { SessionKey } from './auth/tokens';
-import { accessRefused, invalidInput } from './errors';
+import { accessRefused, invalidInput, Refusal } from './errors';
 import { CALLS_PER_MINUTE } from './rate-limiter';
 import type { Services } from './services';
 
@@ -20,6 +21,14 @@ export async function admit(
   const caller = await identify(services.readerOf(key.companyId), key);
   authorise(caller.actor, access);
   return caller;
+}
+
+/** Only the app names its version. Other clients of the API follow it by themselves. */
+export function requireCurrentApp({ limits }: Services, version: unknown) {
+  const isVersion = typeof version === 'string' && VERSION_PATTERN.test(version);
+  if (isVersion && isOlder(version, limits.oldestAppVersion)) {
+    throw new Refusal(426, 'app_too_old', 'This version of AllOne is too old. Update the app');
+  }
 }
 
 export function validate(schema: z.ZodType | undefined, input: unknown): unknown {

@@ -1,6 +1,8 @@
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { destination, pino, type DestinationStream, type Logger } from 'pino';
 
 export type Log = Logger;
+
+const MAX_UNWRITTEN_BYTES = 4 * 1024 * 1024;
 
 /** Drivers attach the failing row or statement to an error, and those may hold users' text. */
 function describeError(error: unknown) {
@@ -8,6 +10,11 @@ function describeError(error: unknown) {
   return { code: 'code' in error ? error.code : undefined, stack: error.stack };
 }
 
-export function createLog(level: string, destination?: DestinationStream): Log {
-  return pino({ level, serializers: { err: describeError } }, destination);
+/** A slow reader or a full disk costs log lines, and never holds up or ends the server. */
+function standardOutput() {
+  return destination({ sync: false, maxLength: MAX_UNWRITTEN_BYTES }).on('error', () => {});
+}
+
+export function createLog(level: string, output: DestinationStream = standardOutput()): Log {
+  return pino({ level, serializers: { err: describeError } }, output);
 }

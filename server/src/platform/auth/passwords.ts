@@ -1,4 +1,4 @@
-import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
+import { createHmac, randomBytes, randomInt, timingSafeEqual } from 'node:crypto';
 import { DAY, type Instant } from '@allone/domain/calendar';
 import { hash, verify } from '@node-rs/argon2';
 import { once } from 'es-toolkit';
@@ -22,8 +22,10 @@ const canonical = (password: string) => password.normalize('NFKC');
 
 export type Passwords = ReturnType<typeof createPasswords>;
 
-export function createPasswords(key: string) {
-  const keyedHash = (password: string) => createHmac('sha256', key).update(password).digest();
+const keyedHash = (key: string, password: string) =>
+  createHmac('sha256', key).update(password).digest();
+
+export function createPasswords() {
   const decoyHash = once(() => hash(randomPassword()));
 
   return {
@@ -35,7 +37,9 @@ export function createPasswords(key: string) {
     /** Random enough that a quick hash is safe, which lets an import make thousands. */
     temporary(now: Instant): { password: string; credential: Credential } {
       const password = randomPassword();
-      const passwordHash = keyedHash(password).toString('hex');
+      // Each hash carries its own key, so it still works when its company moves to another server.
+      const key = randomBytes(16).toString('hex');
+      const passwordHash = `${key}:${keyedHash(key, password).toString('hex')}`;
       return {
         password,
         credential: { passwordHash, temporaryUntil: now + TEMPORARY_PASSWORD_LIFE },
@@ -46,8 +50,9 @@ export function createPasswords(key: string) {
       if (credential?.temporaryUntil === null) {
         return verify(credential.passwordHash, canonical(password));
       }
-      const stored = credential && Buffer.from(credential.passwordHash, 'hex');
-      if (stored && timingSafeEqual(stored, keyedHash(password.trim()))) return true;
+      const [key, stored] = credential?.passwordHash.split(':') ?? [];
+      const typed = keyedHash(key ?? '', password.trim());
+      if (stored && timingSafeEqual(Buffer.from(stored, 'hex'), typed)) return true;
 
       // Every wrong answer takes as long, so the time does not tell which accounts exist.
       await verify(await decoyHash(), password);

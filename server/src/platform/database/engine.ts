@@ -29,6 +29,10 @@ export interface Engine {
   reader: Connection;
   /** Resolves once the work is durable. The work may be run again after a deadlock. */
   transaction<Result>(work: (connection: Connection) => Promise<Result>): Promise<Result>;
+  /** Reads the store as it was at one moment, for as long as it takes, while others write. */
+  snapshot<Result>(work: (connection: Connection) => Promise<Result>): Promise<Result>;
+  /** A transaction for copying whole companies, whose rows may come in any order. */
+  load<Result>(work: (connection: Connection) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }
 

@@ -1,6 +1,6 @@
 // What modules may use. Opening a database, and the unscoped handle, stay in the platform.
 export type { Db } from './handle';
 export { lockRows } from './lock';
-export { fetchPage, wholeList, type PageRequest } from './paging';
+export { cutPage, fetchPage, readCursor, wholeList, type PageRequest } from './paging';
 export { prepare } from './prepare';
 export type { CompanyTables, Row } from './tables';

@@ -1,5 +1,5 @@
 import { OperatorError } from '../errors';
-import type { Engine, EngineName } from './engine';
+import type { Connection, Engine, EngineName } from './engine';
 import { unscopedHandle } from './handle';
 import { migrations } from './migrations';
 
@@ -15,8 +15,29 @@ function inDialect(engine: EngineName, sql: string) {
   return engine === 'sqlite' ? typed : typed.replaceAll(' without rowid', '');
 }
 
+// Changes nothing for ordinary writes, and lets a restore put off the checks until its commit.
+const MAKE_REFERENCES_DEFERRABLE = /* sql */ `
+do $$ declare reference record; begin
+  for reference in
+    select conrelid::regclass as source, conname from pg_constraint
+    where contype = 'f' and not condeferrable and connamespace = to_regnamespace(current_schema())
+  loop
+    execute format('alter table %s alter constraint %I deferrable', reference.source, reference.conname);
+  end loop;
+end $$`;
+
+async function appliedMigrations(engine: Engine, connection: Connection) {
+  const db = unscopedHandle(engine, connection);
+  return (await db.selectFrom('migrations').select('name').execute()).map(({ name }) => name);
+}
+
+/** Whether a later version has migrated the store since this one opened it. */
+export async function isFromNewerVersion(engine: Engine) {
+  return (await appliedMigrations(engine, engine.reader)).some((name) => !(name in migrations));
+}
+
 /** Applies all the migrations that the store lacks, or none of them. */
-export async function migrate(engine: Engine) {
+export async function migrate(engine: Engine, known: Record<string, string> = migrations) {
   await engine.transaction(async (connection) => {
     // Several processes may start at once.
     if (engine.name === 'postgres') {
@@ -24,15 +45,17 @@ export async function migrate(engine: Engine) {
     }
     await connection.script('create table if not exists migrations (name text primary key)');
 
-    const db = unscopedHandle(engine, connection);
-    const applied = await db.selectFrom('migrations').select('name').execute();
-    if (applied.some(({ name }) => !(name in migrations))) {
+    const applied = await appliedMigrations(engine, connection);
+    if (applied.some((name) => !(name in known))) {
       throw new OperatorError('This data was written by a newer AllOne. Upgrade this server.');
     }
-    for (const [name, sql] of Object.entries(migrations)) {
-      if (applied.some((migration) => migration.name === name)) continue;
+    const lacking = Object.entries(known).filter(([name]) => !applied.includes(name));
+    for (const [name, sql] of lacking) {
       await connection.script(inDialect(engine.name, sql));
-      await db.insertInto('migrations').values({ name }).execute();
+      await unscopedHandle(engine, connection).insertInto('migrations').values({ name }).execute();
+    }
+    if (engine.name === 'postgres' && lacking.length > 0) {
+      await connection.script(MAKE_REFERENCES_DEFERRABLE);
     }
   });
 }

@@ -33,17 +33,25 @@ export async function fetchPage<Schema, From extends keyof Schema, Row>(
     );
   }
 
-  const found = (await page.execute()) as Row[];
+  return cutPage((await page.execute()) as Row[], limit, ordering.keyOf);
+}
+
+/** Cuts a page from rows that were fetched with a limit one higher. */
+export function cutPage<Row>(
+  found: Row[],
+  limit: number,
+  keyOf: (row: Row) => (string | number)[],
+) {
   const rows = found.slice(0, limit);
   const last = found.length > limit ? rows.at(-1) : undefined;
-  return { rows, nextCursor: last ? writeCursor(ordering.keyOf(last)) : null };
+  return { rows, nextCursor: last ? writeCursor(keyOf(last)) : null };
 }
 
 function writeCursor(key: (string | number)[]) {
   return Buffer.from(JSON.stringify(key)).toString('base64url');
 }
 
-function readCursor(cursor: string, kinds: string[]): unknown[] {
+export function readCursor(cursor: string, kinds: string[]): unknown[] {
   const [, key] = attempt((): unknown => JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   const fits = (value: unknown, index: number) =>
     kinds[index] === 'number'

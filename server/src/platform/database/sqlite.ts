@@ -8,6 +8,9 @@ import { sqliteConnection } from './sqlite-connection';
 const MAX_WRITES_PER_COMMIT = 256;
 const OPTIMIZE_EVERY_MS = 10 * 60_000;
 
+// What is loaded is whole and was checked beforehand. Checking each row again takes far longer.
+const LOAD = 'pragma foreign_keys = OFF; pragma synchronous = FULL; begin immediate';
+
 interface Write {
   work(connection: Connection): Promise<unknown>;
   resolve(result: unknown): void;
@@ -21,6 +24,8 @@ export function openSqlite(file: string): Engine {
   writing.pragma('synchronous = FULL');
   writing.pragma('foreign_keys = ON');
   writing.pragma('temp_store = MEMORY');
+  // Gives the space back after a backup or a restore has made the log long.
+  writing.pragma(`journal_size_limit = ${64 * 1024 * 1024}`);
   const reading = writing.memory ? writing : new Sqlite(file, { readonly: true });
   const writer = sqliteConnection(writing);
 
@@ -81,6 +86,8 @@ export function openSqlite(file: string): Engine {
     adapter: new SqliteAdapter(),
     reader: sqliteConnection(reading),
     transaction: enqueue,
+    snapshot: (work) => onOwnConnection(file, 'begin', work),
+    load: (work) => onOwnConnection(file, LOAD, work),
     async close() {
       clearInterval(optimizer);
       await draining;
@@ -88,4 +95,20 @@ export function openSqlite(file: string): Engine {
       writing.close();
     },
   };
+}
+
+async function onOwnConnection<Result>(
+  file: string,
+  begin: string,
+  work: (connection: Connection) => Promise<Result>,
+) {
+  const database = new Sqlite(file, { fileMustExist: true });
+  try {
+    database.exec(begin);
+    const result = await lend(sqliteConnection(database), work);
+    database.exec('commit');
+    return result;
+  } finally {
+    database.close();
+  }
 }

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { MINUTE } from '@allone/domain/calendar';
 import fastifyMultipart from '@fastify/multipart';
 import { once } from 'es-toolkit';
 import Fastify, { type FastifyError, type FastifyReply, type FastifyRequest } from 'fastify';
@@ -5,25 +7,44 @@ import { Refusal, tooLarge } from '../errors';
 import type { Feature } from '../features';
 import { refusalFor } from '../refusal-for';
 import type { Services } from '../services';
+import { recordRequests, serveMonitoring, type Monitoring } from './monitoring';
 import { describeApi } from './openapi';
+import { sendSecurityHeaders } from './security-headers';
 import { serveRoutes } from './serve-routes';
-import { serveWebApp } from './web-app';
+import { serveWebApp, usesGoogleMaps } from './web-app';
 
 const MAX_BODY_BYTES = 1024 * 1024;
 
-export async function createHttp(services: Services, features: Feature[], webRoot?: string) {
+/** As long as the app gives an upload. */
+const REQUEST_TIMEOUT = 10 * MINUTE;
+
+interface HttpOptions extends Monitoring {
+  trustedProxies: string[];
+  webRoot: string | undefined;
+}
+
+export async function createHttp(services: Services, features: Feature[], options: HttpOptions) {
+  const { trustedProxies, webRoot } = options;
+
   function refuse(error: unknown, request: FastifyRequest, reply: FastifyReply) {
     const where = `${request.method} ${request.routeOptions.url ?? ''}`;
-    const refusal = unreadableRequest(error) ?? refusalFor(error, services.log, where);
+    const refusal =
+      unreadableRequest(error, request) ?? refusalFor(error, services.log, where, request.id);
     void reply.code(refusal.status).type('application/json').send(refusal.toReply());
   }
 
-  const http = Fastify({ bodyLimit: MAX_BODY_BYTES, frameworkErrors: refuse });
-  http.setErrorHandler(refuse);
-  http.addHook('onRequest', (_request, reply, done) => {
-    reply.header('x-content-type-options', 'nosniff');
-    done();
+  const http = Fastify({
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT,
+    trustProxy: trustedProxies.length > 0 && trustedProxies,
+    genReqId: () => randomUUID(),
+    frameworkErrors: refuse,
+    // A request that arrives on an open connection while the server stops is still answered.
+    return503OnClosing: false,
   });
+  http.setErrorHandler(refuse);
+  sendSecurityHeaders(http, usesGoogleMaps(webRoot));
+  recordRequests(http, services);
 
   // Clients label an empty body in many ways, so only a body with content must be JSON.
   const parseJson = http.getDefaultJsonParser('error', 'error');
@@ -36,7 +57,7 @@ export async function createHttp(services: Services, features: Feature[], webRoo
   });
   await http.register(fastifyMultipart);
 
-  http.get('/healthz', () => ({ status: 'ok' }));
+  serveMonitoring(http, services, options);
   http.get('/api/openapi.json', once(describeApi));
   serveRoutes(http, services, features);
   await serveWebApp(http, webRoot);
@@ -44,8 +65,10 @@ export async function createHttp(services: Services, features: Feature[], webRoo
 }
 
 /** Fastify's own complaints about a request, such as broken JSON or a malformed URL. */
-function unreadableRequest(error: unknown) {
+function unreadableRequest(error: unknown, { routeOptions }: FastifyRequest) {
   const { statusCode = 500, message } = error as FastifyError;
-  if (statusCode === 413) return tooLarge('The request is larger than 1 MB');
+  if (statusCode === 413) {
+    return tooLarge(`The request is larger than ${routeOptions.bodyLimit / 1024} kB`);
+  }
   return statusCode < 500 ? new Refusal(statusCode, 'invalid', message) : null;
 }

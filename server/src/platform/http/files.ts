@@ -6,10 +6,20 @@ import type { Download, UploadedFile } from '../features';
 const MEGABYTE = 1024 * 1024;
 const MULTIPART_OVERHEAD = 16 * 1024;
 
+const oversized = (maxBytes: number) =>
+  tooLarge(`The file is larger than ${maxBytes / MEGABYTE} MB`);
+
+/** The most that a request will bring. One that says it is over the limit is refused unread. */
+export function uploadSize({ headers }: FastifyRequest, maxBytes: number) {
+  const size = Number(headers['content-length']) || maxBytes;
+  if (size > maxBytes + MULTIPART_OVERHEAD) throw oversized(maxBytes);
+  return size;
+}
+
 export async function readUpload(request: FastifyRequest, maxBytes: number): Promise<UploadedFile> {
-  const oversized = () => tooLarge(`The file is larger than ${maxBytes / MEGABYTE} MB`);
   const missing = () => invalid('file', 'Send the file as the multipart part "file"');
-  if (Number(request.headers['content-length']) > maxBytes + MULTIPART_OVERHEAD) throw oversized();
+  // The sender may have given up while this waited for its turn.
+  if (request.raw.destroyed) throw missing();
 
   try {
     const part = await request.file({ limits: { fileSize: maxBytes, files: 1, fields: 10 } });
@@ -18,7 +28,7 @@ export async function readUpload(request: FastifyRequest, maxBytes: number): Pro
     return { name, bytes: await part.toBuffer() };
   } catch (error) {
     const { RequestFileTooLargeError } = request.server.multipartErrors;
-    throw error instanceof RequestFileTooLargeError ? oversized() : missing();
+    throw error instanceof RequestFileTooLargeError ? oversized(maxBytes) : missing();
   }
 }
 

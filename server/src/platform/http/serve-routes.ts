@@ -1,19 +1,21 @@
 import { routes, type RouteName } from '@allone/domain/contract';
+import { APP_VERSION_HEADER } from '@allone/domain/operations';
 import type { RouteDefinition } from '@allone/domain/wire';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { admit, validate } from '../admission';
+import { admit, requireCurrentApp, validate } from '../admission';
 import type { Caller } from '../auth/caller';
 import { invalid, notFound } from '../errors';
 import type { Download, Feature } from '../features';
 import { stagingFor } from '../features/staging';
 import type { Services } from '../services';
-import { readUpload, sendDownload } from './files';
-import { bearerTokenOf, visitOf } from './visit';
+import { readUpload, sendDownload, uploadSize } from './files';
+import { bearerTokenOf, companyVisited, visitOf } from './visit';
 
 type AnyHandler = (context: unknown, input: unknown) => Promise<unknown>;
 
 /** Public routes have no person to count by, and a whole factory may share one address. */
 const PUBLIC_CALLS_PER_MINUTE = 12_000;
+const MAX_PUBLIC_BODY_BYTES = 16 * 1024;
 
 /** Serves each route of the contract with the handler that a feature gives for it. */
 export function serveRoutes(http: FastifyInstance, services: Services, features: Feature[]) {
@@ -33,37 +35,56 @@ function serveRoute(
 ) {
   const definition: RouteDefinition = routes[name];
   const [method = '', path] = name.split(' ');
+  const { upload } = definition;
+  const { turns } = services;
 
-  // Runs before the body is read, so that strangers cannot make the server take one in.
+  // Runs before the body is read, so that strangers cannot make the server take in a large one.
   async function onRequest(request: FastifyRequest) {
-    if (definition.access === 'public') {
-      const perMinute = definition.perMinute ?? PUBLIC_CALLS_PER_MINUTE;
-      return services.rateLimiter.count(`${request.ip} ${name}`, perMinute);
-    }
+    requireCurrentApp(services, request.headers[APP_VERSION_HEADER]);
+    if (definition.access === 'public') return;
     const key = services.tokens.readAccess(bearerTokenOf(request));
     request.setDecorator('caller', await admit(services, key, name, definition));
   }
 
-  async function handler(request: FastifyRequest, reply: FastifyReply) {
-    const input = {
+  async function inputOf(request: FastifyRequest) {
+    return {
       params: paramsOf(request),
       query: validate(definition.query, request.query),
       body: validate(definition.body, request.body),
-      file: definition.upload && (await readUpload(request, definition.upload.maxBytes)),
+      file: upload && (await readUpload(request, upload.maxBytes)),
       address: request.ip,
     };
-    const caller = request.getDecorator<Caller | null>('caller');
-    const context = caller
-      ? stagingFor(services, caller, repeatableOf(request))
-      : visitOf(services, request, reply);
+  }
 
-    const result = await handle(context, input);
+  function answerCaller(request: FastifyRequest, caller: Caller) {
+    const answer = async () => {
+      const input = await inputOf(request);
+      return handle(stagingFor(services, caller, repeatableOf(request)), input);
+    };
+    if (!upload) return turns.calls(caller.company.id, answer);
+    return turns.uploads(caller.company.id, answer, uploadSize(request, upload.maxBytes));
+  }
+
+  async function answerVisitor(request: FastifyRequest, reply: FastifyReply) {
+    const visit = visitOf(services, request, reply);
+    const companyId = await companyVisited(visit, request.body);
+    const perMinute = definition.perMinute ?? PUBLIC_CALLS_PER_MINUTE;
+    services.rateLimiter.count(`${request.ip} ${companyId} ${name}`, perMinute);
+
+    const answer = async () => handle(visit, await inputOf(request));
+    return name === 'POST /auth/login' ? turns.signIns(companyId, answer) : answer();
+  }
+
+  async function handler(request: FastifyRequest, reply: FastifyReply) {
+    const caller = request.getDecorator<Caller | null>('caller');
+    const result = await (caller ? answerCaller(request, caller) : answerVisitor(request, reply));
     reply.header('cache-control', 'no-store');
     if (definition.reply === 'file') return sendDownload(reply, result as Download);
     return definition.reply ? reply.send(result) : reply.code(204).send();
   }
 
-  http.route({ method, url: `/api${path}`, onRequest, handler });
+  const bodyLimit = definition.access === 'public' ? MAX_PUBLIC_BODY_BYTES : undefined;
+  http.route({ method, url: `/api${path}`, bodyLimit, onRequest, handler });
 }
 
 function paramsOf(request: FastifyRequest) {

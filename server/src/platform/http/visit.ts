@@ -1,5 +1,6 @@
 import { fastifyCookie } from '@fastify/cookie';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { z } from 'zod';
 import type { Visit } from '../features';
 import type { Services } from '../services';
 
@@ -29,4 +30,19 @@ export function visitOf(services: Services, request: FastifyRequest, reply: Fast
       reply.header('set-cookie', header);
     },
   };
+}
+
+const namesCompany = z.looseObject({
+  companyCode: z
+    .string()
+    .regex(/^[ -~]{1,100}$/)
+    .optional(),
+  refreshToken: z.string().optional(),
+});
+
+/** The company that a public request is for, or ''. Companies that share an address count apart. */
+export async function companyVisited({ services, refreshCookie }: Visit, body: unknown) {
+  const { companyCode, refreshToken } = namesCompany.safeParse(body).data ?? {};
+  if (companyCode) return (await services.companies.withCode(companyCode))?.id ?? '';
+  return services.tokens.readRefresh(refreshToken ?? refreshCookie)?.companyId ?? '';
 }

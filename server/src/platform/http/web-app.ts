@@ -1,10 +1,16 @@
 import { existsSync } from 'node:fs';
+import { join } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { notFound } from '../errors';
 
 /** The bundler puts a hash of the content in these files' names. */
 const hashedFile = /[.-][0-9a-f]{32}\./;
+
+/** The build leaves this file when it was given a Maps key. */
+export function usesGoogleMaps(webRoot: string | undefined) {
+  return webRoot !== undefined && existsSync(join(webRoot, '.google-maps'));
+}
 
 /** Serves the web build, and its page for any address that the app's own router may know. */
 export async function serveWebApp(http: FastifyInstance, webRoot: string | undefined) {

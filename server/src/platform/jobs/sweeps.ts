@@ -1,22 +1,33 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import type { Feature } from '../features';
+import type { CompanyFacts } from '../companies';
+import type { Feature, Sweep } from '../features';
 import { forgetOldReplies } from '../features/idempotency';
 import type { Services } from '../services';
 
 export const SWEEP_EVERY_MS = 30_000;
 
 /** Runs every sweep once for each active company. One that fails does not hold up the others. */
-export async function runSweeps(services: Services, features: Feature[]) {
+export async function runSweeps(services: Services, features: Feature[], stop?: AbortSignal) {
   const sweeps = [forgetOldReplies, ...features.flatMap((feature) => feature.sweeps ?? [])];
-  await services.throttle.forgetLapsed();
-
   for (const company of await services.companies.all()) {
     if (company.contractStatus !== 'active') continue;
     for (const sweep of sweeps) {
-      await sweep(services.unattended(company)).catch((error: unknown) =>
-        services.log.error({ err: error, where: sweep.name, company: company.id }, 'sweep failed'),
-      );
+      if (stop?.aborted) return;
+      await runSweep(services, sweep, company);
       await nextTurn();
     }
   }
+  await services.throttle.forgetLapsed();
+}
+
+async function runSweep(services: Services, sweep: Sweep, company: CompanyFacts) {
+  const startedAt = performance.now();
+  let outcome = 'done';
+  try {
+    await sweep(services.unattended(company));
+  } catch (error) {
+    outcome = 'failed';
+    services.log.error({ err: error, where: sweep.name, company: company.code }, 'sweep failed');
+  }
+  services.metrics?.sweep(sweep.name, outcome, performance.now() - startedAt);
 }

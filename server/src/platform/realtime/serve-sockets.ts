@@ -1,8 +1,9 @@
 import type { Server as HttpServer } from 'node:http';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { clientEvents, type ClientEventName } from '@allone/domain/contract';
 import { abilities, can } from '@allone/domain/permissions';
 import type { ClientEventDefinition } from '@allone/domain/wire';
-import { admit, validate } from '../admission';
+import { admit, requireCurrentApp, validate } from '../admission';
 import type { EventHandler, Feature, Sender } from '../features';
 import { stagingFor } from '../features/staging';
 import { refusalFor } from '../refusal-for';
@@ -10,6 +11,11 @@ import type { Services } from '../services';
 import { watchAccess } from './access-watch';
 import type { UserSocket } from './realtime';
 import { channelRoom, roomsOf } from './rooms';
+
+const CONNECTS_PER_MINUTE = 120;
+
+/** A socket with more unanswered events than this is cut off, and its app connects again. */
+const MAX_BACKLOG = 1000;
 
 interface BoundEvent {
   definition: ClientEventDefinition;
@@ -21,11 +27,16 @@ export function serveSockets(httpServer: HttpServer, services: Services, feature
   const { io } = services.realtime;
   const events = bindEvents(features);
   const accessWatch = watchAccess(services);
+  const busy = new Set<Promise<void>>();
+  let stopping = false;
 
   async function admitSocket(socket: UserSocket) {
-    const { token } = socket.handshake.auth as { token?: unknown };
+    const { token, appVersion } = socket.handshake.auth as Record<string, unknown>;
+    requireCurrentApp(services, appVersion);
     const key = services.tokens.readAccess(typeof token === 'string' ? token : undefined);
-    const { actor, company } = await admit(services, key, 'connect', {});
+    const { actor, company } = await admit(services, key, 'connect', {
+      perMinute: CONNECTS_PER_MINUTE,
+    });
     socket.data = {
       key: { companyId: company.id, userId: actor.id, sessionId: actor.sessionId },
       role: actor.role,
@@ -39,7 +50,9 @@ export function serveSockets(httpServer: HttpServer, services: Services, feature
     try {
       const caller = await admit(services, socket.data.key, name, definition);
       const valid = validate(definition.payload, payload);
-      await handler.handle(stagingFor(services, caller), valid as never, sender);
+      await services.turns.calls(caller.company.id, async () =>
+        handler.handle(stagingFor(services, caller), valid as never, sender),
+      );
       return null;
     } catch (error) {
       const refusal = refusalFor(error, services.log, name);
@@ -71,22 +84,37 @@ export function serveSockets(httpServer: HttpServer, services: Services, feature
 
     // A socket's events are handled one at a time, so that they take effect in the order sent.
     let previous = Promise.resolve();
+    let backlog = 0;
     socket.onAny((name: string, payload: unknown, acknowledge: unknown) => {
       const event = events.get(name);
-      if (!event) return;
-      previous = previous
+      if (!event || stopping) return;
+      if (backlog >= MAX_BACKLOG) return void socket.conn.close(true);
+
+      backlog += 1;
+      const handled = previous
         .then(async () => {
+          const startedAt = performance.now();
           const refusal = await receive(socket, name, event, payload);
           if (typeof acknowledge === 'function') (acknowledge as (reply: unknown) => void)(refusal);
+          services.metrics?.event(name, refusal?.code ?? 'done', performance.now() - startedAt);
         })
-        .catch((error: unknown) => services.log.error({ err: error }, 'refusing an event failed'));
+        .catch((error: unknown) => services.log.error({ err: error }, 'refusing an event failed'))
+        .then(() => {
+          backlog -= 1;
+          busy.delete(handled);
+        });
+      busy.add(handled);
+      previous = handled;
     });
   });
 
   io.attach(httpServer);
   return async () => {
-    await accessWatch.stop();
+    stopping = true;
+    await Promise.all([accessWatch.stop(), ...busy]);
     // Closing the transports, and not the sockets, leaves the apps trying to reconnect.
+    for (const socket of io.sockets.sockets.values()) socket.conn.close();
+    await nextTurn();
     io.engine.close();
   };
 }
