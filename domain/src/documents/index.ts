@@ -1,1 +1,3 @@
+export * from './access';
 export type * from './contract';
+export * from './signing';
