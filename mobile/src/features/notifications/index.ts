@@ -1,1 +1,2 @@
 export { useNotificationBackground } from './background';
+export { useNotificationBell } from './bell';

@@ -1,1 +1,18 @@
-export const media = {} as const;
+export const media = {
+  gallery: 'Images',
+  imageOf: 'Image {{number}} of {{total}}',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  remove: 'Remove {{name}}',
+  uploading: 'Uploading',
+  downloading: 'Downloading…',
+  downloadFailed: 'This could not be downloaded. Check your connection and try again.',
+  gone: 'This file is no longer available',
+  cameraDenied: 'Allow AllOne to use the camera in Settings, then try again',
+  pickerFailed: 'The file could not be opened. Try again',
+  unreadableImage: '{{name}} could not be read as an image. Save it as JPEG or PNG',
+  onlyFirst_one: 'Only the first one was added',
+  onlyFirst_other: 'Only the first {{count}} were added',
+  kilobytes: '{{size}} KB',
+  megabytes: '{{size}} MB',
+} as const;

@@ -1,0 +1,64 @@
+import { mediaKeyOf, type Media } from '@allone/domain/media';
+
+import { ApiError, messageOf } from '@/platform/api';
+import {
+  downloadCopy,
+  findCopy,
+  keepCopy,
+  offerCopy,
+  removeCopies,
+} from '@/platform/device/files/copies';
+import { currentAccount } from '@/platform/session';
+import { t } from '@/text';
+import { toast } from '@/ui/overlay/toast';
+
+import { linkTo, type MediaSize } from './links';
+
+// A key's bytes never change, so a copy on the device is good for ever and needs no link.
+const nameOf = (url: string, size: MediaSize) => `${mediaKeyOf(url)}-${size}`;
+
+const downloads = new Map<string, Promise<string>>();
+
+export const findLocalMedia = (url: string, size: MediaSize) => findCopy(nameOf(url, size));
+
+/** The address of a copy on this device, which is downloaded at most once. */
+export async function localMedia(url: string, size: MediaSize = 'full'): Promise<string> {
+  const name = nameOf(url, size);
+  const known = findCopy(name) ?? downloads.get(name);
+  if (known) return known;
+
+  const started = download(name, url, size).finally(() => downloads.delete(name));
+  downloads.set(name, started);
+  return started;
+}
+
+async function download(name: string, url: string, size: MediaSize) {
+  const uri = await downloadCopy(name, await linkTo(mediaKeyOf(url), size)).catch(failDownload);
+  // It may arrive after a sign-out has wiped the others.
+  if (!currentAccount()) removeCopies([name]);
+  return uri;
+}
+
+function failDownload(): never {
+  throw new ApiError('offline', { message: t('media.downloadFailed') });
+}
+
+/** Downloads it, and keeps it for use without a connection. */
+export async function keepMedia(url: string) {
+  await localMedia(url);
+  await keepCopy(nameOf(url, 'full'));
+}
+
+/** Removes the copies of what the person may no longer see. */
+export function forgetMedia(urls: string[]) {
+  removeCopies(urls.flatMap((url) => [nameOf(url, 'thumbnail'), nameOf(url, 'full')]));
+}
+
+/** Saves a file in a browser, and offers it to other apps on a phone. It shows its own failure. */
+export async function openMedia({ url, name }: Pick<Media, 'url' | 'name'>) {
+  try {
+    await offerCopy(await localMedia(url), name);
+  } catch (error) {
+    toast.error(messageOf(error));
+  }
+}
