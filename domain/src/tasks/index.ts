@@ -1,1 +1,10 @@
+export * from './check-edit';
+export * from './checklist';
 export type * from './contract';
+export * from './due';
+export * from './edit';
+export * from './limits';
+export * from './list-order';
+export * from './repeat';
+export * from './rights';
+export * from './status';

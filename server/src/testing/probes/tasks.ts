@@ -1,3 +1,48 @@
-import type { Probes } from './probe';
+import { upload } from '../files';
+import type { TestCompany } from '../test-company';
+import type { Probe, Probes } from './probe';
 
-export const taskProbes: Probes = {};
+export async function addOverdueTask(company: TestCompany) {
+  const { id: assigneeId } = await company.hire();
+  const body = { title: 'Count the stock', assigneeId, dueAt: '2027-01-04' };
+  return company.hr.call('POST /tasks', { body });
+}
+
+const withTask = async (company: TestCompany) => ({
+  params: { id: (await addOverdueTask(company)).id },
+});
+
+function withFilter(rest: object): Probe {
+  return async (company) => {
+    const { assigneeId } = await addOverdueTask(company);
+    const query = { assigneeId, departmentId: company.hr.departmentId, ...rest };
+    return { query, ignoresUnknownIds: true };
+  };
+}
+
+export const taskProbes: Probes = {
+  'GET /tasks': withFilter({ q: 'stock' }),
+  'GET /tasks/counts': (company) => addOverdueTask(company).then(() => ({})),
+  'GET /tasks/calendar': withFilter({ month: '2027-01' }),
+  'GET /tasks/workload': (company) => addOverdueTask(company).then(() => ({})),
+  'GET /tasks/:id': withTask,
+  'GET /tasks/:id/timeline': withTask,
+  'POST /tasks': async (company) => ({
+    body: { title: 'Order tea', assigneeId: (await company.hire()).id },
+  }),
+  'PATCH /tasks/:id': async (company) => ({
+    ...(await withTask(company)),
+    body: { assigneeId: company.hr.id },
+  }),
+  'POST /tasks/:id/remind': withTask,
+  'POST /tasks/:id/attachments': async (company) => ({
+    ...(await withTask(company)),
+    body: { key: await upload(company.hr) },
+  }),
+  'DELETE /tasks/:id/attachments/:key': async (company) => {
+    const { params } = await withTask(company);
+    const key = await upload(company.hr);
+    await company.hr.call('POST /tasks/:id/attachments', { params, body: { key } });
+    return { params: { ...params, key } };
+  },
+};

@@ -1,0 +1,1 @@
+export const commentLimits = { text: 2000, mentions: 20 };

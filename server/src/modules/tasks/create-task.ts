@@ -1,0 +1,22 @@
+import { problemWithTask, startTask } from '@allone/domain/tasks';
+import { notify } from '#modules/notifications/index';
+import type { Input, Writing } from '#platform/features/index';
+import { newId } from '#platform/ids';
+import { circleOf } from './circle';
+import { insertTask, markTasksStale } from './store-task';
+import { presentTask } from './task-queries';
+import { checkAssignee, refuseIf } from './task-rules';
+
+export async function createTask(change: Writing, { body }: Pick<Input<'POST /tasks'>, 'body'>) {
+  const { db, actor, company, now } = change;
+  const creator = { id: actor.id, companyId: company.id };
+  const task = startTask({ ...body, id: body.id ?? newId() }, creator, { zone: company.zone, now });
+  refuseIf(problemWithTask(task));
+  await checkAssignee(change, task.assigneeId);
+
+  await insertTask(change, task, {});
+  await notify(change, [task.assigneeId], { kind: 'tasks.assigned', subjectId: task.id });
+  const circle = await circleOf(db, [task]);
+  markTasksStale(change, circle);
+  return presentTask(task, circle, circle.actionsOf(actor, task) ?? []);
+}
