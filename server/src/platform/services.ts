@@ -12,6 +12,7 @@ import type { Provision } from './features/extension-points';
 import { transact } from './features/transact';
 import type { Log } from './log';
 import { createFolderStore, type MediaStore } from './media';
+import { createS3Store } from './media/s3-store';
 import type { Metrics } from './metrics';
 import { createRateLimiter, type RateLimiter } from './rate-limiter';
 import { createRealtime, type Realtime } from './realtime/realtime';
@@ -68,7 +69,7 @@ export async function createServices({ config, clock, log, database }: Foundatio
     rateLimiter: createRateLimiter(clock, config.rateLimitScale),
     turns: createCompanyTurns(),
     realtime,
-    media: createFolderStore(config.dataDir),
+    media: config.bucket ? createS3Store(config.bucket) : createFolderStore(config.dataDir),
     provisions: [],
     secretFor,
     readerOf: (companyId) => database.forCompany(companyId),
