@@ -1,2 +1,3 @@
 export * from './app-version';
 export type * from './contract';
+export * from './crash-limits';
