@@ -16,6 +16,7 @@ export const serveCommand = new Command('serve')
       if (signIns) console.log(signIns);
 
       await stopped;
+      app.services.log.info('stopping');
       await server.close();
     }),
   );

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { companyTables } from '#testing/company-rows';
 import { setUp } from '#testing/vitest';
+import { companyTables } from './catalogue';
+import { toSqlName } from './names';
 import { prepare } from './prepare';
 
 async function twoCompanies() {
@@ -76,6 +77,13 @@ test('what cannot be confined is refused', async () => {
   expect(() => users.fullJoin('sites', 'sites.id', 'users.id').compile()).toThrow('left joins');
 });
 
+const serverTables = ['migrations', 'settings', 'throttles', 'socket_io_attachments'];
+
+const tableLists = {
+  sqlite: "select name from sqlite_schema where type = 'table' and name not like 'sqlite_%'",
+  postgres: 'select tablename as name from pg_tables where schemaname = current_schema()',
+};
+
 const keyQueries = {
   sqlite: `select 'primary' as kind, name as first from pragma_table_info(?1) where pk = 1
            union all select 'foreign', "from" from pragma_foreign_key_list(?1) where seq = 0`,
@@ -87,7 +95,13 @@ const keyQueries = {
 test("every table's primary and foreign keys start with the company", async () => {
   const { server } = await setUp();
   const { engine } = server.app().database;
-  for (const table of await companyTables(server)) {
+  const listed = await engine.reader.run({ sql: tableLists[engine.name], parameters: [] });
+  const tables = listed.rows.map(({ name }) => name).filter((name) => !serverTables.includes(name));
+  // What the catalogue lacks, a backup would lack too.
+  const catalogued = (await companyTables()).map(({ name }) => toSqlName(name));
+  expect(catalogued.toSorted()).toEqual(tables.toSorted());
+
+  for (const table of tables) {
     if (table === 'companies') continue;
     const sql = keyQueries[engine.name].replaceAll(/\?1|\$1/g, `'${table}'`);
     const { rows } = await engine.reader.run({ sql, parameters: [] });

@@ -14,6 +14,9 @@ export interface Database extends Handles {
   engine: Engine;
   /** The work must await only its own queries: on SQLite, every other write waits for it. */
   transaction<Result>(work: (handles: Handles) => Promise<Result>): Promise<Result>;
+  /** The engine's `snapshot` and `load`, for work on whole companies. */
+  snapshot<Result>(work: (db: UnscopedDb) => Promise<Result>): Promise<Result>;
+  load<Result>(work: (db: UnscopedDb) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }
 
@@ -40,6 +43,8 @@ export async function openDatabase(
     ...handlesOn(engine.reader),
     engine,
     transaction: (work) => engine.transaction((connection) => work(handlesOn(connection))),
+    snapshot: (work) => engine.snapshot((connection) => work(unscopedHandle(engine, connection))),
+    load: (work) => engine.load((connection) => work(unscopedHandle(engine, connection))),
     close: () => engine.close(),
   };
 }

@@ -1,0 +1,165 @@
+import { execFileSync } from 'node:child_process';
+import { readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { gunzipSync, gzipSync } from 'node:zlib';
+import { expect, test } from 'vitest';
+import { eraseCompany } from '#platform/erase-company';
+import { backupOf, emptyServer, restoreInto, temporaryFolder } from '#testing/backups';
+import { allone } from '#testing/command-line';
+import { companyRows } from '#testing/company-rows';
+import { answersTo, storedFiles, useEveryRoute } from '#testing/every-route';
+import { upload } from '#testing/files';
+import { setUp } from '#testing/vitest';
+
+const ON_SQLITE = { env: { DATABASE_URL: '' } };
+
+async function contentsOf(server, ids) {
+  const rows = [];
+  for (const id of ids) rows.push(...(await companyRows(server, id)));
+  return { rows, files: await storedFiles(server, ids) };
+}
+
+test("a server moves from SQLite to the tests' engine and back, and gives the same answers", async () => {
+  const first = await emptyServer(ON_SQLITE);
+  const questions = await useEveryRoute(first);
+  const ids = (await first.services.companies.all()).map(({ id }) => id);
+  const answers = await answersTo(questions, first);
+  const contents = await contentsOf(first, ids);
+  expect(contents.files).not.toEqual([]);
+
+  const second = await emptyServer();
+  await restoreInto(second, await backupOf(first));
+  const third = await emptyServer(ON_SQLITE);
+  await restoreInto(third, await backupOf(second));
+
+  expect(await contentsOf(third, ids)).toEqual(contents);
+  expect(await answersTo(questions, second)).toEqual(answers);
+}, 240_000);
+
+test("one company joins another server, with its passwords and without the first one's secret", async () => {
+  const { server, company, hr } = await setUp({ onDisk: true });
+  const neighbour = await server.createCompany({ code: 'NEXTDOOR' });
+  // More rows than one batch holds, each before the manager that it refers to.
+  const { departmentId } = hr;
+  await server.app().database.transaction(async (handles) => {
+    for (let n = 1500; n > 300; n--) {
+      const [id, managerId] = [`${n + 1000}`, n === 1500 ? null : `${n + 1001}`];
+      const names = { fullName: id, sortName: id, employeeCode: id, codeKey: id };
+      const facts = { role: 'employee', status: 'active', createdAt: 0, departmentId, managerId };
+      const db = handles.forCompany(company.id);
+      await db
+        .insertInto('users')
+        .values({ id, ...names, ...facts })
+        .execute();
+    }
+  });
+  const newcomer = await hr.call('POST /users', { body: { fullName: 'Đặng Thị Ánh' } });
+  await Promise.all([upload(hr), upload(neighbour.hr)]);
+
+  const file = await backupOf(server, company.id);
+  const unpacked = gunzipSync(await readFile(file)).toString('latin1');
+  const settings = await server
+    .app()
+    .database.unscoped.selectFrom('settings')
+    .selectAll()
+    .execute();
+  expect(unpacked).toContain(company.id);
+  expect(unpacked).not.toContain(neighbour.id);
+  expect(unpacked).not.toContain(settings.find(({ name }) => name === 'secret').value);
+  expect((await stat(file)).mode & 0o077).toBe(0);
+
+  const target = await emptyServer();
+  const resident = await target.createCompany({ code: 'RESIDENT' });
+  await restoreInto(target, file);
+  expect(await contentsOf(target, [company.id])).toEqual(await contentsOf(server, [company.id]));
+  await resident.hr.call('GET /me');
+
+  const { employeeCode: login, temporaryPassword: password } = newcomer;
+  for (const body of [hr.credentials, { companyCode: 'ACME', login, password }]) {
+    await target.client().call('POST /auth/login', { body });
+  }
+});
+
+test('a backup shows one moment, whatever is written meanwhile', async () => {
+  const { server, hr } = await setUp({ onDisk: true });
+  const count = async (db) => (await db.selectFrom('departments').selectAll().execute()).length;
+  await server.app().database.snapshot(async (db) => {
+    expect(await count(db)).toBe(1);
+    await hr.call('POST /departments', { body: { name: 'Later' } });
+    expect(await count(db)).toBe(1);
+  });
+});
+
+test('the commands report, refuse to overwrite, and replace one company when told to', async () => {
+  const { server, company, hr } = await setUp({ onDisk: true });
+  const neighbour = await server.createCompany();
+  await upload(hr);
+  const before = await contentsOf(server, [company.id]);
+  const file = join(await temporaryFolder(), 'all.tar.gz');
+
+  const backup = await allone(server.env, 'backup', file);
+  expect(backup.stdout).toMatch(/^Backed up ACME, CO2 to .*: \d+ rows, 2 files/);
+  expect(backup.stderr).toContain('Copying files: 2 of 2');
+  expect(execFileSync('tar', ['-tzf', file], { encoding: 'utf8' })).toContain('allone.sqlite');
+
+  for (const { hr } of [company, neighbour]) {
+    await hr.call('POST /departments', { body: { name: 'Newer' } });
+  }
+  const neighbours = await contentsOf(server, [neighbour.id]);
+  const [again, unasked] = await Promise.all([
+    allone(server.env, 'backup', file),
+    allone(server.env, 'restore', file),
+  ]);
+  expect(again).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('exists already') });
+  expect(unasked).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('has ACME, CO2') });
+  expect((await hr.call('GET /departments')).items).toHaveLength(2);
+
+  const replaced = await allone(server.env, 'restore', file, '--company', 'acme', '--replace');
+  expect(replaced.stdout).toContain('Restored ACME');
+  expect(await contentsOf(server, [company.id])).toEqual(before);
+  expect(await contentsOf(server, [neighbour.id])).toEqual(neighbours);
+}, 120_000);
+
+test('a damaged archive is refused before anything is stored', async () => {
+  const { server, company, hr } = await setUp({ onDisk: true });
+  await upload(hr);
+  const file = await backupOf(server);
+  const whole = await readFile(file);
+  const flipped = (bytes, at) => Buffer.from(bytes).fill(bytes[at] ^ 1, at, at + 1);
+  const tar = gunzipSync(whole);
+  const target = await emptyServer();
+
+  for (const bytes of [
+    Buffer.alloc(0),
+    Buffer.from('not an archive'),
+    gzipSync('not a tar'.repeat(100)),
+    whole.subarray(0, whole.length >> 1),
+    whole.subarray(0, -4),
+    flipped(whole, whole.length >> 1),
+    gzipSync(flipped(tar, tar.lastIndexOf('checksum') - 512)),
+    gzipSync(tar.subarray(0, tar.lastIndexOf('checksum'))),
+  ]) {
+    await writeFile(file, bytes);
+    await expect(restoreInto(target, file)).rejects.toThrow('is damaged');
+  }
+  expect(await contentsOf(target, [company.id])).toEqual({ rows: [], files: [] });
+});
+
+test('a backup that cannot find the files fails, and leaves nothing behind', async () => {
+  const { server, hr } = await setUp({ onDisk: true });
+  for (let count = 0; count < 11; count++) await upload(hr);
+  await rm(join(server.env.DATA_DIR, 'media'), { recursive: true });
+  const folder = await temporaryFolder();
+  const { exitCode, stderr } = await allone(server.env, 'backup', join(folder, 'all.tar.gz'));
+  expect([exitCode, await readdir(folder)]).toEqual([1, []]);
+  expect(stderr).toContain('Most files are missing');
+}, 120_000);
+
+test('erasing a company leaves nothing of it, and all of the others', async () => {
+  const { server, company, hr } = await setUp({ onDisk: true });
+  const neighbour = await server.createCompany();
+  await Promise.all([upload(hr), upload(neighbour.hr), company.hire({ managerId: hr.id })]);
+  const neighbours = await contentsOf(server, [neighbour.id]);
+  await eraseCompany(server.app().database, server.services.media, company.id);
+  expect(await contentsOf(server, [company.id, neighbour.id])).toEqual(neighbours);
+});

@@ -1,0 +1,39 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { onTestFinished } from 'vitest';
+import { backUp } from '#platform/backup/back-up';
+import { withBackup } from '#platform/backup/open-backup';
+import { restore } from '#platform/backup/restore';
+import { startTestServer, type TestServer, type TestServerOptions } from './test-server';
+
+const progress = () => () => {};
+
+export async function temporaryFolder() {
+  const folder = await mkdtemp(join(tmpdir(), 'allone-test-'));
+  onTestFinished(() => rm(folder, { recursive: true, force: true }));
+  return folder;
+}
+
+/** A server with no company, and a store that can be backed up or restored into. */
+export async function emptyServer(options?: TestServerOptions) {
+  const server = await startTestServer({ onDisk: true, ...options });
+  onTestFinished(() => server.close());
+  return server;
+}
+
+export async function backupOf(server: TestServer, companyId?: string) {
+  const file = join(await temporaryFolder(), 'backup.tar.gz');
+  const { database, services } = server.app();
+  await backUp({ database, media: services.media, file, companyId, progress });
+  return file;
+}
+
+export async function restoreInto(server: TestServer, file: string, { replace = false } = {}) {
+  const { database, services } = server.app();
+  await withBackup(file, progress, (backup) => {
+    const { companies } = backup;
+    return restore(backup, { database, media: services.media, companies, replace, progress });
+  });
+  await server.restart();
+}
