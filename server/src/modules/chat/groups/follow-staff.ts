@@ -1,0 +1,64 @@
+import { groupBy, uniq } from 'es-toolkit';
+import type { StaffChange, StaffRecord } from '#modules/staff/index';
+import { lockRows } from '#platform/database/index';
+import type { Change } from '#platform/features/index';
+import { membersSince } from '../membership';
+import { admit, dismiss } from './roster';
+
+const departmentOf = (person: StaffRecord | null) =>
+  person?.status === 'active' ? person.departmentId : null;
+
+/** Keeps each department's group in step with its people, and takes leavers out of all groups. */
+export async function followStaff(change: Change, changes: StaffChange[]) {
+  const { db, now } = change;
+  const moves = changes.filter(({ before, after }) => departmentOf(before) !== departmentOf(after));
+  if (moves.length === 0) return;
+  const arrivals = moves.map(({ after }) => after).filter(({ status }) => status === 'active');
+  const departures = await departuresOf(change, moves);
+
+  const departmentIds = uniq(arrivals.map(({ departmentId }) => departmentId)).sort();
+  for (const id of departmentIds) {
+    await db
+      .insertInto('conversations')
+      .values({ id, departmentId: id, type: 'group', lastMessageAt: now })
+      .onConflict((existing) => existing.doNothing())
+      .execute();
+  }
+
+  const ids = uniq([...departmentIds, ...departures.map(({ conversationId }) => conversationId)]);
+  await lockRows(db, 'conversations', ids);
+  const groups = await db
+    .selectFrom('conversations')
+    .select(['id', 'ownerId', 'departmentId', 'lastSeq'])
+    .where('id', 'in', ids)
+    .execute();
+  const arriving = groupBy(arrivals, ({ departmentId }) => departmentId);
+  const leaving = groupBy(departures, ({ conversationId }) => conversationId);
+
+  for (const group of groups) {
+    const leaverIds = leaving[group.id]?.map(({ userId }) => userId);
+    const newcomerIds = arriving[group.id]?.map(({ id }) => id);
+    if (leaverIds) await dismiss(change, group, leaverIds);
+    if (newcomerIds) await admit(change, group, newcomerIds);
+    // The rest of a department need not all fetch it again for each new colleague.
+    if (group.departmentId) continue;
+    const others = await membersSince(db, group.id, group.lastSeq + 1);
+    change.publish(others, 'conversation:changed', { conversationId: group.id });
+  }
+}
+
+async function departuresOf({ db }: Change, moves: StaffChange[]) {
+  const leaverIds = moves.flatMap(({ after }) => (after.status === 'active' ? [] : after.id));
+  const ofLeavers = await db
+    .selectFrom('conversationMembers')
+    .innerJoin('conversations', 'conversations.id', 'conversationMembers.conversationId')
+    .select(['conversationId', 'userId'])
+    .where('userId', 'in', leaverIds)
+    .where('type', '=', 'group')
+    .execute();
+  const ofMovers = moves.flatMap(({ before, after }) => {
+    const conversationId = departmentOf(before);
+    return conversationId && departmentOf(after) ? { conversationId, userId: after.id } : [];
+  });
+  return [...ofLeavers, ...ofMovers];
+}
