@@ -1,4 +1,4 @@
-import { knownWifiName } from '@allone/domain/sites';
+import { knownAccessPoint, knownWifiName } from '@allone/domain/sites';
 import { NetInfoStateType, type NetInfoState } from '@react-native-community/netinfo';
 import { getNetworkStateAsync, NetworkStateType } from 'expo-network';
 
@@ -10,8 +10,6 @@ export interface Wifi {
   name: string | null;
   bssid: string | null;
 }
-
-const WITHHELD_BSSID = '02:00:00:00:00:00';
 
 /** Asks afresh, since NetInfo keeps what it saw before the permission was granted. */
 export async function readWifi(): Promise<Wifi> {
@@ -28,12 +26,9 @@ function toWifi(state: NetInfoState, isOnWifi: boolean): Wifi {
     return { status: isOnWifi ? 'hidden' : 'none', name: null, bssid: null };
   }
   const name = knownWifiName(state.details.ssid);
-  return { status: name ? 'connected' : 'hidden', name, bssid: knownBssid(state.details.bssid) };
-}
-
-function knownBssid(reported: string | null) {
-  // iOS drops the leading zero of each octet.
-  const octets = reported?.split(':').map((octet) => octet.padStart(2, '0'));
-  const bssid = octets?.length === 6 ? octets.join(':').toLowerCase() : null;
-  return bssid === WITHHELD_BSSID ? null : bssid;
+  return {
+    status: name ? 'connected' : 'hidden',
+    name,
+    bssid: knownAccessPoint(state.details.bssid),
+  };
 }
