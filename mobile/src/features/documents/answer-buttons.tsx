@@ -1,0 +1,56 @@
+import type { CompanyDocument } from '@allone/domain/documents';
+import { useState } from 'react';
+
+import { useApiMutation } from '@/platform/query';
+import { t } from '@/text';
+import { Button } from '@/ui/button';
+import { askText } from '@/ui/overlay/ask';
+import { toast } from '@/ui/overlay/toast';
+import { XStack, YStack } from '@/ui/stack';
+
+import { SignSheet } from './sign-sheet';
+
+interface AnswerButtonsProps {
+  document: CompanyDocument;
+  onAnswered: () => void;
+}
+
+export function AnswerButtons({ document, onAnswered }: AnswerButtonsProps) {
+  const [signing, setSigning] = useState(false);
+  const decline = useApiMutation('POST /documents/:id/decline', {
+    stale: ['/documents'],
+    onSuccess: onAnswered,
+    onError: (error) => toast.error(error.message),
+  });
+
+  async function askToDecline() {
+    const reason = await askText({
+      title: t('documents.declineQuestion'),
+      message: t('documents.declineHelp'),
+      label: t('documents.reason'),
+      // After a failure, the words are still there.
+      initialValue: decline.variables?.body.reason,
+      confirmLabel: t('documents.decline'),
+      maxLength: 500,
+      danger: true,
+    });
+    if (reason) decline.mutate({ params: { id: document.id }, body: { reason } });
+  }
+
+  return (
+    <XStack gap="$sm">
+      <Button
+        variant="quiet"
+        label={t('documents.decline')}
+        busy={decline.isPending}
+        onPress={askToDecline}
+      />
+      <YStack flex={1}>
+        <Button label={t('documents.sign')} onPress={() => setSigning(true)} />
+      </YStack>
+      {signing && (
+        <SignSheet document={document} onClose={() => setSigning(false)} onSigned={onAnswered} />
+      )}
+    </XStack>
+  );
+}

@@ -1,0 +1,73 @@
+import type { PDFDocumentProxy, RenderTask } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+const A4 = 210 / 297;
+/** iOS leaves a larger canvas blank. */
+const MOST_PIXELS = 16_000_000;
+
+interface PdfPageProps {
+  pdf: PDFDocumentProxy;
+  number: number;
+  zoom: number;
+  scroller: HTMLElement;
+  onFail: () => Promise<void>;
+}
+
+/** One page. It holds pixels only while it is near the screen, so a long file takes little memory. */
+export function PdfPage({ pdf, number, zoom, scroller, onFail }: PdfPageProps) {
+  const frame = useRef<HTMLDivElement>(null);
+  const [near, setNear] = useState(false);
+  const [aspectRatio, setAspectRatio] = useState(A4);
+  const [words, setWords] = useState<string>();
+  const fail = useEffectEvent(onFail);
+
+  useEffect(() => {
+    const observer = new IntersectionObserver(
+      (entries) => setNear(entries.at(-1)?.isIntersecting ?? false),
+      { root: scroller, rootMargin: '100% 0px' },
+    );
+    if (frame.current) observer.observe(frame.current);
+    return () => observer.disconnect();
+  }, [scroller]);
+
+  useEffect(() => {
+    if (!near) return;
+    const canvas = document.createElement('canvas');
+    let drawing: RenderTask | undefined;
+    let wanted = true;
+
+    async function draw() {
+      const page = await pdf.getPage(number);
+      if (!wanted || !frame.current) return;
+      const { width, height } = page.getViewport({ scale: 1 });
+      const sharp = (frame.current.clientWidth * devicePixelRatio) / width;
+      const scale = Math.min(sharp, Math.sqrt(MOST_PIXELS / (width * height)));
+      canvas.width = width * scale;
+      canvas.height = height * scale;
+      canvas.style.cssText = 'position: absolute; width: 100%; height: 100%';
+      setAspectRatio(width / height);
+      frame.current.append(canvas);
+
+      drawing = page.render({ canvas, viewport: page.getViewport({ scale }) });
+      await drawing.promise;
+      const { items } = await page.getTextContent();
+      setWords(items.map((item) => ('str' in item ? item.str : '')).join(' '));
+    }
+
+    draw().catch(() => wanted && fail());
+    return () => {
+      wanted = false;
+      drawing?.cancel();
+      canvas.remove();
+    };
+  }, [pdf, number, zoom, near]);
+
+  return (
+    <div
+      ref={frame}
+      role="img"
+      aria-label={`${number} / ${pdf.numPages}. ${words ?? ''}`}
+      style={{ position: 'relative', aspectRatio, background: 'white' }}
+    />
+  );
+}
