@@ -54,7 +54,9 @@ export function PdfPage({ pdf, number, zoom, scroller, onFail }: PdfPageProps) {
       setWords(items.map((item) => ('str' in item ? item.str : '')).join(' '));
     }
 
-    draw().catch(() => wanted && fail());
+    draw().catch(() => {
+      if (wanted) void fail();
+    });
     return () => {
       wanted = false;
       drawing?.cancel();

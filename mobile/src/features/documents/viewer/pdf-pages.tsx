@@ -33,7 +33,9 @@ export default function PdfPages({ url, zoom, onLoad, onFail }: PdfPagesProps) {
         setPdf(loaded);
         void report(true);
       },
-      () => task.destroyed || report(false),
+      () => {
+        if (!task.destroyed) void report(false);
+      },
     );
     return () => void task.destroy();
   }, [url]);
