@@ -1,1 +1,16 @@
-export const comments = {} as const;
+export const comments = {
+  write: 'Write a comment',
+  send: 'Send',
+  mention: 'Mention somebody',
+  tooLong: 'Use at most {{limit}} characters',
+  tooManyMentions: 'Mention at most {{limit}} people',
+  waiting: 'Waiting to send',
+  notSent: 'Not sent: {{reason}}',
+  earlier: 'Show earlier',
+  none: 'No comments yet. Write the first one.',
+  options: 'Options for the comment by {{name}}',
+  copy: 'Copy text',
+  copied: 'Copied',
+  deleteQuestion: 'Delete this comment?',
+  discardQuestion: 'Discard this comment?',
+} as const;
