@@ -137,6 +137,8 @@ const ack = z.discriminatedUnion('state', [
     tempId: z.string(),
     id: z.null(),
     state: z.literal('failed'),
+    /** As an HTTP reply would have it. */
+    status: z.int(),
     code: z.string(),
     message: z.string(),
   }),

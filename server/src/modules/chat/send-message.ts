@@ -79,7 +79,8 @@ function failedAck(refusal: Refusal, payload: unknown): MessageAck {
   const given = payload instanceof Object && 'tempId' in payload ? payload.tempId : '';
   const [problem = refusal.message] = Object.values(refusal.fields ?? {});
   const tempId = typeof given === 'string' ? given : '';
-  return { tempId, id: null, state: 'failed', code: refusal.code, message: problem };
+  const { status, code } = refusal;
+  return { tempId, id: null, state: 'failed', status, code, message: problem };
 }
 
 export function sendHandler(indexer: Indexer): EventHandler<'message:send'> {
