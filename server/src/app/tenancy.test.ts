@@ -38,6 +38,11 @@ const idsIn = ({ params, query, body }) =>
     .filter(([, value]) => typeof value === 'string' && value.match(UUID))
     .map(([path]) => path);
 
+const withVariants = ({ variants = [], ...request }) => [
+  request,
+  ...variants.map((body) => ({ ...request, body })),
+];
+
 async function attempt(name, person, request) {
   if (name in routes) {
     const response = await person.send(name, request);
@@ -77,9 +82,10 @@ describe("another company's ids", () => {
 
     const { server, company } = await setUp();
     const other = await server.createCompany();
-    const { as: person = company.hr, ignoresUnknownIds, ...request } = await probe(company);
-    const theirRequest = await probe(other);
-    expect(idsIn(request), 'The probe fills every id').toEqual(
+    const { as: person = company.hr, ignoresUnknownIds, ...own } = await probe(company);
+    const requests = withVariants(own);
+    const theirRequests = withVariants(await probe(other));
+    expect(requests.flatMap(idsIn), 'The probe fills every id').toEqual(
       expect.arrayContaining(referencesOf(name)),
     );
 
@@ -88,19 +94,25 @@ describe("another company's ids", () => {
     const theirIds = [...new Set(theirRows.join().match(UUID))];
     const leaked = (text, sent) => theirIds.filter((id) => id !== sent && text.includes(id));
 
-    for (const path of idsIn(request)) {
-      const theirId = get(theirRequest, path);
-      if (!theirIds.includes(theirId.match(UUID)[0])) continue;
-      const { outcome, text } = await attempt(name, person, set(cloneDeep(request), path, theirId));
-      if (ignoresUnknownIds) expect(outcome, path).not.toBe('server_error');
-      else expect(outcome, path).toBe('not_found');
-      expect(leaked(text, theirId), path).toEqual([]);
-    }
+    for (const [index, request] of requests.entries()) {
+      for (const path of idsIn(request)) {
+        const theirId = get(theirRequests[index], path);
+        if (!theirIds.includes(theirId.match(UUID)[0])) continue;
+        const { outcome, text } = await attempt(
+          name,
+          person,
+          set(cloneDeep(request), path, theirId),
+        );
+        if (ignoresUnknownIds) expect(outcome, path).not.toBe('server_error');
+        else expect(outcome, path).toBe('not_found');
+        expect(leaked(text, theirId), path).toEqual([]);
+      }
 
-    // Unchanged, the request works, so it was the foreign id that each refusal answered.
-    const { outcome, text } = await attempt(name, person, request);
-    expect(outcome, text).toBe('done');
-    expect(leaked(text)).toEqual([]);
+      // Unchanged, the request works, so it was the foreign id that each refusal answered.
+      const { outcome, text } = await attempt(name, person, request);
+      expect(outcome, text).toBe('done');
+      expect(leaked(text)).toEqual([]);
+    }
 
     expect(await companyRows(server, other.id)).toEqual(theirRows);
     await theirSocket.send('dashboard:unwatch');
