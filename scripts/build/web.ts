@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pickBy } from 'es-toolkit';
 import { EXPO_ENV } from '../lib/expo';
@@ -33,6 +33,15 @@ function appSettings() {
   );
 }
 
+/** Asks Expo, because the key may also come from a .env file. */
+async function hasMapsKey() {
+  const config = await runQuietly('expo', ['config', '--type', 'public', '--json'], {
+    cwd: fromRoot('mobile'),
+    env: { ...EXPO_ENV, NODE_ENV: 'production' },
+  });
+  return config.includes('"webMapsKey":');
+}
+
 async function exportWeb(mode: WebMode) {
   // Built aside and then moved, so that a failed build leaves the last one serving.
   const scratch = await mkdtemp(fromRoot('.cache/build/web-'));
@@ -44,6 +53,8 @@ async function exportWeb(mode: WebMode) {
     });
     await rm(path.join(folder, 'metadata.json'), { force: true });
     await writeServiceWorker(folder);
+    // Tells the server to let Google's hosts through its content security policy.
+    if (await hasMapsKey()) await writeFile(path.join(folder, '.google-maps'), '');
     if (mode === 'release') {
       await compressFolder(folder);
       const brotli = await sharedScriptKilobytes(folder, 'br');

@@ -1,0 +1,2 @@
+export { ReportingBoundary } from './reporting-boundary';
+export { UpdateGate } from './update-gate';
