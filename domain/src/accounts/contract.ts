@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { company } from '../company/contract';
 import { abilities } from '../permissions';
-import { user } from '../staff/contract';
-import { instant, requiredText, type RouteTable } from '../wire';
+import { slip, user } from '../staff/contract';
+import { id, instant, listOf, requiredText, type RouteTable } from '../wire';
 
 const password = z.string().min(1, 'Required').max(200, 'Use at most 200 characters');
 export const newPassword = password.min(8, 'Use at least 8 characters');
@@ -33,6 +33,18 @@ const tokens = z.object({
 const refreshTokenBody = z.object({ refreshToken: z.string().max(1000).optional() });
 
 export const passwordChange = z.object({ currentPassword: password, newPassword });
+
+export const session = z.object({
+  id,
+  deviceName: z.string().nullable(),
+  inBrowser: z.boolean(),
+  /** Whether the caller is using it. */
+  current: z.boolean(),
+  createdAt: instant,
+  /** To within the 15 minutes that an access token lasts. */
+  lastUsedAt: instant,
+});
+export type Session = z.infer<typeof session>;
 
 export const accountRoutes = {
   'POST /auth/login': {
@@ -71,4 +83,20 @@ export const accountRoutes = {
     reply: z.object({ reverifyToken: z.string(), expiresAt: instant }),
   },
   'GET /me': { summary: 'The caller, their company and what they may do', reply: account },
+  'GET /sessions': { summary: "The caller's signed-in devices", reply: listOf(session) },
+  'DELETE /sessions/:id': { summary: "Sign out one of the caller's devices" },
+  'DELETE /sessions': { summary: "Sign out all of the caller's other devices" },
+  'POST /users/:id/reset-password': {
+    summary: "End somebody's sessions and give them a temporary password, shown only in this reply",
+    access: 'administer',
+    reply: slip,
+  },
+  'POST /users/slips': {
+    summary:
+      'New temporary passwords for everyone who has never signed in, or those of a department',
+    access: 'administer',
+    body: z.object({ departmentId: id.optional() }),
+    reply: z.object({ slips: z.array(slip) }),
+    perMinute: 20,
+  },
 } satisfies RouteTable;

@@ -1,7 +1,8 @@
+import { addDays, dateIn } from '@allone/domain/calendar';
 import type { Role } from '@allone/domain/permissions';
 import { fold } from '@allone/domain/search';
 import { createCompany } from '#modules/company/index';
-import { createDepartment, createUser } from '#modules/staff/index';
+import { createDepartment, createUser, updateUser } from '#modules/staff/index';
 import { saveCredentials } from '#platform/auth/index';
 import type { Change } from '#platform/features/index';
 import type { Services } from '#platform/services';
@@ -18,7 +19,7 @@ export const signInsByRole = {
 
 export async function createSampleCompany(services: Services, password: string) {
   const credential = await services.passwords.permanent(password);
-  const { company } = await createCompany(services, {
+  const { company, admin } = await createCompany(services, {
     code: SAMPLE_CODE,
     name: 'Lotus Tea Company',
     // This machine's own zone, so that the sample's working day matches the visitor's.
@@ -29,7 +30,7 @@ export async function createSampleCompany(services: Services, password: string) 
 
   await services.unattended(company).write(async (change) => {
     await change.db.updateTable('companies').set({ browserCheckIn: true }).execute();
-    await addPeople(change);
+    await addPeople(change, admin.id);
     const users = await change.db.selectFrom('users').select('id').execute();
     await saveCredentials(
       change.db,
@@ -39,7 +40,8 @@ export async function createSampleCompany(services: Services, password: string) 
   return { ...company, browserCheckIn: true };
 }
 
-async function addPeople(change: Change) {
+async function addPeople(change: Change, adminId: string) {
+  const daysAgo = (days: number) => addDays(dateIn(change.company.zone, change.now), -days);
   let hired = 0;
   async function hire(
     [fullName, jobTitle, email]: readonly [string, string, string?],
@@ -56,6 +58,8 @@ async function addPeople(change: Change) {
       employeeCode: String(number).padStart(4, '0'),
       email: email ?? `${handle}@demo.example`,
       phone: `+1 202 555 01${String(number).padStart(2, '0')}`,
+      // The lower the code, the longer ago.
+      startDate: daysAgo(2400 - number * 53),
     };
     return createUser(change, { body });
   }
@@ -70,4 +74,23 @@ async function addPeople(change: Change) {
       await hire(member, { role: 'employee', departmentId, managerId: manager.id });
     }
   }
+
+  await updateUser(change, {
+    params: { id: adminId },
+    body: {
+      employeeCode: '0100',
+      jobTitle: 'Head of people',
+      phone: '+1 202 555 0100',
+      managerId: director.id,
+      startDate: daysAgo(1500),
+    },
+  });
+  const leaver = await hire(['Peter Novak', 'Office manager'], {
+    role: 'employee',
+    managerId: director.id,
+  });
+  await updateUser(change, {
+    params: { id: leaver.id },
+    body: { status: 'disabled', lastDay: daysAgo(120) },
+  });
 }

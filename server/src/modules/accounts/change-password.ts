@@ -27,6 +27,7 @@ export async function changePassword(
 
     await saveCredentials(change.db, [{ ...credential, userId: actor.id }]);
     await endSessionsOf(change, [actor.id], actor.sessionId);
+    change.markStale([actor.id], '/sessions');
     return presentAccount(change, actor.id);
   });
 }

@@ -1,9 +1,15 @@
-import { findCredential, type GuessLimit } from '#platform/auth/index';
+import { findCredential, type Credential, type GuessLimit } from '#platform/auth/index';
 import { invalid } from '#platform/errors';
 import type { Reading } from '#platform/features/index';
 
-export function accountLimit(companyId: string, account: string): GuessLimit {
-  return { name: `account ${companyId} ${account}`, guesses: 10, resetBySuccess: true };
+/** Guesses count against one password, so a reset also lets somebody in who is locked out. */
+export function accountLimit(
+  companyId: string,
+  account: string,
+  credential?: Credential,
+): GuessLimit {
+  const name = `account ${companyId} ${account} ${credential?.passwordHash ?? ''}`;
+  return { name, guesses: 10, resetBySuccess: true };
 }
 
 /** Generous, since everyone at a factory signs in from one address. */
@@ -15,8 +21,9 @@ export function addressLimit(companyId: string, address: string): GuessLimit {
 export async function checkOwnPassword(context: Reading, field: string, password: string) {
   const { db, actor, company, services } = context;
   const credential = await findCredential(db, actor.id);
-  const right = await services.throttle.guess([accountLimit(company.id, actor.id)], () =>
-    services.passwords.matches(password, credential),
+  const right = await services.throttle.guess(
+    [accountLimit(company.id, actor.id, credential)],
+    () => services.passwords.matches(password, credential),
   );
   if (!right || !credential) throw invalid(field, 'Wrong password');
   return credential;

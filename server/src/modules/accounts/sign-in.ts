@@ -17,7 +17,7 @@ export async function signIn(visit: Visit, { body, address }: Input<'POST /auth/
   const user = await findUserByLogin(scope.db, body.login);
   const credential = user && (await findCredential(scope.db, user.id));
   const limits = [
-    accountLimit(company.id, user?.id ?? loginKey(body.login)),
+    accountLimit(company.id, user?.id ?? loginKey(body.login), credential),
     addressLimit(company.id, address),
   ];
   const right = await services.throttle.guess(limits, () =>
@@ -36,6 +36,7 @@ export async function signIn(visit: Visit, { body, address }: Input<'POST /auth/
     await lockRows(change.db, 'users', [user.id]);
     const current = await findCredential(change.db, user.id);
     if (current?.passwordHash !== credential.passwordHash) throw accessRefused('wrong_credentials');
+    change.markStale([user.id], '/sessions');
     return startSession(change, { userId: user.id, device: body.device, inBrowser });
   });
 

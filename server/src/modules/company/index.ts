@@ -3,6 +3,7 @@ import { presentCompany } from './present-company';
 import { updateCompany } from './update-company';
 
 export { createCompany, type NewCompany } from './create-company';
+export { describeCompany } from './describe-company';
 export { setContractStatus } from './set-contract-status';
 export { presentCompany };
 

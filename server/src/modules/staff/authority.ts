@@ -1,4 +1,5 @@
 import { can, type Role } from '@allone/domain/permissions';
+import { sql } from 'kysely';
 import type { Db } from '#platform/database/index';
 import { isAbove, managersOf } from './reporting-lines';
 
@@ -7,14 +8,18 @@ interface Someone {
   role: Role;
 }
 
-export async function activeAdminIds(db: Db) {
+export async function activeAdmins(db: Db) {
   const admins = await db
     .selectFrom('users')
-    .select('id')
-    .where('role', '=', 'hr_admin')
+    .select(['id', 'email', 'employeeCode'])
+    .where('role', '=', sql.lit('hr_admin'))
     .where('status', '=', 'active')
     .execute();
-  return admins.map(({ id }) => id);
+  return admins.map(({ id, email, employeeCode }) => ({ id, login: email ?? employeeCode }));
+}
+
+export async function activeAdminIds(db: Db) {
+  return (await activeAdmins(db)).map(({ id }) => id);
 }
 
 /**

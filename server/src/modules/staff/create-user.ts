@@ -1,65 +1,37 @@
-import { randomInt } from 'node:crypto';
-import { fold } from '@allone/domain/search';
-import { audit } from '#platform/audit';
-import { saveCredentials } from '#platform/auth/index';
+import { dateIn } from '@allone/domain/calendar';
 import type { Db } from '#platform/database/index';
+import { conflict } from '#platform/errors';
 import type { Change, Input } from '#platform/features/index';
 import { newId } from '#platform/ids';
-import { staffChanges } from './extension-points';
-import { findUserByLogin, loginKey, presentUser, requireUser } from './user-queries';
-import { checkUser, lockStaffList } from './user-rules';
+import { defaultDepartment, requireDepartment } from './department-queries';
+import { lockStaffList, saveStaff } from './save-staff';
+import { prepareSlip } from './slips';
+import { blankRecord, edited, generateCode } from './staff-record';
+import { findUserByLogin, peopleByIds, presentUser, requireUser } from './user-queries';
+import { checkEdit } from './user-rules';
 
 export async function createUser(change: Change, { body }: Pick<Input<'POST /users'>, 'body'>) {
-  const { db, now, services } = change;
+  const { db, company, now } = change;
+  const { id = newId(), ...fields } = body;
   await lockStaffList(change);
+  if ((await peopleByIds(db, [id])).has(id)) {
+    throw conflict('already_exists', 'Already added. Reset their password to get a sign-in slip');
+  }
 
-  const fields = {
-    role: 'employee' as const,
-    status: 'active' as const,
-    email: null,
-    managerId: null,
-    startDate: null,
-    lastDay: null,
-    ...body,
-    id: body.id ?? newId(),
-    employeeCode: body.employeeCode ?? (await generateEmployeeCode(db)),
-    departmentId: body.departmentId ?? (await firstDepartmentId(db)),
-  };
-  await checkUser(db, fields);
-  await db
-    .insertInto('users')
-    .values({
-      ...fields,
-      sortName: fold(fields.fullName),
-      codeKey: loginKey(fields.employeeCode),
-      createdAt: now,
-    })
-    .execute();
-  const { password, credential } = services.passwords.temporary(now);
-  await saveCredentials(db, [{ ...credential, userId: fields.id }]);
+  const department = await (fields.departmentId
+    ? requireDepartment(db, fields.departmentId)
+    : defaultDepartment(db));
+  const blank = blankRecord(id, department.id, now);
+  const edit = { ...fields, employeeCode: fields.employeeCode || (await freeCode(db)) };
+  await checkEdit(db, blank, edit);
 
-  const { id, ...after } = fields;
-  await audit(change, { action: 'user.created', subject: { id, name: fields.fullName }, after });
-  const user = await requireUser(db, id);
-  for (const react of staffChanges.providers(change))
-    await react(change, [{ before: null, after: user }]);
-  change.markStale('everyone', '/users');
-  return { ...presentUser(user), temporaryPassword: password };
+  const after = edited(blank, edit, dateIn(company.zone, now));
+  const { slip, credential } = prepareSlip(change, after, department.name);
+  await saveStaff(change, [{ before: null, after }], [credential]);
+  return { ...presentUser(await requireUser(db, id)), ...slip };
 }
 
-/** Unlike the numbers that payroll systems hand out, so that a later import never meets one. */
-async function generateEmployeeCode(db: Db): Promise<string> {
-  const code = `AO-${randomInt(100_000, 1_000_000)}`;
-  return (await findUserByLogin(db, code)) ? generateEmployeeCode(db) : code;
-}
-
-async function firstDepartmentId(db: Db) {
-  const { id } = await db
-    .selectFrom('departments')
-    .select('id')
-    .orderBy((row) => row('nameKey', '=', 'general'), 'desc')
-    .orderBy('id')
-    .limit(1)
-    .executeTakeFirstOrThrow();
-  return id;
+async function freeCode(db: Db): Promise<string> {
+  const code = generateCode();
+  return (await findUserByLogin(db, code)) ? freeCode(db) : code;
 }

@@ -2,7 +2,7 @@ import type { CalendarDate, Instant } from '@allone/domain/calendar';
 import type { Row } from '#platform/database/index';
 import { extensionPoint, type Change, type Scope, type Writing } from '#platform/features/index';
 
-export type StaffRecord = Omit<Row<'users'>, 'companyId'>;
+export type StaffRecord = Omit<Row<'users'>, 'companyId' | 'indexedText'>;
 
 export interface StaffChange {
   /** Null for somebody new. */
@@ -16,6 +16,16 @@ export interface StaffChange {
  */
 export const staffChanges =
   extensionPoint<(change: Change, changes: StaffChange[]) => Promise<void>>();
+
+export interface DepartmentChange {
+  id: string;
+  /** The new name, or null for a department that is about to be removed. */
+  name: string | null;
+}
+
+/** Runs in the transaction. Before a removal, drop what refers to the department, or refuse. */
+export const departmentChanges =
+  extensionPoint<(change: Change, department: DepartmentChange) => Promise<void>>();
 
 interface Holdings {
   /**

@@ -1,32 +1,41 @@
 import { can } from '@allone/domain/permissions';
 import { fold } from '@allone/domain/search';
 import type { User } from '@allone/domain/staff';
+import { sumBy } from 'es-toolkit';
 import type { Actor } from '#platform/auth/index';
-import { fetchPage } from '#platform/database/index';
+import { fetchPage, type Db } from '#platform/database/index';
+import { forbidden } from '#platform/errors';
 import type { Input, Reading } from '#platform/features/index';
+import { peopleMatching } from './people-search';
 import { teamOf } from './reporting-lines';
-import { presentUser, requireUser, selectUsers, type UserRow } from './user-queries';
+import {
+  byName,
+  hasNeverSignedIn,
+  presentUser,
+  requireUser,
+  selectUsers,
+  type UserRow,
+} from './user-queries';
 
 export async function listUsers({ db, actor }: Reading, { query }: Input<'GET /users'>) {
-  const { search, departmentId, role, team } = query;
-  const status = can(actor, 'administer') ? query.status : 'active';
+  const { search, departmentId, role, team, neverSignedIn, from } = query;
+  const administers = can(actor, 'administer');
+  if (neverSignedIn && !administers) throw forbidden();
+  const status = administers ? query.status : 'active';
+
   let users = selectUsers(db);
   if (status) users = users.where('status', '=', status);
   if (role) users = users.where('role', '=', role);
   if (departmentId) users = users.where('departmentId', '=', departmentId);
-  if (search) users = users.where('sortName', 'like', `%${fold(search)}%`);
+  if (neverSignedIn) users = users.where(hasNeverSignedIn);
+  if (from) users = users.where('sortName', '>=', fold(from));
+  if (search) users = users.where('users.id', 'in', peopleMatching(db, search));
   if (team) {
-    users = users.where((row) =>
-      row('users.id', '=', actor.id).or('users.id', 'in', teamOf(db, actor.id)),
-    );
+    const self = db.selectFrom('users').select('id').where('id', '=', actor.id);
+    users = users.where('users.id', 'in', teamOf(db, actor.id).unionAll(self));
   }
-  const { rows, nextCursor } = await fetchPage(users, query, {
-    by: [
-      ['users.sortName', 'string'],
-      ['users.id', 'string'],
-    ],
-    keyOf: (row) => [row.sortName, row.id],
-  });
+
+  const { rows, nextCursor } = await fetchPage(users, query, byName());
   return { items: rows.map((row) => presentTo(actor, row)), nextCursor };
 }
 
@@ -34,9 +43,24 @@ export async function getUser({ db, actor }: Reading, { params }: Input<'GET /us
   return presentTo(actor, await requireUser(db, params.id));
 }
 
+export async function countStaff(db: Db) {
+  const departments = await db
+    .selectFrom('users')
+    .select(({ fn }) => ['departmentId', fn.countAll<number>().as('people')])
+    .where('status', '=', 'active')
+    .groupBy('departmentId')
+    .execute();
+  return {
+    headcount: sumBy(departments, ({ people }) => people),
+    byDepartment: Object.fromEntries(departments.map((each) => [each.departmentId, each.people])),
+  };
+}
+
 /** A coming last day, and the state of an account, are for HR and the person alone. */
 function presentTo(actor: Actor, row: UserRow): User {
   const user = presentUser(row);
   if (actor.id === row.id || can(actor, 'administer')) return user;
-  return { ...user, lastDay: null, mustChangePassword: false, attendanceExempt: false };
+  const shown = { ...user, lastDay: null, mustChangePassword: false, attendanceExempt: false };
+  // A leaver's name stays beside their history, but how to reach them does not.
+  return row.status === 'active' ? shown : { ...shown, email: null, phone: null };
 }

@@ -1,39 +1,20 @@
-import { fold } from '@allone/domain/search';
-import { audit } from '#platform/audit';
-import { accessChanged, endSessionsOf } from '#platform/auth/index';
+import { dateIn } from '@allone/domain/calendar';
 import type { Change, Input } from '#platform/features/index';
-import { staffChanges } from './extension-points';
-import { loginKey, presentUser, requireUser } from './user-queries';
-import { checkAnAdminRemains, checkUser, lockStaffList } from './user-rules';
+import { lockStaffList, saveStaff } from './save-staff';
+import { edited } from './staff-record';
+import { presentUser, requireUser } from './user-queries';
+import { checkEdit } from './user-rules';
 
 export async function updateUser(
   change: Change,
-  { params: { id }, body }: Pick<Input<'PATCH /users/:id'>, 'params' | 'body'>,
+  { params, body }: Pick<Input<'PATCH /users/:id'>, 'params' | 'body'>,
 ) {
-  const { db } = change;
+  const { db, company, now } = change;
   await lockStaffList(change);
 
-  const before = await requireUser(db, id);
-  const after = { ...before, ...body };
-  await checkUser(db, after, before);
-  await db
-    .updateTable('users')
-    .set({ ...body, sortName: fold(after.fullName), codeKey: loginKey(after.employeeCode) })
-    .where('id', '=', id)
-    .execute();
-  if (before.role === 'hr_admin') await checkAnAdminRemains(db);
-
-  if (after.status === 'disabled') await endSessionsOf(change, [id]);
-  else if (after.role !== before.role) await accessChanged(change);
-
-  await audit(change, {
-    action: 'user.updated',
-    subject: { id, name: after.fullName },
-    before,
-    after: body,
-  });
-  for (const react of staffChanges.providers(change)) await react(change, [{ before, after }]);
-  change.markStale('everyone', '/users');
-  change.markStale([id], '/me');
-  return presentUser(after);
+  const before = await requireUser(db, params.id);
+  await checkEdit(db, before, body);
+  const after = edited(before, body, dateIn(company.zone, now));
+  await saveStaff(change, [{ before, after }]);
+  return presentUser({ ...before, ...after });
 }

@@ -1,8 +1,11 @@
+import { mediaUrl } from '@allone/domain/media';
 import type { Person, User } from '@allone/domain/staff';
 import { compact } from 'es-toolkit';
-import type { InferResult } from 'kysely';
-import { prepare, type Db } from '#platform/database/index';
+import type { ExpressionBuilder, InferResult } from 'kysely';
+import { prepare, type CompanyTables, type Db } from '#platform/database/index';
+import type { Ordering } from '#platform/database/paging';
 import { invalid, notFound } from '#platform/errors';
+import { loginKey } from './staff-record';
 
 export const selectUsers = (db: Db) =>
   db
@@ -12,6 +15,10 @@ export const selectUsers = (db: Db) =>
     .select('credentials.temporaryUntil');
 
 export type UserRow = InferResult<ReturnType<typeof selectUsers>>[number];
+
+/** For `selectUsers`. A sign-in counts once the person has replaced their temporary password. */
+export const hasNeverSignedIn = (row: ExpressionBuilder<CompanyTables, 'credentials'>) =>
+  row.and([row('temporaryUntil', 'is not', null), row.not(row.ref('hadOwnPassword'))]);
 
 export async function requireUser(db: Db, id: string): Promise<UserRow> {
   const user = await selectUsers(db).where('users.id', '=', id).executeTakeFirst();
@@ -35,11 +42,6 @@ export async function peopleByIds(db: Db, ids: Iterable<string | null | undefine
   const wanted = compact([...new Set(ids)]);
   const rows = wanted.length > 0 ? await findPeople(db, { ids: wanted }) : [];
   return new Map<string, Person>(rows.map((row) => [row.id, presentPerson(row)]));
-}
-
-/** Employee codes and e-mail addresses are compared in this form. */
-export function loginKey(login: string) {
-  return login.trim().normalize().toLowerCase();
 }
 
 export function findUserByLogin(db: Db, login: string): Promise<UserRow | undefined> {
@@ -68,5 +70,25 @@ export function presentUser(row: UserRow): User {
 export function presentPerson(
   row: Pick<UserRow, 'id' | 'fullName' | 'avatarKey' | 'status'>,
 ): Person {
-  return { id: row.id, fullName: row.fullName, avatarUrl: null, status: row.status };
+  return {
+    id: row.id,
+    fullName: row.fullName,
+    avatarUrl: mediaUrl(row.avatarKey),
+    status: row.status,
+  };
+}
+
+/** The order of every list of people, for `fetchPage`. */
+export function byName<Row extends { sortName: string; id: string }>(): Ordering<
+  CompanyTables,
+  'users',
+  Row
+> {
+  return {
+    by: [
+      ['users.sortName', 'string'],
+      ['users.id', 'string'],
+    ],
+    keyOf: (row) => [row.sortName, row.id],
+  };
 }

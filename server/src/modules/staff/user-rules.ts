@@ -1,51 +1,30 @@
-import { lockRows, type Db } from '#platform/database/index';
+import type { Db } from '#platform/database/index';
 import { conflict, invalid } from '#platform/errors';
-import type { Change } from '#platform/features/index';
-import { requireDepartment } from './departments';
+import { requireDepartment } from './department-queries';
+import type { StaffRecord } from './extension-points';
 import { isAbove } from './reporting-lines';
-import { findUserByLogin, requireUser, type UserRow } from './user-queries';
+import { endsBeforeStart, type StaffEdit } from './staff-record';
+import { findUserByLogin, requireActiveUser } from './user-queries';
 
-type Checked = Pick<
-  UserRow,
-  'id' | 'employeeCode' | 'email' | 'departmentId' | 'managerId' | 'startDate' | 'lastDay'
->;
-
-/** Manager cycles and the last admin span the whole staff list, so its changes take turns. */
-export function lockStaffList({ db, company }: Change) {
-  return lockRows(db, 'companies', [company.id]);
-}
-
-export async function checkUser(db: Db, user: Checked, before?: Checked) {
-  await requireDepartment(db, user.departmentId);
-  if (user.managerId && user.managerId !== before?.managerId) {
-    await checkManager(db, user.id, user.managerId);
-  }
-  if (user.startDate && user.lastDay && user.lastDay < user.startDate) {
+/** The rules for one person's edit that need the rest of the staff list. */
+export async function checkEdit(db: Db, person: StaffRecord, edit: StaffEdit) {
+  if (edit.employeeCode === '') throw invalid('employeeCode', 'Required');
+  if (endsBeforeStart(person, edit)) {
     throw invalid('lastDay', 'The last day is before the start date');
   }
-  for (const field of ['employeeCode', 'email'] as const) {
-    const holder = user[field] && (await findUserByLogin(db, user[field]));
-    if (holder && holder.id !== user.id) {
-      throw conflict('login_taken', `${holder.fullName} already has ${user[field]}`, field);
+  if (edit.departmentId) await requireDepartment(db, edit.departmentId);
+
+  if (edit.managerId && edit.managerId !== person.managerId) {
+    await requireActiveUser(db, edit.managerId, 'managerId');
+    if (edit.managerId === person.id || (await isAbove(db, person.id, edit.managerId))) {
+      throw conflict('manager_cycle', 'This would make somebody their own manager', 'managerId');
     }
   }
-}
 
-async function checkManager(db: Db, userId: string, managerId: string) {
-  const manager = await requireUser(db, managerId);
-  if (manager.status === 'disabled') throw invalid('managerId', `${manager.fullName} has left`);
-  if (managerId === userId || (await isAbove(db, userId, managerId))) {
-    throw conflict('manager_cycle', 'This would make somebody their own manager', 'managerId');
+  for (const field of ['employeeCode', 'email'] as const) {
+    const holder = edit[field] && (await findUserByLogin(db, edit[field]));
+    if (holder && holder.id !== person.id) {
+      throw conflict('login_taken', `${holder.fullName} already has ${edit[field]}`, field);
+    }
   }
-}
-
-export async function checkAnAdminRemains(db: Db) {
-  const admin = await db
-    .selectFrom('users')
-    .select('id')
-    .where('role', '=', 'hr_admin')
-    .where('status', '=', 'active')
-    .limit(1)
-    .executeTakeFirst();
-  if (!admin) throw conflict('last_admin', 'Make somebody else an HR admin first');
 }

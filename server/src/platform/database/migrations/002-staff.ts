@@ -27,6 +27,7 @@ create table users (
   last_day string,
   attendance_exempt boolean not null default false,
   created_at instant not null,
+  indexed_text string,
   primary key (company_id, id),
   unique (company_id, code_key),
   unique (company_id, email),
@@ -34,6 +35,19 @@ create table users (
   foreign key (company_id, manager_id) references users (company_id, id)
 );
 create index users_by_name on users (company_id, sort_name, id);
-create index users_by_manager on users (company_id, manager_id);
+create index users_by_manager on users (company_id, manager_id, sort_name, id);
 create index users_by_department on users (company_id, department_id, sort_name, id);
+create index users_who_administer on users (company_id, role) where role = 'hr_admin';
+create index users_by_last_day on users (company_id, last_day) where last_day is not null;
+create index users_by_avatar on users (company_id, avatar_key) where avatar_key is not null;
+create index users_to_index on users (company_id, indexed_text) where indexed_text is not null;
+
+create table staff_versions (
+  company_id string primary key references companies (id),
+  version integer not null
+);
+
+create index audit_entries_by_action on audit_entries (company_id, action, at, id);
+create index audit_entries_by_actor on audit_entries (company_id, actor_id, at, id);
+create index audit_entries_by_subject on audit_entries (company_id, subject_id, at, id);
 `;

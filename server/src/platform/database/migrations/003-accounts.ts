@@ -4,6 +4,7 @@ create table credentials (
   user_id string not null,
   password_hash string not null,
   temporary_until instant,
+  had_own_password boolean not null default false,
   primary key (company_id, user_id),
   foreign key (company_id, user_id) references users (company_id, id)
 );

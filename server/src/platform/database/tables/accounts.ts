@@ -1,4 +1,5 @@
 import type { Instant } from '@allone/domain/calendar';
+import type { Generated } from 'kysely';
 
 export interface AccountTables {
   credentials: {
@@ -6,6 +7,8 @@ export interface AccountTables {
     passwordHash: string;
     /** Set while the password is a temporary one, which must be changed. */
     temporaryUntil: Instant | null;
+    /** Set by a reset, so that the person is not taken for somebody who has never signed in. */
+    hadOwnPassword: Generated<boolean>;
   };
   sessions: {
     id: string;

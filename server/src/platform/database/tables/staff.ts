@@ -29,5 +29,9 @@ export interface StaffTables {
     lastDay: CalendarDate | null;
     attendanceExempt: Generated<boolean>;
     createdAt: Instant;
+    /** Set while the word index lags behind this row: the text that it still holds. */
+    indexedText: string | null;
   };
+  /** Counts the changes to a company's people and departments. */
+  staffVersions: { version: number };
 }
