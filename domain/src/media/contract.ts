@@ -1,9 +1,13 @@
 import { z } from 'zod';
 import { id, instant, queryFlag, type RouteTable } from '../wire';
 import { MAX_KEYS_PER_REQUEST, maxMegabytes, mediaKinds, MEGABYTE } from './limits';
+import { mediaKeyOf } from './media-url';
 
 /** What an upload returns, and what a record takes to attach it. */
 export const mediaKey = id;
+
+/** For a field named after addresses, such as `imageUrls`: an upload's `url`, or just its key. */
+export const uploadReference = z.string().transform(mediaKeyOf).pipe(mediaKey);
 
 export const media = z.object({
   key: mediaKey,
