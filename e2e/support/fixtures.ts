@@ -30,7 +30,8 @@ interface Fixtures {
   /** The test's own server, in this process, serving the web build. */
   server: TestServer;
   company: TestCompany;
-  /** Errors that no page caught. Any left in this list fail the test. */
+  /** Errors that no page caught, and breaches of the content security policy.
+   * Any left in this list fail the test. */
   pageErrors: Error[];
   /** Opens the app in a browser of its own, signed out. */
   openApp(visit?: Visit, options?: BrowserContextOptions): Promise<Page>;
@@ -38,6 +39,15 @@ interface Fixtures {
   signIn: SignIn;
   /** The same, by way of the sign-in screen. */
   signInWithForm: SignIn;
+}
+
+function collectErrors(context: BrowserContext, errors: Error[]) {
+  return context
+    .on('weberror', (webError) => errors.push(webError.error()))
+    .on('console', (message) => {
+      if (message.text().includes('Content Security Policy'))
+        errors.push(new Error(message.text()));
+    });
 }
 
 export const test = base.extend<Fixtures>({
@@ -64,7 +74,7 @@ export const test = base.extend<Fixtures>({
   },
 
   async context({ context, pageErrors }, use) {
-    await use(context.on('weberror', (webError) => pageErrors.push(webError.error())));
+    await use(collectErrors(context, pageErrors));
   },
 
   async openApp({ browser, pageErrors }, use) {
@@ -74,7 +84,7 @@ export const test = base.extend<Fixtures>({
         ...(desktop && { viewport: DESKTOP }),
         ...options,
       });
-      contexts.push(context.on('weberror', (webError) => pageErrors.push(webError.error())));
+      contexts.push(collectErrors(context, pageErrors));
       const page = await context.newPage();
       if (position) await moveTo(page, position);
       await page.goto(path);

@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+// The web app's content security policy forbids the code that zod would otherwise generate.
+if ('document' in globalThis) z.config({ jitless: true });
+
 export const id = z.uuid();
 
 // PostgreSQL cannot store U+0000, and half a surrogate pair has no UTF-8 form.

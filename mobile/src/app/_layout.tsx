@@ -1,2 +1,2 @@
 export { RootLayout as default } from '@/features/frame/root-layout';
-export { CrashScreen as ErrorBoundary } from '@/ui/crash-screen';
+export { ReportingBoundary as ErrorBoundary } from '@/features/operations';

@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { Slot, SplashScreen } from 'expo-router';
 import { useEffect } from 'react';
 
+import { UpdateGate } from '@/features/operations';
 import { queryClient } from '@/platform/query';
 import { useSession } from '@/platform/session';
 import { startPlatform } from '@/platform/start';
@@ -18,7 +19,9 @@ export function RootLayout() {
 
   return (
     <QueryClientProvider client={queryClient}>
-      <UiProvider>{ready && <Slot />}</UiProvider>
+      <UiProvider>
+        <UpdateGate>{ready && <Slot />}</UpdateGate>
+      </UiProvider>
     </QueryClientProvider>
   );
 }

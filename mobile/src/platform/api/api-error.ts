@@ -35,7 +35,7 @@ export function hasCode(error: unknown, ...codes: string[]): error is ApiError {
 /** Whether the same request may succeed later. A retry must then reuse its idempotency key. */
 export function isTemporary(error: unknown): boolean {
   if (!(error instanceof ApiError)) return false;
-  return error.status === null || error.status === 429 || error.status >= 500;
+  return error.status === null || [426, 429].includes(error.status) || error.status >= 500;
 }
 
 export function messageOf(error: unknown): string {

@@ -1,10 +1,12 @@
 import { SECOND, MINUTE } from '@allone/domain/calendar';
 import type { RouteName } from '@allone/domain/contract';
+import { APP_VERSION_HEADER } from '@allone/domain/operations';
 import type { ErrorReply } from '@allone/domain/wire';
 import { AxiosError, create, isAxiosError, isCancel, type AxiosResponse } from 'axios';
 
 import { t } from '@/text';
 
+import { appVersion, noteIfTooOld } from '../app-version';
 import { reportReachable } from '../connectivity';
 import { serverAddress } from '../device/server-address';
 import { ApiError } from './api-error';
@@ -50,6 +52,7 @@ export async function send<Name extends RouteName>(
       headers: {
         Authorization: accessToken && `Bearer ${accessToken}`,
         'Idempotency-Key': idempotencyKey,
+        [APP_VERSION_HEADER]: appVersion,
       },
       responseType: download ? 'arraybuffer' : 'json',
       timeout: input.file || download ? TRANSFER_TIMEOUT : TIMEOUT,
@@ -59,8 +62,10 @@ export async function send<Name extends RouteName>(
     .catch(failWithoutReply);
 
   reportReachable(!GATEWAY_DOWN.includes(response.status));
-  if (response.status >= 300) throw refusalOf(response);
-  return response.data;
+  if (response.status < 300) return response.data;
+  const refusal = refusalOf(response);
+  noteIfTooOld(refusal);
+  throw refusal;
 }
 
 function multipart(file: unknown) {

@@ -9,6 +9,7 @@ import { io, type Socket } from 'socket.io-client';
 import { create } from 'zustand';
 
 import { api } from '../api/call';
+import { appVersion } from '../app-version';
 import { onNetworkChange, reportReachable } from '../connectivity';
 import { onForegroundChange } from '../device/foreground';
 import { serverAddress } from '../device/server-address';
@@ -51,7 +52,7 @@ function openSocket() {
     // With no token the server refuses, and `recover` finds out why.
     auth: (done) =>
       void currentAccessToken().then(
-        (token) => done({ token }),
+        (token) => done({ token, appVersion }),
         () => done({}),
       ),
   });

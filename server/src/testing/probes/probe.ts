@@ -8,6 +8,8 @@ export interface ProbeRequest extends TestRequest {
   as?: TestPerson;
   /** Another company's id need not be a 404 here, as in a filter or a bulk action. */
   ignoresUnknownIds?: true;
+  /** Other bodies, where one cannot hold every id. */
+  variants?: unknown[];
 }
 
 /**
