@@ -39,7 +39,6 @@ export const mediaRoutes = {
     query: z.object({ kind: z.enum(mediaKinds).optional() }),
     upload: { maxBytes: maxMegabytes.pdf * MEGABYTE },
     reply: media,
-    perMinute: 300,
   },
   'GET /media/:key/url': { summary: 'A link that works for five minutes', reply: mediaLink },
   'POST /media/links': {

@@ -4,7 +4,7 @@ export { useMediaBackground } from './background';
 export { FileRow, formatFileSize } from './file-row';
 export { Gallery } from './gallery';
 export { linkTo } from './links';
-export { forgetMedia, keepMedia, localMedia, openMedia } from './local-media';
+export { forgetCachedMedia, forgetMedia, keepMedia, localMedia, openMedia } from './local-media';
 export { MediaImage } from './media-image';
 export { pickFiles, pickImages, prepareImages } from './pick';
 export { PickedImages } from './picked-images';

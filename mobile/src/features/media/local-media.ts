@@ -1,4 +1,5 @@
 import { mediaKeyOf, type Media } from '@allone/domain/media';
+import { create } from 'zustand';
 
 import { ApiError, messageOf } from '@/platform/api';
 import {
@@ -6,6 +7,7 @@ import {
   findCopy,
   keepCopy,
   offerCopy,
+  removeCachedCopies,
   removeCopies,
 } from '@/platform/device/files/copies';
 import { currentAccount } from '@/platform/session';
@@ -49,9 +51,21 @@ export async function keepMedia(url: string) {
   await keepCopy(nameOf(url, 'full'));
 }
 
+/** Rises when copies are removed, so that an image on screen looks for its own again. */
+export const useRemovals = create(() => 0);
+
+const noteRemoval = () => useRemovals.setState((count) => count + 1);
+
+/** Removes every copy that is not kept, for when the keys that must go are unknown. */
+export function forgetCachedMedia() {
+  removeCachedCopies();
+  noteRemoval();
+}
+
 /** Removes the copies of what the person may no longer see. */
 export function forgetMedia(urls: string[]) {
   removeCopies(urls.flatMap((url) => [nameOf(url, 'thumbnail'), nameOf(url, 'full')]));
+  noteRemoval();
 }
 
 /** Saves a file in a browser, and offers it to other apps on a phone. It shows its own failure. */

@@ -3,13 +3,15 @@ import { useEffect, useState } from 'react';
 import { useIsOffline } from '@/platform/connectivity';
 
 import type { MediaSize } from './links';
-import { findLocalMedia, localMedia } from './local-media';
+import { findLocalMedia, localMedia, useRemovals } from './local-media';
 
 /** Loads an image by its `avatarUrl` or `imageUrl`, and tries again when the connection returns. */
 export function useMedia(url: string | null | undefined, size: MediaSize) {
+  // The compiler would remember the answer of `findLocalMedia`, which changes.
+  'use no memo';
   const offline = useIsOffline();
   const [attempt, setAttempt] = useState(0);
-  const request = [url, size, attempt].join();
+  const request = [url, size, attempt, useRemovals()].join();
   const [outcome, setOutcome] = useState<{ request: string; uri?: string }>();
 
   const settled = outcome?.request === request ? outcome : undefined;

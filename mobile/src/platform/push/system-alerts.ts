@@ -38,6 +38,9 @@ export async function showAlert(message: PushMessage): Promise<boolean> {
   return true;
 }
 
+/** Takes a message that was shown out of the tray. */
+export const dismissAlert = (id: string) => Notifications.dismissNotificationAsync(id);
+
 const oneAtATime = limitAsync((work: () => Promise<void>) => work(), 1);
 
 /** Replaces the reminders of one group, such as `shifts`. iOS keeps only the soonest 64 in all. */

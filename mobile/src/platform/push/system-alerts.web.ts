@@ -38,6 +38,11 @@ export async function showAlert({ id, title, body, path }: PushMessage): Promise
   return true;
 }
 
+export function dismissAlert(id: string) {
+  shown.get(id)?.close();
+  return Promise.resolve();
+}
+
 /** In a browser they come only while the page is open. */
 export function scheduleReminders(group: string, reminders: Reminder[]) {
   timers.get(group)?.forEach(clearTimeout);

@@ -37,8 +37,14 @@ export function removeCopies(names: string[]) {
   for (const place of [...names.flatMap(placesOf), shared()]) if (place.exists) place.delete();
 }
 
+/** All but those that are kept. */
+export function removeCachedCopies() {
+  for (const folder of [cached(), shared()]) if (folder.exists) folder.delete();
+}
+
 export function removeAllCopies() {
-  for (const folder of [cached(), kept(), shared()]) if (folder.exists) folder.delete();
+  removeCachedCopies();
+  if (kept().exists) kept().delete();
 }
 
 /** Hands a copy to the person, under its real name, to open or save with another app. */
