@@ -37,7 +37,7 @@ export function createFeatures(services: Services): Feature[] {
     tasksFeature,
     feedFeature,
     documentsFeature,
-    libraryFeature,
+    libraryFeature(),
     homeFeature,
     dashboardFeature(services),
     operationsFeature,

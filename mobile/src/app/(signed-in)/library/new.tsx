@@ -1,0 +1,1 @@
+export { NewBookScreen as default } from '@/features/library/new-book-screen';
