@@ -13,8 +13,11 @@ export default defineConfig({
     maxWorkers: Math.ceil(availableParallelism() / 2),
     projects: [
       project('domain', 'domain/src/**/*.test.ts'),
-      project('server', 'server/src/**/*.test.ts'),
-      project('tooling', '{scripts,bench/src}/**/!(phone-builds).test.ts', 120_000),
+      project('server', 'server/src/**/!(*.cluster|*.faults).test.ts'),
+      project('cluster', 'server/src/**/*.cluster.test.ts', 180_000),
+      project('faults', 'server/src/**/*.faults.test.ts', 600_000),
+      project('install', 'scripts/install.test.ts', 1_800_000),
+      project('tooling', '{scripts,bench/src}/**/!(phone-builds|install).test.ts', 120_000),
       project('phone-builds', 'scripts/phone-builds.test.ts', 1_200_000),
     ],
   },

@@ -11,6 +11,8 @@ import { Failure, runQuietly, start, stop } from './run';
 export interface Postgres {
   url: string;
   pid: number;
+  /** Shuts the server down, does the work, and starts it again on the same port. */
+  whileDown(work: () => Promise<void>): Promise<void>;
   /** Ends the server and removes its files. */
   stop(): Promise<void>;
 }
@@ -27,7 +29,7 @@ export function postgresPrograms(): string {
 }
 
 /** PostgreSQL refuses to run as root. */
-function unprivilegedAccount() {
+export function unprivilegedAccount() {
   if (process.getuid?.() !== 0) return undefined;
   const id = (flag: string) => Number(execFileSync('id', [flag, 'nobody']));
   return { uid: id('-u'), gid: id('-g') };
@@ -84,14 +86,26 @@ export async function startPostgres({ durable }: { durable: boolean }): Promise<
       max_wal_size: '4GB',
       fsync: durable,
     };
-    server = start(
-      path.join(programs, 'postgres'),
-      ['-D', 'data', ...Object.entries(settings).map(([name, value]) => `--${name}=${value}`)],
-      { ...options, stdio: ['ignore', 'ignore', 'pipe'] },
-    );
-    await acceptsConnections(server);
-    const url = `postgres://allone:${password}@127.0.0.1:${port}/postgres`;
-    return { url, pid: Number(server.pid), stop: stopAndRemove };
+    const flags = Object.entries(settings).map(([name, value]) => `--${name}=${value}`);
+    async function launch() {
+      server = start(path.join(programs, 'postgres'), ['-D', 'data', ...flags], {
+        ...options,
+        stdio: ['ignore', 'ignore', 'pipe'],
+      });
+      await acceptsConnections(server);
+      return Number(server.pid);
+    }
+
+    const postgres: Postgres = {
+      url: `postgres://allone:${password}@127.0.0.1:${port}/postgres`,
+      pid: await launch(),
+      async whileDown(work) {
+        if (server) await stop(server, 'SIGINT');
+        await work().finally(async () => (postgres.pid = await launch()));
+      },
+      stop: stopAndRemove,
+    };
+    return postgres;
   } catch (error) {
     await stopAndRemove();
     throw error;

@@ -8,10 +8,9 @@ import pg from 'pg';
  * The settings of an empty store: a schema of its own where `TEST_DATABASE_URL` is set, and
  * otherwise a folder for SQLite.
  */
-export async function createTestStore() {
+export async function createTestStore(serverUrl = process.env.TEST_DATABASE_URL) {
   const dataDir = await mkdtemp(join(tmpdir(), 'allone-test-'));
   const removeFolder = () => rm(dataDir, { recursive: true, force: true });
-  const serverUrl = process.env.TEST_DATABASE_URL;
   if (!serverUrl) return { env: { DATA_DIR: dataDir }, remove: removeFolder };
 
   const schema = `test_${randomUUID().replaceAll('-', '')}`;
@@ -26,7 +25,7 @@ export async function createTestStore() {
   };
 }
 
-async function runOnce(connectionString: string, sql: string) {
+export async function runOnce(connectionString: string, sql: string) {
   const client = new pg.Client({ connectionString });
   await client.connect();
   await client.query(sql).finally(() => client.end());

@@ -1,0 +1,89 @@
+import { readFile } from 'node:fs/promises';
+import { request } from 'node:http';
+import { Readable } from 'node:stream';
+import { routes } from '@allone/domain/contract';
+import { zipSync } from 'fflate';
+import sharp from 'sharp';
+import { expect, onTestFinished, test } from 'vitest';
+import { z } from 'zod';
+import { createCompanyIn, startServerProcess } from '#testing/server-process';
+import { createTestStore } from '#testing/test-store';
+
+const MEGABYTE = 1024 * 1024;
+const MEMORY_CAP = 450 * MEGABYTE;
+const ENDLESS = 2048 * MEGABYTE;
+
+/** Sends a body with no stated length until the server answers, and says how much that took. */
+function sendEndlessly(url, headers, opening) {
+  let sent = 0;
+  function* body() {
+    yield opening;
+    for (const chunk = Buffer.alloc(64 * 1024, 'a'); sent < ENDLESS; sent += chunk.length) {
+      yield chunk;
+    }
+  }
+  return new Promise((resolve) => {
+    const outgoing = request(url, { method: 'POST', headers, agent: false }, ({ statusCode }) => {
+      resolve({ status: statusCode, sent });
+      outgoing.destroy();
+    });
+    outgoing.on('error', ({ code }) => resolve({ status: code, sent }));
+    Readable.from(body()).pipe(outgoing);
+  });
+}
+
+test('input past each limit is refused without being taken in, under a memory cap', async () => {
+  const { env, remove } = await createTestStore('');
+  onTestFinished(remove);
+  const server = await startServerProcess({ ...env, NODE_OPTIONS: '--max-old-space-size=128' });
+  const { hr } = await createCompanyIn(env, server, 0);
+  const authorization = `Bearer ${hr.token()}`;
+  const params = new Proxy({}, { get: () => hr.id });
+
+  // What is in the connection's buffers has been sent too.
+  async function expectCutOff(path, type, opening, limit) {
+    const headers = { authorization, 'content-type': type };
+    const { status, sent } = await sendEndlessly(`${server.url}/api${path}`, headers, opening);
+    expect([413, 'EPIPE', 'ECONNRESET'], path).toContain(status);
+    expect(sent, path).toBeLessThan(limit + 40 * MEGABYTE);
+  }
+  await expectCutOff('/sites', 'application/json', '{"name": "', MEGABYTE);
+  await expectCutOff('/auth/login', 'application/json', '{"login": "', 0);
+
+  for (const [name, { upload, body }] of Object.entries(routes)) {
+    if (upload) {
+      const path = name.split(' ')[1].replace(/:\w+/g, hr.id);
+      for (const part of ['name="file"; filename="a"', 'name="note"']) {
+        const opening = `--x\r\ncontent-disposition: form-data; ${part}\r\n\r\n`;
+        await expectCutOff(path, 'multipart/form-data; boundary=x', opening, upload.maxBytes);
+      }
+    }
+    const { properties = {} } = body ? z.toJSONSchema(body, { io: 'input' }) : {};
+    for (const [field, { type }] of Object.entries(properties)) {
+      if (type !== 'array') continue;
+      for (const list of [Array(300_000).fill({}), Array(24_000).fill({})]) {
+        const { status } = await hr.refusal(name, { params, body: { [field]: list } });
+        expect([400, 413], `${name} ${field}`).toContain(status);
+      }
+    }
+  }
+
+  const create = { width: 16_000, height: 16_000, channels: 3, background: '#fff' };
+  const vastImage = await sharp({ create }).toColourspace('b-w').png().toBuffer();
+  const image = await hr.refusal('POST /media', { file: { name: 'a.png', bytes: vastImage } });
+  expect(image.message).toMatch(/pixel/i);
+
+  const vastSheet = zipSync({ 'xl/worksheets/sheet1.xml': new Uint8Array(600 * MEGABYTE) });
+  const sheet = await hr.refusal('POST /users/import', {
+    file: { name: 'staff.xlsx', bytes: vastSheet },
+  });
+  expect([400, 413]).toContain(sheet.status);
+
+  expect(await server.status(`/api/users?q=${'a'.repeat(100_000)}`)).toBe(431);
+  const socket = await server.as(hr).connect();
+  await expect(socket.send('message:send', { text: 'a'.repeat(MEGABYTE) })).rejects.toThrow();
+
+  await hr.call('GET /me');
+  const status = await readFile(`/proc/${server.pid}/status`, 'utf8');
+  expect(status.match(/VmHWM:\s+(\d+) kB/)[1] * 1024).toBeLessThan(MEMORY_CAP);
+});
