@@ -1,0 +1,116 @@
+import { addDays, weekOf } from '@allone/domain/calendar';
+import { can } from '@allone/domain/permissions';
+import {
+  busyObstacle,
+  MAX_ASKED,
+  scheduledMinutes,
+  shiftsBeside,
+  shortRestMinutes,
+  type FreePerson,
+} from '@allone/domain/shifts';
+import { chunk, sortBy, sumBy, uniq } from 'es-toolkit';
+import { peopleByIds, teamOf } from '#modules/staff/index';
+import type { Db } from '#platform/database/index';
+import type { Reading, Scope } from '#platform/features/index';
+import { commitmentsOf, holdsPlace } from '../places/commitments';
+import { slotShift, type SlotRow } from '../slots/slot-queries';
+
+/** A large company is searched in batches, until enough rested people are found. */
+const BATCH = 250;
+const REGULAR_WITHIN_DAYS = 28;
+
+/** Those who have a place on the slot's template around its date, and their departments. */
+export function regularsOf(db: Db, slot: SlotRow) {
+  const [from, to] = [
+    addDays(slot.date, -REGULAR_WITHIN_DAYS),
+    addDays(slot.date, REGULAR_WITHIN_DAYS),
+  ];
+  const slots = db
+    .selectFrom('shiftSlots')
+    .select('shiftSlots.id')
+    .where('templateId', '=', slot.templateId)
+    .where('removedAt', 'is', null)
+    .where((eb) => eb.between('shiftSlots.date', from, to));
+  const userIds = db
+    .selectFrom('shiftRegistrations')
+    .select('userId')
+    .where('slotId', 'in', slots)
+    .where('shiftRegistrations.status', '=', 'approved');
+  return db.selectFrom('users').select(['id', 'departmentId']).where('id', 'in', userIds).execute();
+}
+
+/** Those of the people who could take the slot: the rested first, then by the fewest hours. */
+export async function freeAmong(
+  scope: Scope,
+  slot: SlotRow,
+  userIds: string[],
+  regularIds = new Set<string>(),
+) {
+  const shift = slotShift(slot);
+  const week = weekOf(slot.date);
+  const free: (Omit<FreePerson, 'person'> & { userId: string })[] = [];
+
+  for (const batch of chunk(uniq(userIds), BATCH)) {
+    for (const [userId, person] of await commitmentsOf(scope, batch, week)) {
+      if (holdsPlace(person, slot.id) || busyObstacle(shift, person)) continue;
+      const others = shiftsBeside(shift, person);
+      const thisWeek = others.filter(
+        ({ date, slotId }) =>
+          week.from <= date && date <= week.to && !person.pending.has(slotId ?? ''),
+      );
+      free.push({
+        userId,
+        shortRestMinutes: shortRestMinutes(shift, others),
+        weekMinutes: sumBy(thisWeek, scheduledMinutes),
+        isRegular: regularIds.has(userId),
+      });
+    }
+    if (free.filter(isRested).length >= MAX_ASKED) break;
+  }
+  const ranked = sortBy(free, [
+    (one) => !isRested(one),
+    (one) => !one.isRegular,
+    'weekMinutes',
+    'userId',
+  ]);
+  return ranked.slice(0, MAX_ASKED);
+}
+
+export function isRested(person: Pick<FreePerson, 'shortRestMinutes'>) {
+  return person.shortRestMinutes === null;
+}
+
+/** The free people in the actor's team, or for HR in the company. Regulars are looked at first. */
+export async function freeForManager(context: Reading, slot: SlotRow) {
+  const { db, actor } = context;
+  const regulars = await regularsOf(db, slot);
+  const regularIds = new Set(regulars.map(({ id }) => id));
+  const departmentIds = new Set(regulars.map(({ departmentId }) => departmentId));
+  const people = await db
+    .selectFrom('users')
+    .select(['id', 'departmentId'])
+    .where('status', '=', 'active')
+    .where('id', '!=', actor.id)
+    .where('role', '!=', 'leadership')
+    .$if(!can(actor, 'administer'), (all) => all.where('id', 'in', teamOf(db, actor.id)))
+    .execute();
+  const likeliest = sortBy(people, [
+    ({ id }) => !regularIds.has(id),
+    ({ departmentId }) => !departmentIds.has(departmentId),
+  ]);
+  return freeAmong(
+    context,
+    slot,
+    likeliest.map(({ id }) => id),
+    regularIds,
+  );
+}
+
+export async function listFreePeople(context: Reading, slot: SlotRow): Promise<FreePerson[]> {
+  const free = await freeForManager(context, slot);
+  const people = await peopleByIds(
+    context.db,
+    free.map(({ userId }) => userId),
+  );
+  return free.map(({ userId, ...facts }) => ({ ...facts, person: people.get(userId)! }));
+}
