@@ -1,4 +1,4 @@
-import { MAX_PDF_PAGES } from '../media/limits';
+import { MAX_PDF_PAGES } from '../media';
 import { can, type Role } from '../permissions';
 
 export const MAX_BOOK_PAGES = MAX_PDF_PAGES;

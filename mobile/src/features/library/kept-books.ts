@@ -1,5 +1,5 @@
 import type { Book } from '@allone/domain/library';
-import { chunk, partition } from 'es-toolkit';
+import { chunk, partition, uniq } from 'es-toolkit';
 
 import { forgetMedia, keepMedia } from '@/features/media';
 import { canKeepCopies } from '@/platform/device/files/copies';
@@ -26,7 +26,7 @@ export async function keepBook(book: Book) {
   downloading.add(book.id);
   try {
     for (const urls of chunk(book.pageUrls, PAGES_AT_ONCE)) {
-      await Promise.all(urls.map(keepMedia));
+      await Promise.all(uniq(urls).map(keepMedia));
       if (!isKept(book.id)) return forgetMedia(urls);
     }
   } catch {

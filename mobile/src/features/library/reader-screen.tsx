@@ -67,7 +67,7 @@ function Reader({ book }: { book: Book }) {
     <Screen
       title={book.title}
       back="/library"
-      actions={[{ label: t('library.goTo'), icon: Hash, onPress: askForPage }]}
+      actions={[{ label: t('library.goTo'), icon: Hash, onPress: () => void askForPage() }]}
       scroll={false}
     >
       <ImagePager

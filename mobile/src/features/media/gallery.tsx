@@ -1,4 +1,3 @@
-import { Theme } from '@tamagui/core';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,20 +24,18 @@ export function Gallery({ urls, first, onClose }: GalleryProps) {
 
   return (
     <Layer label={t('media.gallery')} onClose={onClose}>
-      <Theme name="dark">
-        <YStack flex={1} backgroundColor="$page" paddingTop={top} paddingBottom={bottom}>
-          <YStack paddingHorizontal="$xs">
-            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
-          </YStack>
-          <ImagePager
-            effect="slide"
-            urls={urls}
-            index={Math.max(0, urls.indexOf(shown))}
-            onIndexChange={(index) => setShown(urls[index] ?? first)}
-            labelOf={(index) => t('media.imageOf', { number: index + 1, total: urls.length })}
-          />
+      <YStack flex={1} backgroundColor="$page" paddingTop={top} paddingBottom={bottom}>
+        <YStack paddingHorizontal="$xs">
+          <IconButton icon={X} label={t('common.close')} onPress={onClose} />
         </YStack>
-      </Theme>
+        <ImagePager
+          effect="slide"
+          urls={urls}
+          index={Math.max(0, urls.indexOf(shown))}
+          onIndexChange={(index) => setShown(urls[index] ?? first)}
+          labelOf={(index) => t('media.imageOf', { number: index + 1, total: urls.length })}
+        />
+      </YStack>
     </Layer>
   );
 }

@@ -45,7 +45,9 @@ export function Picture(props: { uri: string; label: string; fit: 'cover' | 'con
   return (
     <Image
       source={{ uri: props.uri }}
-      alt={props.label}
+      accessible={props.label !== ''}
+      // In a browser, the library drops `alt` once the image has loaded.
+      accessibilityLabel={props.label}
       contentFit={props.fit}
       // A second copy on the disk would outlive sign-out.
       cachePolicy="memory"

@@ -26,7 +26,7 @@ export const feed = {
   gone: 'This post has been deleted',
   notifications: {
     recognised: '{{actor}} honoured you on the feed',
-    commented: '{{actor}} commented on a post by or about you',
+    commented: '{{actor}} commented on a post',
     mentioned: '{{actor}} mentioned you in a comment',
   },
 } as const;

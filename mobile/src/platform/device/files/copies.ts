@@ -15,22 +15,23 @@ export function findCopy(name: string): string | undefined {
   return placesOf(name).find((file) => file.exists)?.uri;
 }
 
-export async function downloadCopy(name: string, url: string): Promise<string> {
-  cached().create({ idempotent: true });
-  // Android leaves half a file behind when a download breaks off.
-  const partial = new File(cached(), `${name}.partial`);
-  await File.downloadFileAsync(url, partial, { idempotent: true });
-  const whole = new File(cached(), name);
+/** Writing can break off, so a file gets its name only once it is whole. */
+async function writeWhole(folder: Directory, name: string, write: (to: File) => Promise<unknown>) {
+  folder.create({ idempotent: true });
+  const [partial, whole] = [new File(folder, `${name}.partial`), new File(folder, name)];
+  await write(partial);
   await partial.move(whole, { overwrite: true });
   return whole.uri;
 }
 
+export function downloadCopy(name: string, url: string): Promise<string> {
+  return writeWhole(cached(), name, (to) => File.downloadFileAsync(url, to, { idempotent: true }));
+}
+
 /** Makes a downloaded copy last until it is removed. */
 export async function keepCopy(name: string) {
-  const place = new File(kept(), name);
-  if (place.exists) return;
-  kept().create({ idempotent: true });
-  await new File(cached(), name).copy(place);
+  if (new File(kept(), name).exists) return;
+  await writeWhole(kept(), name, (to) => new File(cached(), name).copy(to, { overwrite: true }));
 }
 
 export function removeCopies(names: string[]) {
