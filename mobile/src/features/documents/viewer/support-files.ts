@@ -22,6 +22,7 @@ export class SupportFiles {
   async fetch({ kind, filename }: { kind: string; filename: string }) {
     const url = folders[kind]?.<string>(`./${filename}`);
     if (!url) throw new Error(`${filename} is not bundled`);
-    return new Uint8Array((await fetchData(url, 'arraybuffer')) as ArrayBuffer);
+    // Unlike `fetch`, this also reads the app's own files on a phone.
+    return new Uint8Array((await fetchData(url, 'bytes')) as ArrayBuffer);
   }
 }
