@@ -14,7 +14,6 @@ export { scheduleChanges, type ScheduleChange } from './schedule/changes';
 export { schedulesOf, type Schedules } from './schedule/schedules';
 
 // For the sample company.
-export { offerPlace } from './cover/ask-for-cover';
 export { addHoliday } from './leave/holidays';
 export { requestLeave } from './leave/request-leave';
 export { assignPattern } from './patterns/assign-pattern';
