@@ -6,6 +6,8 @@ export type TaskProblem =
   | { kind: 'invalid'; field: string; message: string }
   | { kind: 'forbidden' | 'task_closed' | 'no_such_move'; message: string };
 
+export const NEEDS_DUE_DATE = 'A repeating task needs a due date';
+
 const statusWords: Record<TaskStatus, string> = {
   todo: 'to do',
   in_progress: 'in progress',
@@ -56,7 +58,7 @@ export function problemWithTask({ checklist, repeat, dueAt }: TaskRecord): TaskP
     return { kind: 'invalid', field: 'checklist', message: 'Give each item its own id' };
   }
   if (repeat && !dueAt) {
-    return { kind: 'invalid', field: 'repeat', message: 'A repeating task needs a due date' };
+    return { kind: 'invalid', field: 'repeat', message: NEEDS_DUE_DATE };
   }
   return null;
 }

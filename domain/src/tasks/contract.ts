@@ -107,6 +107,7 @@ export const taskFields = z.object({
 const newTask = taskFields.extend({
   id: id.optional(),
   status: z.literal('todo', 'A new task starts as todo').optional(),
+  source: source.optional(),
 });
 export type NewTask = z.infer<typeof newTask>;
 

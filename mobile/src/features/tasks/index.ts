@@ -1,1 +1,2 @@
 export { useTaskBackground } from './background';
+export { TaskRow } from './lists/task-row';

@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
+import { chatAs, startGroup } from '#testing/chat';
 import { pdfFile, upload } from '#testing/files';
 import { editTask, taskTeam } from '#testing/task-team';
 import { setUp } from '#testing/vitest';
@@ -169,4 +170,23 @@ test('a change reaches the apps of those who see the task, and no others', async
   }
   await outside.send('dashboard:unwatch');
   expect(outside.received.filter(({ name }) => name === 'stale')).toEqual([]);
+});
+
+test('only those who may read its message learn that a task came from a chat', async () => {
+  const { company, hr } = await setUp();
+  const { manager, worker, assign } = await taskTeam(company);
+  const group = await startGroup(manager, [await company.hire()]);
+  const message = await (await chatAs(manager)).say(group, 'We are out of tea');
+  const source = { conversationId: group.id, messageId: message.id };
+  const params = { id: (await assign({ source })).id };
+
+  expect((await manager.call('GET /tasks/:id', { params })).source).toEqual(source);
+  for (const person of [worker, hr]) {
+    const routes = ['GET /tasks', 'GET /tasks/:id', 'GET /tasks/:id/timeline'];
+    const replies = await Promise.all(routes.map((route) => person.call(route, { params })));
+    expect(JSON.stringify(replies)).not.toMatch(new RegExp(`${group.id}|${message.id}`));
+    expect((await person.refusal('POST /tasks', { body: { title: 'T', source } })).status).toBe(
+      404,
+    );
+  }
 });

@@ -90,3 +90,23 @@ test('a repeating task comes back unticked, once, until it is stopped', async ()
   await editTask(manager, tasks[3], { repeat: null });
   expect(await seriesOn(22)).toHaveLength(3);
 });
+
+test('a leaver’s open tasks are handed over, and their finished ones stay theirs', async () => {
+  const { company, hr } = await setUp();
+  const { manager, worker, assign } = await taskTeam(company);
+  const successor = await company.hire();
+  const { id, title } = await assign();
+  await bringTo(manager, await assign({ title: 'Finished' }), 'done');
+  const params = { id: worker.id };
+  const held = async () =>
+    (await hr.call('GET /users/:id/hand-over', { params })).items.find(
+      ({ kind }) => kind === 'tasks',
+    );
+
+  expect(await held()).toMatchObject({ count: 1, examples: [title] });
+  const body = { kind: 'tasks', successorId: successor.id };
+  await hr.call('POST /users/:id/hand-over', { params, body });
+  expect((await successor.call('GET /tasks')).items).toMatchObject([{ id }]);
+  expect((await worker.call('GET /tasks')).items).toMatchObject([{ title: 'Finished' }]);
+  expect(await heardBy(successor)).toEqual(['assigned']);
+});

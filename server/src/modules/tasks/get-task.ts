@@ -1,6 +1,7 @@
 import type { TaskDetail } from '@allone/domain/tasks';
 import type { Input, Reading } from '#platform/features/index';
 import { attachmentsOf } from './attachments';
+import { mayReadSource } from './source';
 import { requireTask } from './task-queries';
 
 export async function getTask(
@@ -11,6 +12,6 @@ export async function getTask(
   return {
     ...task,
     attachments: await attachmentsOf(context.db, task.id),
-    source: row.source,
+    source: row.source && (await mayReadSource(context, row.source)) ? row.source : null,
   };
 }

@@ -1,3 +1,4 @@
+import { chatAs, startGroup } from '../chat';
 import { upload } from '../files';
 import type { TestCompany } from '../test-company';
 import type { Probe, Probes } from './probe';
@@ -27,9 +28,15 @@ export const taskProbes: Probes = {
   'GET /tasks/workload': (company) => addOverdueTask(company).then(() => ({})),
   'GET /tasks/:id': withTask,
   'GET /tasks/:id/timeline': withTask,
-  'POST /tasks': async (company) => ({
-    body: { title: 'Order tea', assigneeId: (await company.hire()).id },
-  }),
+  'POST /tasks': async (company) => {
+    const colleague = await company.hire();
+    const group = await startGroup(company.hr, [colleague]);
+    const message = await (await chatAs(company.hr)).say(group, 'We are out of tea');
+    // Chat's search index is filled here, and not by a timer while the walk compares rows.
+    await company.hr.call('GET /messages', { query: { q: 'tea' } });
+    const source = { conversationId: group.id, messageId: message.id };
+    return { body: { title: 'Order tea', assigneeId: colleague.id, source } };
+  },
   'PATCH /tasks/:id': async (company) => ({
     ...(await withTask(company)),
     body: { assigneeId: company.hr.id },

@@ -1,0 +1,313 @@
+import { chatAs, startGroup } from '../server/src/testing/chat';
+import { imageFile } from '../server/src/testing/files';
+import { bringTo, editTask, taskTeam } from '../server/src/testing/task-team';
+import { expect, shot, test } from './support';
+import { signedInStorage } from './support/sign-in';
+
+const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
+const items = (page) => page.getByRole('checkbox', { name: /^(Shelves|Cellar|Van)$/ });
+
+async function centreOf(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** A real touch, which the browser would turn into a scroll if the app let it. */
+async function dragByFinger(page, from, to, whileHeld = async () => {}) {
+  const browser = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) =>
+    browser.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await touch('touchStart', from);
+  for (const part of [0.25, 0.5, 0.75, 1]) {
+    await touch('touchMove', {
+      x: from.x + (to.x - from.x) * part,
+      y: from.y + (to.y - from.y) * part,
+    });
+  }
+  await whileHeld();
+  await touch('touchEnd');
+}
+
+test('a task goes from its form to review, and comes back with a request', async ({
+  company,
+  signIn,
+}) => {
+  const { manager, worker } = await taskTeam(company);
+  const workers = await signIn(worker, { path: '/tasks' });
+  await expect(workers.getByText('No tasks yet — create one')).toBeVisible();
+  await shot(workers, 'tasks-empty');
+
+  const page = await signIn(manager, { path: '/tasks' });
+  await page.getByRole('tab', { name: 'Assigned by me' }).click();
+  await button(page, 'New task').first().click();
+  await button(page, 'Save').click();
+  await expect(page.getByText('Required')).toBeVisible();
+  await page.getByLabel('Title').fill('Count the stock');
+  await page.getByLabel('Description').fill('Before the auditors come.');
+  await button(page, /^Assignee/).click();
+  await page.getByRole('radio', { name: /Minh Tran/ }).click();
+  await button(page, /^Priority:/).click();
+  await page.getByRole('radio', { name: 'High' }).click();
+  await page.getByLabel('Due date').fill('2027-01-13');
+  for (const text of ['Shelves', 'Cellar']) {
+    await page.getByLabel('Add an item').fill(text);
+    await page.keyboard.press('Enter');
+  }
+  await page.getByLabel('Add an item').fill('Van');
+  await button(page, 'Attach a photo or file').click();
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose photos').click();
+  const photo = { name: 'shelf.jpg', mimeType: 'image/jpeg', buffer: (await imageFile()).bytes };
+  await (await chooser).setFiles(photo);
+  await expect(page.getByText('shelf.jpg')).toBeVisible();
+  await shot(page, 'task-form');
+  await button(page, 'Save').click();
+  await expect(button(page, /Count the stock.*Minh Tran.*To do.*High.*Tomorrow/)).toBeVisible();
+
+  await button(workers, /Count the stock/).click();
+  await expect(button(workers, /^shelf.jpg/)).toBeVisible();
+  await expect(button(workers, 'Cancel task')).toBeHidden();
+  await button(workers, 'Start').click();
+  await workers.getByRole('tab', { name: '50%' }).click();
+  await items(workers).first().click();
+  await items(workers).last().scrollIntoViewIfNeeded();
+  const grip = await centreOf(workers.getByTestId('drag-handle').last());
+  await dragByFinger(workers, grip, { ...grip, y: grip.y - 110 });
+  await expect(items(workers)).toHaveText(['Van', 'Shelves', 'Cellar']);
+  await button(workers, 'Options for “Cellar”').click();
+  await button(workers, 'Move up').click();
+  await expect(items(workers)).toHaveText(['Van', 'Cellar', 'Shelves']);
+
+  await workers.getByLabel('Write a comment').pressSequentially('Ready, @');
+  await workers.getByRole('radio', { name: /Lina Okafor/ }).click();
+  await button(workers, 'Send').click();
+  await expect(button(workers, 'Options for the comment by Minh Tran')).toBeVisible();
+  await shot(workers, 'task-activity');
+  await button(workers, 'Send for review').click();
+  await expect(workers.getByText('Minh Tran sent it for review')).toBeVisible();
+  await expect(button(workers, 'Mark done')).toBeHidden();
+
+  await button(page, /Count the stock.*In review.*1\/3.*50%/).click();
+  await expect(page.getByText('Ready, @Lina Okafor')).toBeVisible();
+  await button(page, 'Request changes').click();
+  await page.getByLabel('What should be changed?').fill('The van is missing');
+  await page.getByRole('dialog').getByRole('button', { name: 'Send' }).click();
+  await expect(workers.getByText('The van is missing')).toBeVisible();
+  await expect(button(workers, 'Send for review')).toBeVisible();
+
+  await page.goto('/notifications');
+  await button(page, /Minh Tran mentioned you on a task/).click();
+  await expect(page.getByRole('heading', { name: 'Count the stock' })).toBeVisible();
+});
+
+test('the board, the calendar, the filters and the workload', async ({ company, signIn }) => {
+  const { manager, worker, assign } = await taskTeam(company);
+  await assign({ dueAt: '2027-01-11', priority: 'high' });
+  await bringTo(worker, await assign({ title: 'Đặt trà', dueAt: '2027-01-14' }), 'review');
+  const page = await signIn(manager, { path: '/tasks', desktop: true });
+  const column = (name) => page.getByRole('region', { name });
+  const card = (name) => button(column(name), /^Count the stock/);
+  async function dragByMouse(from, to) {
+    const start = await centreOf(card(from));
+    await page.mouse.move(start.x, start.y);
+    await page.mouse.down();
+    await page.mouse.move(start.x + 20, start.y, { steps: 2 });
+    const { x, y } = await centreOf(column(to));
+    await page.mouse.move(x, y, { steps: 5 });
+    await expect(column('Done')).toHaveCSS('opacity', '0.5');
+    await page.mouse.up();
+  }
+
+  await page.getByRole('tab', { name: 'Board' }).click();
+  await dragByMouse('To do', 'Done');
+  await expect(page.getByText('A task cannot move from “to do” to “done”')).toBeVisible();
+  await dragByMouse('To do', 'In progress');
+  await expect(card('In progress')).toBeVisible();
+  await expect(card('To do')).toBeHidden();
+  await button(page, 'Move “Count the stock”').click();
+  await button(page, 'Send for review').click();
+  await card('In review').click();
+  await expect(page.getByText('Lina Okafor sent it for review')).toBeVisible();
+  await button(page, 'Close').click();
+
+  await page.getByRole('checkbox', { name: 'Overdue' }).click();
+  await page.reload();
+  await expect(card('In review')).toBeVisible();
+  await expect(page.getByText('Đặt trà')).toBeHidden();
+  await page.getByRole('checkbox', { name: 'Overdue' }).click();
+
+  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await expect(button(page, 'Monday 11 January, 1 task due, 1 overdue')).toBeVisible();
+  await button(page, 'Thursday 14 January, 1 task due').click();
+  await expect(button(page, /Đặt trà/)).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Assigned by me' }).click();
+  await page.getByRole('searchbox').fill('dat tra');
+  await expect(button(page, /Count the stock/)).toBeHidden();
+  await expect(button(page, /Đặt trà/)).toBeVisible();
+  await button(page, 'Priority').click();
+  await page.getByRole('radio', { name: 'High' }).click();
+  await button(page, 'Clear filters').click();
+  await expect(button(page, /Count the stock/)).toBeVisible();
+
+  await button(page, 'Team workload').click();
+  await button(page, /Minh Tran.*2 open tasks · 2 in review.*1 overdue/).click();
+  await expect(page.getByRole('checkbox', { name: 'Minh Tran' })).toBeChecked();
+  await expect(card('In review')).toBeVisible();
+});
+
+test('on a phone a held card scrolls the board to a far column', async ({ company, signIn }) => {
+  const { manager, assign } = await taskTeam(company);
+  await assign();
+  const page = await signIn(manager, { path: '/tasks' });
+  await page.getByRole('tab', { name: 'Board' }).click();
+  const cancelled = page.getByRole('region', { name: 'Cancelled' });
+  const grip = await centreOf(page.getByTestId('drag-handle'));
+  await dragByFinger(page, grip, { ...grip, x: page.viewportSize().width - 20 }, () =>
+    expect(cancelled).toBeInViewport({ ratio: 1 }),
+  );
+  await button(page, 'Cancel task').click();
+  await expect(cancelled.getByText('Count the stock')).toBeVisible();
+});
+
+test('a due date reads the same in São Paulo and Tokyo, and ends with the company’s day', async ({
+  server,
+  company,
+  openApp,
+}) => {
+  const { worker, assign } = await taskTeam(company);
+  await assign({ dueAt: '2027-01-15' });
+
+  async function expectEverywhere(now, due) {
+    server.clock.set(`${now}+07:00`);
+    for (const timezoneId of ['America/Sao_Paulo', 'Asia/Tokyo']) {
+      const storageState = await signedInStorage(server.url, worker.credentials);
+      const page = await openApp({ path: '/tasks' }, { timezoneId, storageState });
+      await expect(page.getByText(due, { exact: true })).toBeVisible();
+      await page.context().close();
+    }
+  }
+  await expectEverywhere('2027-01-12T08:00:00', 'Fri 15 Jan');
+  // It is already the 16th in Tokyo.
+  await expectEverywhere('2027-01-15T23:50:00', 'Today');
+  // It is still the 15th in São Paulo.
+  await expectEverywhere('2027-01-16T00:00:01', 'Overdue · Fri 15 Jan');
+});
+
+test('a task made from a chat message links back to it', async ({ company, signIn }) => {
+  const { manager, worker } = await taskTeam(company);
+  const group = await startGroup(manager, [worker]);
+  const { id } = await (await chatAs(worker)).say(group, 'We are out of tea');
+  const path = `/tasks/new?conversationId=${group.id}&messageId=${id}`;
+  const page = await signIn(manager, { path });
+
+  await expect(page.getByLabel('Title')).toHaveValue('We are out of tea');
+  await button(page, 'Save').click();
+  await button(page, /We are out of tea/).click();
+  await button(page, 'Open the chat message').click();
+  await expect(page).toHaveURL(`/chat/${group.id}?messageId=${id}`);
+});
+
+test.describe('offline', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  async function goOffline(page) {
+    await page.evaluate(() => navigator.serviceWorker.ready);
+    await page.waitForFunction(() => JSON.stringify({ ...localStorage }).includes('the stock'));
+    await page.reload();
+    await page.context().setOffline(true);
+    await expect(page.getByText(/^Offline/).first()).toBeVisible();
+  }
+
+  async function comment(page, text) {
+    await page.getByLabel('Write a comment').fill(text);
+    await button(page, 'Send').click();
+    await expect(page.getByLabel('Write a comment')).toHaveValue('');
+  }
+
+  test('two people’s edits both survive a restart, and no comment doubles', async ({
+    company,
+    signIn,
+  }) => {
+    const { manager, worker, assign } = await taskTeam(company);
+    const { id } = await assign({ checklist: [{ text: 'Shelves' }, { text: 'Cellar' }] });
+    const workers = await signIn(worker, { path: '/tasks' });
+    const managers = await signIn(manager, { path: `/tasks/${id}` });
+    await Promise.all([workers, managers].map(goOffline));
+
+    await button(workers, /Count the stock/).click();
+    await button(workers, 'Start').click();
+    await workers.getByRole('tab', { name: '25%' }).click();
+    await items(workers).first().click();
+    await comment(workers, 'No signal down here');
+    await workers.reload();
+    await expect(items(workers).first()).toBeChecked();
+    await expect(workers.getByText('Waiting to send')).toHaveCount(2);
+    await shot(workers, 'task-waiting');
+
+    await button(managers, 'Edit').click();
+    await managers.getByLabel('Title').fill('Count all stock');
+    await items(managers).last().click();
+    await managers.getByRole('textbox', { name: 'Add an item' }).fill('Van');
+    await button(managers, 'Save').click();
+    await expect(managers.getByRole('heading', { name: 'Count all stock' })).toBeVisible();
+
+    // The server stores the comment, but its reply never arrives.
+    await workers
+      .context()
+      .route('**/api/comments', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+    for (const page of [workers, managers]) await page.context().setOffline(false);
+    for (const page of [workers, managers]) {
+      await expect(page.getByText('Waiting to send')).toHaveCount(0);
+      await expect(page.getByRole('heading', { name: 'Count all stock' })).toBeVisible();
+      await expect(page.getByRole('heading', { name: 'Checklist · 2 of 3' })).toBeVisible();
+      await expect(page.getByRole('tab', { name: '25%' })).toHaveAttribute('aria-selected', 'true');
+      await expect(page.getByText('No signal down here')).toHaveCount(1);
+    }
+    const query = { parentType: 'task' };
+    const stored = await manager.call('GET /comments/:parentId', {
+      params: { parentId: id },
+      query,
+    });
+    expect(stored.items).toHaveLength(1);
+  });
+
+  test('a refused edit keeps its text, and what was queued behind it goes on', async ({
+    company,
+    signIn,
+  }) => {
+    const { manager, worker, assign } = await taskTeam(company);
+    const task = await assign();
+    const page = await signIn(worker, { path: '/tasks' });
+    await goOffline(page);
+
+    await button(page, /Count the stock/).click();
+    await page.getByLabel('Add an item').fill('Look behind the boiler');
+    await page.keyboard.press('Enter');
+    await button(page, 'Back').click();
+    await button(page, 'New task').click();
+    await page.getByLabel('Title').fill('Buy a torch');
+    await button(page, 'Save').click();
+    await button(page, /Buy a torch.*Waiting to send/).click();
+    await button(page, 'Start').click();
+    await comment(page, 'With batteries');
+    await button(page, 'Back').click();
+
+    await editTask(manager, task, { status: 'cancelled' });
+    await page.context().setOffline(false);
+    await expect(page.getByText('1 change was not saved')).toBeVisible();
+    await button(page, /Buy a torch.*In progress$/).click();
+    await expect(button(page, 'Options for the comment by Minh Tran')).toBeVisible();
+    await button(page, 'Back').click();
+
+    await button(page, 'Show').click();
+    await expect(
+      page.getByText('This task is cancelled and can no longer be changed'),
+    ).toBeVisible();
+    await expect(page.getByText('Look behind the boiler')).toBeVisible();
+    await shot(page, 'task-refused');
+    await button(page, 'Discard').click();
+    await button(page.getByRole('dialog').last(), 'Discard').click();
+    await expect(page.getByText('1 change was not saved')).toBeHidden();
+  });
+});

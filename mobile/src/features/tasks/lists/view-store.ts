@@ -1,0 +1,33 @@
+import type { Person } from '@allone/domain/staff';
+import type { TaskFilter } from '@allone/domain/tasks';
+
+import { createAccountStore } from '@/platform/session';
+
+export const views = ['mine', 'assigned', 'board', 'calendar'] as const;
+
+export interface ViewState extends Pick<TaskFilter, 'status' | 'priority'> {
+  view: (typeof views)[number];
+  assignee?: Pick<Person, 'id' | 'fullName'>;
+  overdue?: true;
+}
+
+export const noFilters = {
+  status: undefined,
+  priority: undefined,
+  assignee: undefined,
+  overdue: undefined,
+};
+
+/** The view and the filters, which are remembered for each person. */
+export const useView = createAccountStore<ViewState>('task-view', { view: 'mine' });
+
+/** A view sets aside the filters that it already decides. */
+export function filterOf({ view, status, priority, assignee, overdue }: ViewState): TaskFilter {
+  return {
+    view: view === 'mine' || view === 'assigned' ? view : undefined,
+    status: view === 'board' ? undefined : status,
+    assigneeId: view === 'mine' ? undefined : assignee?.id,
+    priority,
+    overdue,
+  };
+}

@@ -1,0 +1,70 @@
+import { startTask, taskActions, taskLimits, type TaskSource } from '@allone/domain/tasks';
+import { date } from '@allone/domain/wire';
+import { randomUUID } from 'expo-crypto';
+import { useLocalSearchParams } from 'expo-router';
+
+import { useApiQuery } from '@/platform/query';
+import { useAccount } from '@/platform/session';
+import { serverNow, useCompanyTime } from '@/platform/time';
+import { t } from '@/text';
+import { Loaded } from '@/ui/loaded';
+import { toast } from '@/ui/overlay/toast';
+import { Screen } from '@/ui/screen';
+
+import { showFailure } from './data/change-task';
+import { queueChange, queueFiles } from './data/queue';
+import { blankValues, fieldsOf, type FormValues } from './form/form-values';
+import { TaskForm } from './form/task-form';
+
+export function NewTaskScreen() {
+  const { messageId, dueDate } = useLocalSearchParams<{ messageId?: string; dueDate?: string }>();
+  if (messageId) return <FromMessage messageId={messageId} />;
+  return <NewTask given={{ dueDate: date.safeParse(dueDate).data ?? null }} />;
+}
+
+function FromMessage({ messageId }: { messageId: string }) {
+  const params = { id: messageId };
+  const message = useApiQuery('GET /messages/:id', { params }, { persist: false });
+  if (!message.data) {
+    return (
+      <Screen title={t('tasks.new')} back="/tasks">
+        <Loaded query={message}>{() => null}</Loaded>
+      </Screen>
+    );
+  }
+
+  const text = message.data.text?.trim() ?? '';
+  // By code point, so that no character is cut in half.
+  const title = [...(text.split('\n')[0] ?? '')].slice(0, taskLimits.title / 2).join('');
+  return (
+    <NewTask
+      given={{ title, description: title === text ? '' : text }}
+      source={{ conversationId: message.data.conversationId, messageId }}
+    />
+  );
+}
+
+function NewTask({ given, source }: { given: Partial<FormValues>; source?: TaskSource }) {
+  const { user } = useAccount();
+  const { zone } = useCompanyTime();
+
+  async function save(values: FormValues) {
+    const fields = { ...fieldsOf(values, zone), id: randomUUID(), source };
+    const record = startTask(fields, user, { zone, now: serverNow() });
+    const task = { ...record, assignee: values.assignee, creator: user, actions: [...taskActions] };
+    await queueChange({ op: 'create', task, fields });
+    toast.success(t('tasks.created'));
+    await queueFiles(task, values.files).catch(showFailure);
+  }
+
+  return (
+    <TaskForm
+      title={t('tasks.new')}
+      initial={{ ...blankValues(user), ...given }}
+      actions={taskActions}
+      note={source && t('tasks.fromChatHelp')}
+      shortcut={t('tasks.create')}
+      onSave={save}
+    />
+  );
+}
