@@ -56,4 +56,6 @@ test('a crash while offline is reported later, and the page can reach no other s
     return directives;
   }, elsewhere);
   expect(blocked).toEqual(['script-src-elem', 'connect-src']);
+  await page.close();
+  for (const { message } of pageErrors.splice(0)) expect(message).toMatch(/inline script|healthz/);
 });

@@ -1,6 +1,6 @@
 import { create as contentDisposition } from 'content-disposition';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { invalid, tooLarge } from '../errors';
+import { invalid, Refusal, tooLarge } from '../errors';
 import type { Download, UploadedFile } from '../features';
 
 const MEGABYTE = 1024 * 1024;
@@ -16,20 +16,32 @@ export function uploadSize({ headers }: FastifyRequest, maxBytes: number) {
   return size;
 }
 
-export async function readUpload(request: FastifyRequest, maxBytes: number): Promise<UploadedFile> {
-  const missing = () => invalid('file', 'Send the file as the multipart part "file"');
-  // The sender may have given up while this waited for its turn.
-  if (request.raw.destroyed) throw missing();
+const missing = () => invalid('file', 'Send the file as the multipart part "file"');
 
-  try {
-    const part = await request.file({ limits: { fileSize: maxBytes, files: 1, fields: 10 } });
-    if (part?.fieldname !== 'file') throw missing();
-    const name = (part.filename ?? '').replace(/\p{Control}/gu, '').slice(-200);
-    return { name, bytes: await part.toBuffer() };
-  } catch (error) {
-    const { RequestFileTooLargeError } = request.server.multipartErrors;
-    throw error instanceof RequestFileTooLargeError ? oversized(maxBytes) : missing();
-  }
+export function readUpload(request: FastifyRequest, maxBytes: number) {
+  return new Promise<UploadedFile>((resolve, reject) => {
+    // The sender may have given up while this waited for its turn.
+    if (request.raw.destroyed) throw missing();
+    readFilePart(request, maxBytes).then(resolve, (error: unknown) =>
+      reject(error instanceof Refusal ? error : missing()),
+    );
+
+    // The parser tells of a limit only at the end of the body, which may never come.
+    let received = 0;
+    request.raw.on('data', (chunk: Buffer) => {
+      received += chunk.length;
+      if (received > maxBytes + MULTIPART_OVERHEAD) reject(oversized(maxBytes));
+    });
+  });
+}
+
+async function readFilePart(request: FastifyRequest, maxBytes: number) {
+  const limits = { fileSize: maxBytes, files: 1, fields: 10 };
+  const part = await request.file({ limits, throwFileSizeLimit: false });
+  if (part?.fieldname !== 'file') throw missing();
+  const bytes = await part.toBuffer();
+  if (part.file.truncated) throw oversized(maxBytes);
+  return { name: (part.filename ?? '').replace(/\p{Control}/gu, '').slice(-200), bytes };
 }
 
 export function sendDownload(reply: FastifyReply, download: Download) {
