@@ -9,7 +9,7 @@ import { useUnloadWarning } from './page';
  * Asks before a screen with unsaved input is left. After a save, call the returned function and
  * then navigate: the form still counts as dirty until its next render.
  */
-export function useLeaveGuard(dirty: boolean): () => void {
+export function useLeaveGuard(dirty: boolean, ask = confirmDiscard): () => void {
   const navigation = useNavigation();
   const allowed = useRef(false);
 
@@ -21,7 +21,7 @@ export function useLeaveGuard(dirty: boolean): () => void {
   usePreventRemove(dirty, ({ data }) => {
     const leave = () => navigation.dispatch(data.action);
     if (allowed.current) leave();
-    else void confirmDiscard().then((discard) => discard && leave());
+    else void ask().then((discard) => discard && leave());
   });
 
   return () => {
