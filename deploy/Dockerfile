@@ -8,7 +8,7 @@ ARG GOOGLE_MAPS_WEB_KEY
 # Installing also builds the server and the web app.
 RUN npm ci
 # Keeps only what the server needs, at the lockfile's versions.
-RUN npm ci --omit=dev --workspaces=false --ignore-scripts && npm rebuild better-sqlite3
+RUN npm pkg delete workspaces devDependencies scripts && npm prune --ignore-scripts
 
 FROM node:${NODE_VERSION}-bookworm-slim
 WORKDIR /opt/allone
