@@ -26,6 +26,12 @@ const querySeq = z.coerce.number<number | string>().pipe(seq);
 const memberIds = z.array(id).max(MAX_GROUP_SIZE, 'A group has at most 2,000 members');
 const mentionIds = z.array(id).max(MAX_MENTIONS, 'Mention at most 50 people').optional();
 
+export const groupFields = z.object({
+  title: requiredText(MAX_TITLE_LENGTH).optional(),
+  announcement: clearable(text(MAX_ANNOUNCEMENT_LENGTH)),
+  ownerId: id.optional(),
+});
+
 const history = listOf(message).extend({
   /** The messages are current as of this change. */
   lastSeq: seq,
@@ -53,11 +59,7 @@ export const chatRoutes = {
   },
   'PATCH /conversations/:id': {
     summary: 'Rename a group, set its announcement or hand it over',
-    body: z.object({
-      title: requiredText(MAX_TITLE_LENGTH).optional(),
-      announcement: clearable(text(MAX_ANNOUNCEMENT_LENGTH)),
-      ownerId: id.optional(),
-    }),
+    body: groupFields,
   },
   'PATCH /conversations/:id/settings': {
     summary: 'Pin or mute a conversation for oneself',

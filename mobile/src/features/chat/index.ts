@@ -1,1 +1,2 @@
 export { useChatBackground } from './background';
+export { useUnreadCount } from './store';

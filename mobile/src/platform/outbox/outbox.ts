@@ -1,4 +1,4 @@
-import { ApiError, isTemporary, messageOf } from '../api';
+import { ApiError, hasCode, isTemporary, messageOf } from '../api';
 import { onNetworkChange } from '../connectivity';
 import { onForegroundChange } from '../device/foreground';
 import { currentAccount, onSignIn, onSignOut, reportUnsentWork } from '../session';
@@ -11,6 +11,7 @@ import { removeAllFiles } from './kept-files';
 const ATTEMPTS_ON_A_FAULT = 4;
 
 function refusalIn(error: unknown, attempts: number) {
+  if (hasCode(error, 'app_too_old')) return null;
   // An item that the server keeps failing on must not hold up its lane for ever.
   const isStuck = error instanceof ApiError && error.status === 500;
   const mayWait = isTemporary(error) && !(isStuck && attempts >= ATTEMPTS_ON_A_FAULT);

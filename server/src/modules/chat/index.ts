@@ -19,15 +19,7 @@ import { startConversation } from './start-conversation';
 
 export { indexEntryOf } from './search/index-entry';
 export { countUnread } from './unread';
-export {
-  findMessage,
-  markRead,
-  react,
-  sendMessage,
-  startConversation,
-  updateGroup,
-  updateSettings,
-};
+export { findMessage, markRead, react, sendMessage, startConversation, updateGroup };
 
 /** For a reply that holds a message: saved for a repeat, its text would outlive a recall. */
 function writeUnsaved<In, Out>(handler: (change: Writing, input: In) => Promise<Out>) {

@@ -1,1 +1,1 @@
-export { ChatListScreen as default } from '@/features/chat/chat-list-screen';
+export { ChatListScreen as default } from '@/features/chat/list/chat-list-screen';

@@ -67,6 +67,10 @@ export function createChatSync(given: Device) {
       await sync(id);
     },
 
+    async hold(id: string) {
+      if (!store.getState().timelines[id]) await sync(id);
+    },
+
     /** Fetches one conversation again, or forgets it if the person is no longer a member. */
     async refresh(id: string) {
       await list.refresh(id);

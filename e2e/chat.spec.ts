@@ -1,0 +1,237 @@
+import { range } from 'es-toolkit';
+import { chatAs, startDirect, startGroup } from '../server/src/testing/chat';
+import { imageFile } from '../server/src/testing/files';
+import { expect, shot, test } from './support';
+import { actOn, attach, bubble, chatRow, composerOf, savedOnDevice, write } from './support/chat';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const inDialog = (page, name) => button(page.getByRole('dialog').last(), name);
+
+const hireThree = async (company) => [
+  await company.hire({ fullName: 'Ana Silva' }),
+  await company.hire({ fullName: 'Ben Carter' }),
+  await company.hire({ fullName: 'Cleo Park' }),
+];
+
+test('two people talk: drafts, replies, reactions, edits, recalls and files', async ({
+  company,
+  signIn,
+}) => {
+  const [ana, ben] = await hireThree(company);
+  const anas = await signIn(ana, { path: '/chat' });
+  const bens = await signIn(ben, { path: '/chat', desktop: true });
+
+  await button(anas, 'Start a chat').click();
+  await button(anas, 'New chat').click();
+  await anas.getByRole('radio', { name: /Ben Carter/ }).click();
+  await composerOf(anas).fill('See <b>this</b> at example.com/plan');
+  await button(anas, 'Back').click();
+  await expect(chatRow(anas, 'Ben Carter')).toContainText('[Draft]');
+  await anas.reload();
+  await chatRow(anas, 'Ben Carter').click();
+  await button(anas, 'Send').click();
+
+  await expect(chatRow(bens, 'Ana Silva')).toHaveAccessibleName(/1 unread message/);
+  await chatRow(bens, 'Ana Silva').click();
+  await expect(bubble(bens, 'See <b>this</b>').getByRole('link')).toHaveText('example.com/plan');
+  await expect(bens.getByText('Unread messages')).toBeVisible();
+  await expect(anas.getByText('Read', { exact: true })).toBeVisible();
+
+  await actOn(bens, 'See <b>', 'Reply');
+  await expect(composerOf(bens)).toBeFocused();
+  await bens.keyboard.type('Looks');
+  await expect(anas.getByText('Ben Carter is typing…')).toBeVisible();
+  await bens.keyboard.press('Shift+Enter');
+  await bens.keyboard.type('god');
+  await bens.keyboard.press('Enter');
+  await expect(bubble(anas, 'god')).toContainText('See <b>this</b>');
+  await expect(bens.getByText('Read', { exact: true })).toBeVisible();
+
+  await actOn(bens, 'god', 'Edit');
+  await composerOf(bens).fill('Looks good');
+  await bens.keyboard.press('Enter');
+  await actOn(anas, 'Looks good', 'React with 👍');
+  await expect(bens.getByRole('checkbox', { name: '👍 1' })).toBeVisible();
+  await expect(anas.getByText(/^Edited/)).toBeVisible();
+
+  await attach(anas, 'File', {
+    name: 'rota.html',
+    bytes: Buffer.from('<script>alert(1)</script>'),
+  });
+  await inDialog(anas, 'Send').click();
+  const download = bens.waitForEvent('download');
+  await bubble(bens, 'rota.html').getByRole('button').click();
+  expect((await download).suggestedFilename()).toBe('rota.html');
+
+  const { bytes } = await imageFile({ width: 900, height: 600 });
+  await composerOf(bens).evaluate(
+    (field, content) => {
+      const clipboardData = new DataTransfer();
+      clipboardData.items.add(
+        new File([new Uint8Array(content)], 'pasted.jpg', { type: 'image/jpeg' }),
+      );
+      field.dispatchEvent(new ClipboardEvent('paste', { clipboardData, bubbles: true }));
+    },
+    [...bytes],
+  );
+  await button(bens, 'Send').click();
+  await expect(button(anas, 'Photo from Ben Carter')).toBeVisible();
+  await shot(anas, 'chat-direct');
+  await button(anas, 'Photo from Ben Carter').click();
+  await expect(button(anas, 'Zoom in')).toBeVisible();
+  await button(anas, 'Close').click();
+
+  await actOn(anas, /^See <b>.*plan$/, 'Recall');
+  await inDialog(anas, 'Recall').click();
+  await expect(bens.getByText('A message from Ana Silva was recalled')).toBeVisible();
+  await expect(bubble(bens, 'Looks good')).toContainText('Message recalled');
+  await expect.poll(() => savedOnDevice(bens)).not.toContain('example.com');
+});
+
+test('a group is made, used and managed, and leaves nothing with a removed member', async ({
+  company,
+  signIn,
+}) => {
+  const [ana, ben] = await hireThree(company);
+  const anas = await signIn(ana, { path: '/chat' });
+  const bens = await signIn(ben, { path: '/more' });
+
+  await button(anas, 'Start a chat').click();
+  await button(anas, 'New group').click();
+  await anas.getByRole('checkbox', { name: /Ben Carter/ }).click();
+  await anas.getByRole('checkbox', { name: /Cleo Park/ }).click();
+  await button(anas, 'Next').click();
+  await anas.getByLabel('Group name').fill('Launch');
+  await button(anas, 'Create').click();
+  await expect(anas.getByRole('heading', { name: 'Launch (3)' })).toBeVisible();
+
+  await composerOf(anas).pressSequentially('Secret plan for @');
+  await shot(anas, 'chat-mention');
+  await inDialog(anas, 'Ben Carter').click();
+  await button(anas, 'Send').click();
+  await expect(bens.getByText('Ana Silva in Launch')).toBeVisible();
+  await bens.getByRole('tab', { name: 'Chat, 1 new item' }).click();
+  await expect(chatRow(bens, 'Launch')).toContainText('[Mentioned]');
+  await chatRow(bens, 'Launch').click();
+
+  await button(anas, 'Read by 1 of 2').click();
+  await expect(anas.getByRole('dialog')).toContainText(/Ben CarterRead.*Cleo ParkNot read yet/);
+  await button(anas, 'Close').click();
+  await actOn(anas, 'Secret plan', 'Forward');
+  await inDialog(anas, 'Launch').click();
+  await inDialog(anas, 'Forward').click();
+  await expect(bens.getByText(/^Forwarded/)).toBeVisible();
+
+  await button(anas, 'Details').click();
+  await anas
+    .getByRole('button', { name: /^Announcement/ })
+    .last()
+    .click();
+  await anas.getByRole('textbox', { name: 'Announcement' }).fill('Doors open at nine');
+  await button(anas, 'Save').click();
+  await expect(button(bens, 'Announcement: Doors open at nine')).toBeVisible();
+  await anas.getByRole('switch', { name: /^Mute/ }).click();
+  await expect(anas.getByRole('switch', { name: /^Mute/ })).toBeChecked();
+  await shot(anas, 'chat-details');
+
+  await composerOf(bens).fill('A secret draft');
+  await expect.poll(() => savedOnDevice(bens)).toContain('Secret plan');
+  await button(anas, 'Ben Carter').click();
+  await inDialog(anas, 'Remove from group').click();
+  await inDialog(anas, 'Remove').click();
+  await expect(bens.getByText('This chat is not available')).toBeVisible();
+  await expect.poll(() => savedOnDevice(bens)).not.toMatch(/secret|Launch|Doors/i);
+
+  await button(anas, 'Leave group').click();
+  await inDialog(anas, 'Leave group').click();
+  await expect(anas).toHaveURL(/\/chat$/);
+  await expect(chatRow(anas, 'Launch')).toBeHidden();
+});
+
+test('long history keeps its place, and a search result opens at the message', async ({
+  company,
+  signIn,
+}) => {
+  const [ana, ben, cleo] = await hireThree(company);
+  const group = await startGroup(ben, [ana, cleo]);
+  const bens = await chatAs(ben);
+  const textOf = (number) => (number === 30 ? 'Họp với Đức' : `Parcel ${number}.`);
+  await Promise.all(range(1, 201).map((number) => bens.say(group, textOf(number))));
+  await (await chatAs(ana)).send('message:read', { conversationId: group.id, seq: 180 });
+
+  const page = await signIn(ana, { path: '/chat' });
+  await chatRow(page, 'Launch').click();
+  await expect(page.getByText('Unread messages')).toBeInViewport();
+  await page.getByRole('button', { name: /new messages$/ }).click();
+  await expect(bubble(page, 'Parcel 200.')).toBeInViewport();
+  await bens.say(group, 'Followed');
+  await expect(bubble(page, 'Followed')).toBeInViewport();
+
+  // The next page is held back, to see that its arrival moves nothing.
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await page.route('**/messages?cursor=*', (route) => released.then(() => route.continue()));
+  await page.mouse.move(180, 300);
+  await expect(async () => {
+    await page.mouse.wheel(0, -1500);
+    await expect(bubble(page, 'Parcel 161.')).toBeInViewport({ timeout: 300 });
+  }).toPass();
+  const topOf = async () => Math.round((await bubble(page, 'Parcel 163.').boundingBox()).y / 10);
+  const before = await topOf();
+  release();
+  await expect(bubble(page, 'Parcel 160.')).toBeAttached();
+  await bens.say(group, 'Not followed');
+  await expect(button(page, '1 new message')).toBeVisible();
+  await expect.poll(topOf).toBe(before);
+  expect(await page.getByRole('article').count()).toBeLessThan(40);
+
+  await button(page, 'Back').click();
+  await button(page, 'Search').click();
+  await page.getByRole('searchbox').fill('duc hop');
+  await expect(page.getByRole('button', { name: /Họp với Đức/ })).toBeVisible();
+  await shot(page, 'chat-search');
+  await page.getByRole('button', { name: /Họp với Đức/ }).click();
+  await expect(bubble(page, 'Họp với Đức')).toBeInViewport();
+  await shot(page, 'chat-found');
+  await write(page, 'Back to now');
+  await expect(bubble(page, 'Back to now')).toBeInViewport();
+  await expect(bubble(page, 'Not followed')).toBeInViewport();
+});
+
+test.describe('with a low rate limit', () => {
+  test.use({ serverOptions: { env: { RATE_LIMIT_SCALE: '0.2' } } });
+
+  test('refusals are shown, nothing typed is lost, and sign-out wipes the chats', async ({
+    server,
+    company,
+    signIn,
+  }) => {
+    const [ana, ben] = await hireThree(company);
+    const direct = await startDirect(ana, ben);
+    const page = await signIn(ana, { path: `/chat/with/${ben.id}` });
+
+    await write(page, 'long '.repeat(900));
+    await expect(page.getByRole('alert')).toHaveText(/4,499 characters long. Use at most 4,000/);
+    await expect(composerOf(page)).toHaveValue('long '.repeat(900));
+    await composerOf(page).clear();
+    await attach(page, 'File', { name: 'film.mp4', bytes: Buffer.alloc(25 * 1024 * 1024 + 1) });
+    await expect(page.getByText('The file is larger than 25 MB')).toBeVisible();
+
+    const elsewhere = await chatAs(ana);
+    await Promise.all(range(60).map((number) => elsewhere.say(direct, `Flood ${number}`)));
+    await write(page, 'One too many');
+    await expect(page.getByText(/^Not sent: Too many requests/)).toBeInViewport();
+    await shot(page, 'chat-failed');
+    server.clock.set('2027-01-12T08:01:00+07:00');
+    await button(page, 'Retry').click();
+    await expect(page.getByText(/^Not sent/)).toBeHidden();
+    await expect.poll(() => savedOnDevice(page)).toMatch(/\/chat":.*One too many/);
+
+    await composerOf(page).fill('Half a thought');
+    await page.goto('/more');
+    await button(page, 'Sign out').click();
+    await inDialog(page, 'Sign out').click();
+    await expect(page).toHaveURL(/sign-in/);
+    await expect.poll(() => savedOnDevice(page)).not.toMatch(/Flood|too many|thought|Ben Carter/);
+  });
+});

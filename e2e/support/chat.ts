@@ -1,0 +1,48 @@
+import type { Page } from '@playwright/test';
+
+export const composerOf = (page: Page) => page.getByRole('textbox', { name: 'Message' });
+
+export const bubble = (page: Page, text: string | RegExp) =>
+  page.getByRole('article').filter({ hasText: text });
+
+export const chatRow = (page: Page, title: string) =>
+  page.getByRole('button', { name: new RegExp(`^${title},`) });
+
+export async function write(page: Page, text: string) {
+  await composerOf(page).fill(text);
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+}
+
+/** Chooses from a message's long-press sheet. */
+export async function actOn(page: Page, text: string | RegExp, action: string) {
+  await bubble(page, text).first().click({ button: 'right' });
+  await page.getByRole('dialog').getByRole('button', { name: action, exact: true }).click();
+}
+
+export const savedOnDevice = (page: Page) =>
+  page.evaluate(() => JSON.stringify({ ...localStorage }));
+
+/** The files that wait in the outbox. */
+export const queuedFileCount = (page: Page) =>
+  page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        const opening = indexedDB.open('keyval-store');
+        opening.onsuccess = () => {
+          const counting = opening.result.transaction('keyval').objectStore('keyval').count();
+          counting.onsuccess = () => resolve(counting.result);
+        };
+      }),
+  );
+
+export async function attach(
+  page: Page,
+  source: 'Photos' | 'File',
+  file: { name: string; bytes: Buffer },
+) {
+  await page.getByRole('button', { name: 'Attach' }).click();
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: source, exact: true }).click();
+  const mimeType = source === 'Photos' ? 'image/jpeg' : 'application/octet-stream';
+  await (await chooser).setFiles({ name: file.name, mimeType, buffer: file.bytes });
+}

@@ -1,0 +1,146 @@
+import { LegendList } from '@legendapp/list/react-native';
+import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useEffect, useState, type Ref } from 'react';
+
+import { useAccount } from '@/platform/session';
+import { useCompanyTime } from '@/platform/time';
+import { t } from '@/text';
+import { EmptyState } from '@/ui/empty-state';
+import { Icon } from '@/ui/icon';
+import type { ListRef } from '@/ui/list';
+import { NoticeBar } from '@/ui/notice-bar';
+import { Pressable } from '@/ui/pressable';
+import { YStack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { TOUCH_TARGET } from '@/ui/theme/metrics';
+
+import { withdrawAlert } from '../alerts';
+import type { Unsent } from '../message-queue';
+import { chat } from '../session';
+import type { Timeline } from '../sync/state';
+import { entriesOf, type Entry } from './entries';
+import { EntryRow } from './entry-row';
+import { useRoom } from './room';
+import type { Position } from './use-position';
+
+interface Props {
+  timeline: Timeline | undefined;
+  unsent: Unsent[];
+  position: Position;
+  /** Messages count as read only while this is true. */
+  isSeen: boolean;
+  onShowLatest: () => void;
+  ref: Ref<ListRef>;
+}
+
+const VIEWABILITY = { itemVisiblePercentThreshold: 1 };
+const renderItem = ({ item }: { item: Entry }) => <EntryRow entry={item} />;
+
+export function MessageList({ timeline, unsent, position, isSeen, onShowLatest, ref }: Props) {
+  const { id, unreadCount, readSeq, lastMessage } = useRoom().conversation;
+  const userId = useAccount().user.id;
+  const { dateOf } = useCompanyTime();
+  const [markAtOpening] = useState(unreadCount > 0 ? readSeq : null);
+  const [lowestKey, setLowestKey] = useState<string>();
+  const [failedLoad, setFailedLoad] = useState<'loadOlder' | 'loadNewer' | null>(null);
+
+  const entries = entriesOf(timeline, unsent, { userId, readSeq: markAtOpening, dateOf });
+  const lowest = entries.findIndex(({ key }) => key === lowestKey);
+  // Waiting messages stand below all others.
+  const seenSeq =
+    lowest < 0 ? 0 : ((entries[lowest]?.message ?? timeline?.messages.at(-1))?.seq ?? 0);
+
+  useEffect(() => {
+    if (!isSeen) return;
+    chat().markRead(id, seenSeq);
+    withdrawAlert(id);
+  }, [id, isSeen, seenSeq]);
+
+  function load(more: 'loadOlder' | 'loadNewer') {
+    setFailedLoad(null);
+    chat()
+      [more](id)
+      .catch(() => setFailedLoad(more));
+  }
+
+  if (entries.length === 0) {
+    return (
+      <EmptyState
+        icon={MessageCircle}
+        title={t('chat.noMessages')}
+        message={t('chat.noMessagesHelp')}
+      />
+    );
+  }
+  const isBehind = timeline?.hasNewer || (lowest >= 0 && lowest < entries.length - 2);
+  const hasNews = unreadCount > 0 && seenSeq < (lastMessage?.seq ?? 0);
+
+  return (
+    <>
+      {failedLoad && (
+        <NoticeBar
+          flush
+          tone="danger"
+          message={t('chat.olderFailed')}
+          action={{ label: t('common.retry'), onPress: () => load(failedLoad) }}
+        />
+      )}
+      <LegendList
+        key={position.visit}
+        ref={ref}
+        aria-label={t('chat.messages')}
+        data={entries}
+        keyExtractor={(entry) => entry.key}
+        renderItem={renderItem}
+        recycleItems={false}
+        estimatedItemSize={88}
+        {...startOf(position, entries)}
+        maintainVisibleContentPosition
+        maintainScrollAtEnd={!timeline?.hasNewer}
+        maintainScrollAtEndThreshold={0.12}
+        onStartReached={() => load('loadOlder')}
+        onStartReachedThreshold={1}
+        onEndReached={() => load('loadNewer')}
+        viewabilityConfig={VIEWABILITY}
+        onViewableItemsChanged={({ viewableItems }) => setLowestKey(viewableItems.at(-1)?.key)}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        style={{ flex: 1 }}
+      />
+      {isBehind && <LatestPill count={hasNews ? unreadCount : 0} onPress={onShowLatest} />}
+    </>
+  );
+}
+
+function startOf({ at }: Position, entries: Entry[]) {
+  const index = entries.findIndex(({ message, isFirstUnread }) =>
+    at === 'unread' ? isFirstUnread : message?.seq === at,
+  );
+  if (index < 0) return { initialScrollAtEnd: true };
+  return { initialScrollIndex: { index, viewPosition: at === 'unread' ? 0.1 : 0.4 } };
+}
+
+function LatestPill({ count, onPress }: { count: number; onPress: () => void }) {
+  return (
+    <YStack position="absolute" right="$md" bottom="$sm">
+      <Pressable
+        onPress={onPress}
+        flexDirection="row"
+        alignItems="center"
+        gap="$xs"
+        minHeight={TOUCH_TARGET}
+        paddingHorizontal="$md"
+        borderRadius="$full"
+        borderWidth={1}
+        borderColor="$hairline"
+        backgroundColor="$surface"
+      >
+        <Icon icon={ChevronsDown} size={18} color="brand" />
+        <Text variant="detail" tone="brand">
+          {count > 0 ? t('chat.newMessages', { count }) : t('chat.toLatest')}
+        </Text>
+      </Pressable>
+    </YStack>
+  );
+}

@@ -1,0 +1,44 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { api } from '@/platform/api';
+
+import { chat } from '../session';
+import { showFailure } from '../show-failure';
+
+/** Where the list starts. A new `visit` draws it afresh there. */
+export interface Position {
+  visit: number;
+  at: number | 'unread' | 'end';
+}
+
+/** Jumps within a conversation, loading the stretch to show first. */
+export function usePosition(conversationId: string, messageId: string | undefined) {
+  const [position, setPosition] = useState<Position>({ visit: 0, at: 'unread' });
+  const [settledId, setSettledId] = useState<string>();
+  const arrive = (at: Position['at']) => setPosition(({ visit }) => ({ visit: visit + 1, at }));
+
+  async function jumpTo(seq: number) {
+    await chat().loadAround(conversationId, seq);
+    arrive(seq);
+  }
+
+  const openAt = useEffectEvent((id: string) =>
+    api('GET /messages/:id', { params: { id } })
+      .then(({ seq }) => jumpTo(seq))
+      .catch(showFailure)
+      .finally(() => setSettledId(id)),
+  );
+  useEffect(() => {
+    if (messageId) void openAt(messageId);
+  }, [messageId]);
+
+  return {
+    /** Null while the message that the link names is being looked up. */
+    position: messageId && messageId !== settledId ? null : position,
+    jumpTo: (seq: number) => void jumpTo(seq).catch(showFailure),
+    jumpToEnd: () =>
+      void chat()
+        .loadLatest(conversationId)
+        .then(() => arrive('end'), showFailure),
+  };
+}

@@ -1,0 +1,51 @@
+import { forgetCachedMedia, forgetMedia } from '@/features/media';
+import { discardQueued } from '@/platform/outbox';
+import { queryClient } from '@/platform/query';
+import { t } from '@/text';
+import { toast } from '@/ui/overlay/toast';
+
+import { withdrawAlert } from './alerts';
+import { allDrafts, removeDraft } from './drafts';
+import { messageQueue } from './message-queue';
+import type { ChatState } from './sync/state';
+
+// What the device holds of a chat besides its messages.
+
+export function heldIds() {
+  return [...Object.keys(allDrafts()), ...messageQueue.items().map(({ lane }) => lane)];
+}
+
+export function onLeft(id: string) {
+  const unsent = messageQueue.items().filter(({ lane }) => lane === id);
+  for (const item of unsent) void discardQueued(item.id);
+  if (unsent.length > 0) toast.error(t('chat.unsentDropped'));
+
+  removeDraft(id);
+  withdrawAlert(id);
+  forgetCachedMedia();
+  queryClient.removeQueries({ queryKey: [`/conversations/${id}/members`] });
+  void queryClient.resetQueries({
+    predicate: ({ queryKey }) => String(queryKey[0]).startsWith('/messages'),
+  });
+}
+
+/** A message whose ack timed out may have arrived all the same. */
+export function dropFailedThatArrived({ timelines }: ChatState) {
+  for (const { id, lane, failure } of messageQueue.items()) {
+    const hasArrived = () => timelines[lane]?.messages.some(({ tempId }) => tempId === id);
+    if (failure !== null && hasArrived()) void discardQueued(id);
+  }
+}
+
+/** Removes the downloaded copy of an image or a file whose message has been recalled. */
+export function forgetRecalledMedia({ timelines }: ChatState, before: ChatState) {
+  for (const [id, { messages }] of Object.entries(timelines)) {
+    const earlier = before.timelines[id]?.messages;
+    if (!earlier || earlier === messages) continue;
+    const recalled = new Set(messages.flatMap(({ seq, recalledAt }) => (recalledAt ? seq : [])));
+    const urls = earlier.flatMap(({ seq, attachment }) =>
+      attachment && recalled.has(seq) ? attachment.url : [],
+    );
+    if (urls.length > 0) forgetMedia(urls);
+  }
+}

@@ -1,0 +1,26 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { onForegroundChange } from '@/platform/device/foreground';
+
+export const THE_LIST = 'list';
+
+/** The conversation that is being looked at, or `THE_LIST`. */
+export const onScreen = new Set<string>();
+
+/** Whether this screen is on top in an app that is in view. While it is, it raises no alerts. */
+export function useOnScreen(id: string): boolean {
+  const [isActive, setActive] = useState(isInForeground);
+  useEffect(() => onForegroundChange(setActive), []);
+  const isSeen = useIsFocused() && isActive;
+
+  useEffect(() => {
+    if (!isSeen) return;
+    onScreen.add(id);
+    return () => void onScreen.delete(id);
+  }, [id, isSeen]);
+  return isSeen;
+}
+
+const isInForeground = () => AppState.currentState !== 'background';
