@@ -1,4 +1,4 @@
-import { limitAsync } from 'es-toolkit';
+import { limitAsync, once } from 'es-toolkit';
 import type { Sharp } from 'sharp';
 import { unusableFile } from '#platform/media/index';
 import type { Bitmap } from '#platform/pdf/index';
@@ -12,7 +12,12 @@ const THUMBNAIL_SIDE = 640;
 const AT_ONCE = 2;
 
 // Loaded at first use, so that a server that sees no image never pays for it.
-const loadSharp = async () => (await import('sharp')).default;
+const loadSharp = once(async () => {
+  const { default: sharp } = await import('sharp');
+  // No image comes twice, so a cache would only hold memory.
+  sharp.cache(false);
+  return sharp;
+});
 
 const within = (side: number) =>
   ({ width: side, height: side, fit: 'inside', withoutEnlargement: true }) as const;
@@ -32,7 +37,7 @@ export const prepareImage = limitAsync(async (name: string, bytes: Buffer) => {
 /** An image that the server drew itself. */
 export const prepareBitmap = limitAsync(async (name: string, { pixels, ...size }: Bitmap) => {
   const sharp = await loadSharp();
-  return encode(name, sharp(pixels, { raw: { ...size, channels: 4 } }), 'jpeg');
+  return encode(name, sharp(pixels, { raw: { ...size, channels: 4 } }).removeAlpha(), 'jpeg');
 }, AT_ONCE);
 
 async function encode(name: string, image: Sharp, format: 'png' | 'jpeg'): Promise<PreparedMedia> {

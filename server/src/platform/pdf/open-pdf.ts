@@ -24,13 +24,15 @@ export type Pdf = ReturnType<typeof openPdf>;
  */
 export function openPdf(bytes: Uint8Array) {
   const worker = startWorker('pdf', import.meta.url, { workerData: bytes });
-  const failure = new Promise<never>((_, reject) => worker.on('error', reject));
-  failure.catch(() => {});
+  // Not a promise to race against, which would hold on to every answer until the end.
+  let failure: Error | undefined;
+  worker.on('error', (error) => (failure = error));
 
   async function ask<Answer>(question: PdfQuestion) {
+    if (failure) throw failure;
     worker.postMessage(question);
-    const answered = once(worker, 'message', { signal: AbortSignal.timeout(PATIENCE) });
-    const [answer] = (await Promise.race([answered, failure])) as [Answer];
+    const signal = AbortSignal.timeout(PATIENCE);
+    const [answer] = (await once(worker, 'message', { signal })) as [Answer];
     return answer;
   }
 

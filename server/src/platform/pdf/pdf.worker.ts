@@ -28,5 +28,8 @@ async function answer(question: PdfQuestion) {
 }
 
 parentPort?.on('message', (question: PdfQuestion) => {
-  void answer(question).then((result) => parentPort?.postMessage(result));
+  void answer(question).then((result) => {
+    const handedOver = typeof result === 'object' ? [result.pixels.buffer as ArrayBuffer] : [];
+    parentPort?.postMessage(result, handedOver);
+  });
 });
