@@ -1,5 +1,5 @@
 // Loading the queue is what lets edits that were left waiting go out.
-import './data/queue';
+import './sync/queue';
 
 import { useApiList } from '@/platform/query';
 

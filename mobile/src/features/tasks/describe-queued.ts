@@ -4,7 +4,7 @@ import { compact } from 'es-toolkit';
 
 import { t } from '@/text';
 
-import type { QueuedItem } from './data/queue';
+import type { QueuedItem } from './sync/queue';
 import { describeDue } from './wording';
 
 const labelled = (label: string, value?: string | false) => value && `${label}: ${value}`;

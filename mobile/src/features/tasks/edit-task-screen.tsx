@@ -7,9 +7,9 @@ import { t } from '@/text';
 import { Loaded } from '@/ui/loaded';
 import { Screen } from '@/ui/screen';
 
-import { showFailure } from './data/change-task';
-import { queueChange, queueFiles } from './data/queue';
-import { useTask } from './data/use-tasks';
+import { showFailure } from './sync/change-task';
+import { queueChange, queueFiles } from './sync/queue';
+import { useTask } from './sync/use-tasks';
 import { editBetween, valuesOf, type FormValues } from './form/form-values';
 import { TaskForm } from './form/task-form';
 

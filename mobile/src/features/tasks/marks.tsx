@@ -13,7 +13,7 @@ import { XStack } from '@/ui/stack';
 import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
 
-import { useWaiting } from './data/use-tasks';
+import { useWaiting } from './sync/use-tasks';
 import { describeDue, statusTones } from './wording';
 
 export function StatusTag({ status }: { status: TaskStatus }) {

@@ -11,8 +11,8 @@ import { Loaded } from '@/ui/loaded';
 import { toast } from '@/ui/overlay/toast';
 import { Screen } from '@/ui/screen';
 
-import { showFailure } from './data/change-task';
-import { queueChange, queueFiles } from './data/queue';
+import { showFailure } from './sync/change-task';
+import { queueChange, queueFiles } from './sync/queue';
 import { blankValues, fieldsOf, type FormValues } from './form/form-values';
 import { TaskForm } from './form/task-form';
 

@@ -12,8 +12,8 @@ import { Sheet } from '@/ui/overlay/sheet';
 import { XStack, YStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
-import { findInLists } from './data/cache';
-import { taskQueue } from './data/queue';
+import { findInLists } from './sync/cache';
+import { taskQueue } from './sync/queue';
 import { describeQueued } from './describe-queued';
 
 /** What the server turned down, with its text: of one task, or else of all, comments included. */

@@ -7,7 +7,7 @@ import { XStack, YStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { tones } from '@/ui/theme/tone';
 
-import { useTaskList } from '../data/use-tasks';
+import { useTaskList } from '../sync/use-tasks';
 import { statusTones } from '../wording';
 import { TaskCard, type CardDragging } from './task-card';
 

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 
 import { YStack } from '@/ui/stack';
 
-import { moveTask } from '../data/change-task';
+import { moveTask } from '../sync/change-task';
 import { BoardColumn } from './board-column';
 import { CardFace } from './task-card';
 import { GAP, useCardDrag } from './use-card-drag';

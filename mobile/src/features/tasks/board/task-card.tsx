@@ -12,7 +12,7 @@ import { XStack, YStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { useDrag, type Drag } from '@/ui/use-drag';
 
-import { chooseMove } from '../data/change-task';
+import { chooseMove } from '../sync/change-task';
 import { useOpenTask } from '../lists/open-task';
 import { TaskFacts } from '../marks';
 

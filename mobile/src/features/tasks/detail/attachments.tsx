@@ -13,9 +13,9 @@ import { confirm } from '@/ui/overlay/ask';
 import { Row } from '@/ui/row';
 
 import { AttachRow } from '../attach-row';
-import { showFailure } from '../data/change-task';
-import { queueFiles } from '../data/queue';
-import { useWaiting } from '../data/use-tasks';
+import { showFailure } from '../sync/change-task';
+import { queueFiles } from '../sync/queue';
+import { useWaiting } from '../sync/use-tasks';
 
 const isPhoto = ({ contentType }: Media) => contentType.startsWith('image/');
 

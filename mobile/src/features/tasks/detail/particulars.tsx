@@ -11,7 +11,7 @@ import { Row } from '@/ui/row';
 import { TextButton } from '@/ui/text-button';
 
 import { AssigneeRow } from '../assignee-row';
-import { editTask } from '../data/change-task';
+import { editTask } from '../sync/change-task';
 import { DueText } from '../marks';
 
 export function Particulars({ task }: { task: TaskDetail }) {

@@ -14,7 +14,7 @@ import { Segmented } from '@/ui/segmented';
 import { XStack, YStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
-import { editTask, moveTask, showFailure } from '../data/change-task';
+import { editTask, moveTask, showFailure } from '../sync/change-task';
 import { StatusTag, WaitingTag } from '../marks';
 import { moveName } from '../wording';
 

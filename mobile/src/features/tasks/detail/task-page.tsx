@@ -15,8 +15,8 @@ import { Screen } from '@/ui/screen';
 import { YStack } from '@/ui/stack';
 
 import { Checklist } from '../checklist/checklist';
-import { editTask } from '../data/change-task';
-import { useTask } from '../data/use-tasks';
+import { editTask } from '../sync/change-task';
+import { useTask } from '../sync/use-tasks';
 import { RefusedNotice } from '../refused-notice';
 import { Attachments } from './attachments';
 import { Particulars } from './particulars';

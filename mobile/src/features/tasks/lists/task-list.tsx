@@ -6,7 +6,7 @@ import { List } from '@/ui/list';
 import { Loaded } from '@/ui/loaded';
 import { YStack } from '@/ui/stack';
 
-import { useTaskList } from '../data/use-tasks';
+import { useTaskList } from '../sync/use-tasks';
 import { TaskRow } from './task-row';
 
 interface TaskListProps {

@@ -5,7 +5,7 @@ import { nameOf, PersonAvatar } from '@/features/staff';
 import { useAccount } from '@/platform/session';
 import { Row } from '@/ui/row';
 
-import { chooseMove } from '../data/change-task';
+import { chooseMove } from '../sync/change-task';
 import { StatusTag, TaskFacts } from '../marks';
 import { useOpenTask } from './open-task';
 

@@ -1,0 +1,60 @@
+import type { Media } from '@allone/domain/media';
+import type { Task, TaskFilter } from '@allone/domain/tasks';
+import type { InfiniteData } from '@tanstack/react-query';
+import { uniqBy } from 'es-toolkit';
+
+import { patchCached, queryClient, setCached } from '@/platform/query';
+import { currentAccount } from '@/platform/session';
+import { serverNow } from '@/platform/time';
+
+import { fitsFilter } from './fits-filter';
+
+type Pages = InfiniteData<{ items: Task[] }>;
+
+const cachedLists = () => queryClient.getQueriesData<Pages>({ queryKey: ['/tasks', 'pages'] });
+
+/** Lists hold whole tasks, so one that was never opened can still be opened offline. */
+export function findInLists(id: string): Task | undefined {
+  return cachedLists()
+    .flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? [])
+    .filter((task) => task.id === id)
+    .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt))[0];
+}
+
+/** Puts a saved task where it belongs, so that nothing jumps back before the next fetch. */
+export function cacheTask(task: Task, { isNew = false } = {}) {
+  const one = { params: { id: task.id } };
+  if (isNew) setCached('GET /tasks/:id', one, { ...task, attachments: [], source: null });
+  else patchCached('GET /tasks/:id', one, (detail) => ({ ...detail, ...task }));
+
+  const viewer = { userId: currentAccount()?.user.id, now: serverNow() };
+  for (const [key, list] of cachedLists()) {
+    if (!list) continue;
+    const wasListed = list.pages.some((page) => page.items.some(({ id }) => id === task.id));
+    const fits = fitsFilter(task, key[2] as TaskFilter, { ...viewer, wasListed });
+    if (!wasListed && !fits) continue;
+
+    const pages = list.pages.map((page, index) => {
+      const others = page.items.filter(({ id }) => id !== task.id);
+      return { ...page, items: fits && index === 0 ? [...others, task] : others };
+    });
+    replaceKeepingAge(key, { ...list, pages });
+  }
+  // The reply lacks the link to a chat message.
+  if (isNew) void queryClient.invalidateQueries({ queryKey: [`/tasks/${task.id}`] });
+}
+
+/** A patched list is no fresher than it was, and one that was marked stale must stay so. */
+function replaceKeepingAge(key: readonly unknown[], list: Pages) {
+  const state = queryClient.getQueryState(key);
+  queryClient.setQueryData(key, list, {
+    updatedAt: state?.isInvalidated ? 1 : state?.dataUpdatedAt,
+  });
+}
+
+export function cacheAttachments(id: string, file: Media) {
+  patchCached('GET /tasks/:id', { params: { id } }, (detail) => ({
+    ...detail,
+    attachments: uniqBy([...detail.attachments, file], ({ key }) => key),
+  }));
+}
