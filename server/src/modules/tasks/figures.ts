@@ -12,7 +12,7 @@ import { filterTasks, membersOf } from './task-filter';
 
 /** How many tasks `listTasks` gives for the same filter. */
 export async function countTasks(context: Scope | Reading, filter: TaskFilter) {
-  const { tasks } = await filterTasks(context, filter);
+  const tasks = await filterTasks(context, filter);
   const { count } = await tasks
     .select(({ fn }) => fn.countAll<number>().as('count'))
     .executeTakeFirstOrThrow();
@@ -37,7 +37,7 @@ export async function countOwnTasks(context: Reading): Promise<TaskCounts> {
 
 /** The earliest `dueAt` that has not passed. A millisecond later, one more task is overdue. */
 export async function nextDueAt(scope: Scope, filter: TaskFilter = {}): Promise<Instant | null> {
-  const { tasks } = await filterTasks(scope, { ...filter, overdue: false });
+  const tasks = await filterTasks(scope, { ...filter, overdue: false });
   const next = await tasks
     .select('place')
     .where('place', '<', FIRST_UNDATED_PLACE)
@@ -64,7 +64,7 @@ export function countFinishedPerDay({ db }: Scope, { from, to }: DateRange, depa
 
 export async function countDuePerDay(context: Reading, { query }: Input<'GET /tasks/calendar'>) {
   const { from, to } = rangeOfMonth(query.month);
-  const { tasks } = await filterTasks(context, query);
+  const tasks = await filterTasks(context, query);
   const days = await tasks
     .where((task) => task.between('dueDate', from, to))
     .select(({ fn }) => [

@@ -24,7 +24,7 @@ export const taskHandOver = handOver.provide({
     const locked = await lockAll(db, await openTasksOf(db, leaver.id));
     const rows = locked.filter((row) => row.assigneeId === leaver.id && isOpen(row.status));
     for (const row of rows) {
-      const before = recordOf(row);
+      const before = recordOf(row, company.id);
       const after = applyEdit(before, { assigneeId: successor.id }, { zone: company.zone, now });
       await saveTask(change, row, after, changesBetween(before, after));
     }

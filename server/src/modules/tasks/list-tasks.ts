@@ -2,15 +2,9 @@ import type { TaskFilter } from '@allone/domain/tasks';
 import { memoize } from 'es-toolkit';
 import { cutPage, fetchPage, prepare, type PageRequest } from '#platform/database/index';
 import type { Reading } from '#platform/features/index';
-import {
-  filterTasks,
-  hasDetails,
-  resolveFilter,
-  tasksOfShape,
-  type Bounds,
-  type Shape,
-} from './task-filter';
+import { filterTasks, hasDetails, resolveFilter } from './task-filter';
 import { presentTasks, taskColumns, type TaskRow } from './task-queries';
+import { tasksOfShape, type Bounds, type Shape } from './task-shapes';
 
 const columns = [...taskColumns, 'place'] as const;
 const keyOf = ({ place, id }: TaskRow & { place: number }) => [place, id];
@@ -22,7 +16,7 @@ export async function listTasks(context: Reading, query: TaskFilter & PageReques
 }
 
 async function fetchAnyPage(context: Reading, query: TaskFilter & PageRequest) {
-  const { tasks } = await filterTasks(context, query);
+  const tasks = await filterTasks(context, query);
   return fetchPage(tasks.select(columns), query, {
     by: [
       ['place', 'number'],
@@ -34,7 +28,7 @@ async function fetchAnyPage(context: Reading, query: TaskFilter & PageRequest) {
 
 const firstPageOf = memoize(
   (shape: Shape) =>
-    prepare((db, bounds: Bounds & { limit: number }) =>
+    prepare((db, bounds: Required<Bounds>) =>
       tasksOfShape(db, shape, bounds)
         .select(columns)
         .orderBy('place')

@@ -79,13 +79,14 @@ export async function saveTask(
   changes: TaskChange[],
 ) {
   const { db, company, now } = change;
-  const columns = columnsOf(task, company.zone);
   await recordChanges(change, task.id, changes);
   if (changes.every(({ kind }) => workKinds.includes(kind))) {
-    await saveWork(db, { id: task.id, ...columns });
+    const checklist = JSON.stringify(task.checklist);
+    await saveWork(db, { id: task.id, progress: task.progress, checklist, updatedAt: now });
     return;
   }
 
+  const columns = columnsOf(task, company.zone);
   const rescheduled = columns.dueAt !== before.dueAt;
   await db
     .updateTable('tasks')

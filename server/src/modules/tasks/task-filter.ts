@@ -5,52 +5,48 @@ import {
   isOpen,
   placeWhenClosedAt,
   type TaskFilter,
-  type TaskStatus,
 } from '@allone/domain/tasks';
-import { sql, type SqlBool } from 'kysely';
 import { teamOf } from '#modules/staff/index';
 import { prepare, type Db } from '#platform/database/index';
 import type { Reading, Scope } from '#platform/features/index';
 import { idsMatching } from '#platform/search/index';
 import { TASK_SHELF } from './store-task';
-
-/** What decides the text of a query. There are few shapes, so each can be prepared. */
-export interface Shape {
-  whose: 'company' | 'team' | 'mine' | 'assigned' | 'review';
-  status?: TaskStatus;
-}
-
-/** The values that every shape takes. */
-export interface Bounds {
-  actorId: string;
-  /** The actor, and those below them whose tasks count too. */
-  peopleIds: string[];
-  /** Places in the list, the first included and the second not. */
-  from: number;
-  to: number;
-}
+import { tasksOfShape, type Bounds, type Shape } from './task-shapes';
 
 const findTeam = prepare((db, { id }: { id: string }) => teamOf(db, id));
 const findReports = prepare((db, { id }: { id: string }) =>
   db.selectFrom('users').select('id').where('managerId', '=', id),
 );
 
+async function idsBelow({ db, actor }: Reading, find: typeof findTeam) {
+  return can(actor, 'leadTeam') ? (await find(db, actor)).map(({ id }) => id) : [];
+}
+
 /** Without an actor, as for the dashboard's figures, the filter runs over the whole company. */
-export async function resolveFilter(context: Scope | Reading, filter: TaskFilter) {
-  const actor = 'actor' in context ? context.actor : null;
+export async function resolveFilter(
+  context: Scope | Reading,
+  filter: TaskFilter,
+): Promise<{ shape: Shape; bounds: Bounds }> {
   const { view = 'all' } = filter;
-  const seesAll = !actor || can(actor, 'overseeCompany');
-  const whose = view === 'all' ? (seesAll ? 'company' : 'team') : view;
   const status = filter.status === 'open' ? undefined : filter.status;
+  const anyone = { actorId: '', creatorIds: [], assigneeIds: [], ...placesOf(context, filter) };
+  if (!('actor' in context) || (view === 'all' && can(context.actor, 'overseeCompany'))) {
+    return { shape: { whose: 'company', status }, bounds: anyone };
+  }
 
-  const findOthers = { team: findTeam, review: findReports }[whose as string];
-  const others = actor && can(actor, 'leadTeam') ? await findOthers?.(context.db, actor) : [];
-  const actorId = actor?.id ?? '';
-  const peopleIds = [actorId, ...(others ?? []).map(({ id }) => id)];
-
-  const shape: Shape = { whose, status };
-  const bounds: Bounds = { actorId, peopleIds, ...placesOf(context, filter) };
-  return { shape, bounds };
+  const actorId = context.actor.id;
+  if (view === 'all') {
+    const ids = [actorId, ...(await idsBelow(context, findTeam))];
+    const bounds = { ...anyone, creatorIds: ids, assigneeIds: ids };
+    return { shape: { whose: 'people', status }, bounds };
+  }
+  if (view === 'review') {
+    const assigneeIds = await idsBelow(context, findReports);
+    const isEmpty = status !== undefined && status !== 'review';
+    const bounds = isEmpty ? anyone : { ...anyone, creatorIds: [actorId], assigneeIds };
+    return { shape: { whose: 'people', status: 'review' }, bounds };
+  }
+  return { shape: { whose: view, status }, bounds: { ...anyone, actorId } };
 }
 
 /** A place tells whether a task is open, when it is due and when it closed: see `placeInList`. */
@@ -62,36 +58,6 @@ function placesOf({ company, now }: Scope, { view, status, overdue, closedSince 
   if (overdue !== undefined) (overdue ? to : from).push(now);
   if (closedSince) to.push(placeWhenClosedAt(startOfDay(company.zone, closedSince)) + 1);
   return { from: Math.max(...from), to: Math.min(...to) };
-}
-
-// Written so that no index fits it: for a few people's tasks, their own index is the short way.
-const hasStatus = (status: TaskStatus) => sql<SqlBool>`status || '' = ${sql.lit(status)}`;
-
-export function tasksOfShape(db: Db, { whose, status }: Shape, bounds: Bounds) {
-  const { actorId, peopleIds, from, to } = bounds;
-  const all = db.selectFrom('tasks').where('place', '>=', from).where('place', '<', to);
-  if (whose === 'company') return status ? all.where('status', '=', status) : all;
-
-  const tasks = status ? all.where(hasStatus(status)) : all;
-  switch (whose) {
-    case 'mine':
-      return tasks.where('assigneeId', '=', actorId);
-    case 'assigned':
-      return tasks.where('creatorId', '=', actorId).where('assigneeId', '!=', actorId);
-    case 'team':
-      return tasks.where((task) =>
-        task.or([task('assigneeId', 'in', peopleIds), task('creatorId', 'in', peopleIds)]),
-      );
-    case 'review':
-      return tasks
-        .where(hasStatus('review'))
-        .where((task) =>
-          task.or([
-            task('creatorId', '=', actorId),
-            task('assigneeId', 'in', peopleIds).and('assigneeId', '!=', actorId),
-          ]),
-        );
-  }
 }
 
 const details = [
@@ -121,8 +87,7 @@ export async function filterTasks(context: Scope | Reading, filter: TaskFilter) 
     tasks = tasks.where('assigneeId', 'in', membersOf(db, filter.departmentId));
   }
   if (filter.q) tasks = tasks.where('id', 'in', idsMatching(db, TASK_SHELF, filter.q));
-  // A query builder cannot be the value of a promise.
-  return { tasks };
+  return tasks;
 }
 
 export function membersOf(db: Db, departmentId: string) {

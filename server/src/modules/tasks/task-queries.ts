@@ -7,7 +7,6 @@ import { circleOf, type Circle } from './circle';
 
 export const taskColumns = [
   'id',
-  'companyId',
   'title',
   'description',
   'creatorId',
@@ -27,10 +26,10 @@ export const taskColumns = [
 
 export type TaskRow = Pick<Row<'tasks'>, (typeof taskColumns)[number]>;
 
-export function recordOf(row: TaskRow): TaskRecord {
+export function recordOf(row: TaskRow, companyId: string): TaskRecord {
   return {
     id: row.id,
-    companyId: row.companyId,
+    companyId,
     title: row.title,
     description: row.description,
     creatorId: row.creatorId,
@@ -49,17 +48,21 @@ export function recordOf(row: TaskRow): TaskRecord {
   };
 }
 
+/** Adds to the record itself: copying each one took a tenth of a list's time. */
 export function presentTask(record: TaskRecord, circle: Circle, actions: TaskAction[]): Task {
   const assignee = circle.person(record.assigneeId);
-  return { ...record, assignee, creator: circle.person(record.creatorId), actions };
+  return Object.assign(record, { assignee, creator: circle.person(record.creatorId), actions });
 }
 
 /** Leaves out those that the actor may not see. */
-export async function presentTasks({ db, actor }: Reading, rows: TaskRow[]): Promise<Task[]> {
+export async function presentTasks(
+  { db, actor, company }: Reading,
+  rows: TaskRow[],
+): Promise<Task[]> {
   const circle = await circleOf(db, rows);
   return rows.flatMap((row) => {
     const actions = circle.actionsOf(actor, row);
-    return actions ? presentTask(recordOf(row), circle, actions) : [];
+    return actions ? presentTask(recordOf(row, company.id), circle, actions) : [];
   });
 }
 
@@ -73,13 +76,13 @@ const findById = prepare((db, { id }: { id: string }) =>
 );
 
 /** A task that the actor may see, with what they may do to it. */
-export async function requireTask({ db, actor }: Reading, id: string) {
+export async function requireTask({ db, actor, company }: Reading, id: string) {
   const [row] = await findById(db, { id });
   if (!row) throw notFound('Task');
   const circle = await circleOf(db, [row]);
   const actions = circle.actionsOf(actor, row);
   if (!actions) throw notFound('Task');
-  return { row, circle, task: presentTask(recordOf(row), circle, actions) };
+  return { row, circle, task: presentTask(recordOf(row, company.id), circle, actions) };
 }
 
 export async function lockTask(change: Writing, id: string) {

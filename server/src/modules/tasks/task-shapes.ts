@@ -1,0 +1,48 @@
+import type { TaskStatus } from '@allone/domain/tasks';
+import { sql, type SqlBool } from 'kysely';
+import type { Db } from '#platform/database/index';
+
+/** What decides the text of a query. There are few shapes, so each can be prepared. */
+export interface Shape {
+  whose: 'company' | 'mine' | 'assigned' | 'people';
+  status?: TaskStatus;
+}
+
+export interface Bounds {
+  actorId: string;
+  /** For `people`: a task counts if it has one of these creators, or one of these assignees. */
+  creatorIds: string[];
+  assigneeIds: string[];
+  /** Places in the list, the first included and the second not. */
+  from: number;
+  to: number;
+  /** Given where only the start of the list is wanted, so that less is read. */
+  limit?: number;
+}
+
+// For a few people's tasks their own indexes are the short way, but the planner would rather walk
+// the company's tasks in order. No index fits these two expressions, so it cannot.
+const hasStatus = (status: TaskStatus) => sql<SqlBool>`status || '' = ${sql.lit(status)}`;
+const byPlace = sql`place + 0`;
+
+export function tasksOfShape(db: Db, { whose, status }: Shape, bounds: Bounds) {
+  const { actorId, from, to, limit } = bounds;
+  const inRange = db.selectFrom('tasks').where('place', '>=', from).where('place', '<', to);
+  if (whose === 'company') return status ? inRange.where('status', '=', status) : inRange;
+
+  const tasks = status ? inRange.where(hasStatus(status)) : inRange;
+  if (whose === 'mine') return tasks.where('assigneeId', '=', actorId);
+  if (whose === 'assigned') {
+    return tasks.where('creatorId', '=', actorId).where('assigneeId', '!=', actorId);
+  }
+
+  function idsOf(party: 'creatorId' | 'assigneeId', peopleIds: string[]) {
+    const all = tasks.select('id').where(party, 'in', peopleIds);
+    const wanted = limit ? all.orderBy(byPlace).orderBy('id').limit(limit) : all;
+    return db.selectFrom(wanted.as('wanted')).select('wanted.id');
+  }
+  const ids = idsOf('creatorId', bounds.creatorIds).unionAll(
+    idsOf('assigneeId', bounds.assigneeIds),
+  );
+  return db.selectFrom('tasks').where('id', 'in', ids);
+}
