@@ -107,7 +107,9 @@ test('a group is made, used and managed, and leaves nothing with a removed membe
 
   await composerOf(anas).pressSequentially('Secret plan for @');
   await shot(anas, 'chat-mention');
+  await expect(anas.getByRole('searchbox')).toBeFocused();
   await inDialog(anas, 'Ben Carter').click();
+  await expect(composerOf(anas)).toBeFocused();
   await button(anas, 'Send').click();
   await expect(bens.getByText('Ana Silva in Launch')).toBeVisible();
   await bens.getByRole('tab', { name: 'Chat, 1 new item' }).click();
@@ -184,6 +186,11 @@ test('long history keeps its place, and a search result opens at the message', a
   await expect(button(page, '1 new message')).toBeVisible();
   await expect.poll(topOf).toBe(before);
   expect(await page.getByRole('article').count()).toBeLessThan(40);
+
+  await button(page, 'Details').click();
+  await expect(page.getByText('3 members')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect.poll(topOf).toBe(before);
 
   await button(page, 'Back').click();
   await button(page, 'Search').click();

@@ -5,6 +5,9 @@ export const MAX_GROUP_SIZE = 2000;
 export const MAX_MENTIONS = 50;
 export const MESSAGES_PER_MINUTE = 300;
 
+/** What PostgreSQL's `integer` holds. */
+export const MAX_SEQ = 2 ** 31 - 1;
+
 /** A chat's unread messages are counted this far, as its badge stops at 99+. */
 export const MAX_UNREAD_COUNT = 100;
 

@@ -2,13 +2,10 @@ import { z } from 'zod';
 import { media } from '../media/contract';
 import { person } from '../staff/contract';
 import { id, instant } from '../wire';
-import { reactionEmojis } from './limits';
+import { MAX_SEQ, reactionEmojis } from './limits';
 
 /** The number of a change within its conversation, counted from 1. */
-export const seq = z
-  .int()
-  .min(0)
-  .max(2 ** 31 - 1);
+export const seq = z.int().min(0).max(MAX_SEQ);
 
 /** What happened to a group. It takes its place among the messages. */
 export const notice = z.object({

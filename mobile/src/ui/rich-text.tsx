@@ -5,6 +5,8 @@ import { create } from 'zustand';
 
 import type { findLinks } from './find-links';
 import { Text } from './text';
+import { systemFont } from './theme/config';
+import { typeScale } from './theme/metrics';
 import { useColors } from './theme/use-colors';
 
 // The list of top-level domains is too large for the first screen.
@@ -27,19 +29,13 @@ interface RichTextProps {
 
 /** What somebody wrote, with its mentions coloured and links that open. Markup stays text. */
 export function RichText({ text, mentions = [], highlight = [], numberOfLines }: RichTextProps) {
-  const colors = useColors();
   return (
     <Text numberOfLines={numberOfLines}>
       {splitMentions(text, mentions).map((part, index) =>
         part.mention ? (
-          <NativeText
-            key={index}
-            style={{
-              color: highlight.includes(part.mention.userId) ? colors.warning : colors.link,
-            }}
-          >
+          <Text key={index} tone={highlight.includes(part.mention.userId) ? 'warning' : 'link'}>
             {part.text}
-          </NativeText>
+          </Text>
         ) : (
           <Linked key={index} text={part.text} />
         ),
@@ -64,7 +60,12 @@ function Linked({ text }: { text: string }) {
         key={start}
         role="link"
         onPress={() => void Linking.openURL(href).catch(() => undefined)}
-        style={{ color: colors.link, textDecorationLine: 'underline' }}
+        style={{
+          ...typeScale.body,
+          fontFamily: systemFont,
+          color: colors.link,
+          textDecorationLine: 'underline',
+        }}
       >
         {value}
       </NativeText>,

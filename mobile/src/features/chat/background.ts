@@ -27,7 +27,7 @@ export function useCatchUp() {
       return null;
     },
     staleTime: Infinity,
-    meta: { persist: false, alsoStaleOn: ['/departments'] },
+    meta: { persist: false },
   });
 }
 

@@ -1,5 +1,5 @@
 import { mediaHolders } from '#modules/media/index';
-import { staffChanges } from '#modules/staff/index';
+import { departmentChanges, staffChanges } from '#modules/staff/index';
 import { notFound } from '#platform/errors';
 import { write, type Feature, type Staging, type Writing } from '#platform/features/index';
 import type { Services } from '#platform/services';
@@ -7,7 +7,7 @@ import { editMessage, react, recallMessage } from './change-message';
 import { chatMedia } from './chat-media';
 import { listConversations, listMembers, requireConversation } from './conversation-queries';
 import { addMembers, removeMember, updateGroup } from './groups/edit-group';
-import { followStaff } from './groups/follow-staff';
+import { followDepartment, followStaff } from './groups/follow-staff';
 import { listChanges, listMessages } from './history';
 import { findMessage } from './message-queries';
 import { updateSettings } from './own-settings';
@@ -56,7 +56,11 @@ export function chatFeature(services: Services): Feature {
       'message:typing': { handle: tellTyping },
     },
     sweeps: [indexer.resumeIndexing],
-    provides: [staffChanges.provide(followStaff), mediaHolders.provide(chatMedia)],
+    provides: [
+      staffChanges.provide(followStaff),
+      departmentChanges.provide(followDepartment),
+      mediaHolders.provide(chatMedia),
+    ],
     stop: indexer.stop,
   };
 }

@@ -1,4 +1,5 @@
-import { prepare, lockRows, type Db } from '#platform/database/index';
+import { MAX_SEQ } from '@allone/domain/chat';
+import { lockRows, prepare, type Db } from '#platform/database/index';
 import { notFound } from '#platform/errors';
 import type { Reading, Writing } from '#platform/features/index';
 
@@ -40,6 +41,9 @@ const findMemberIds = prepare((db, key: { conversationId: string; seq: number })
 export async function membersSince(db: Db, conversationId: string, seq: number) {
   return (await findMemberIds(db, { conversationId, seq })).map(({ userId }) => userId);
 }
+
+export const presentMembers = (db: Db, conversationId: string) =>
+  membersSince(db, conversationId, MAX_SEQ);
 
 export function firstMembersOf({ firstMembers }: { firstMembers: string }) {
   return firstMembers === '' ? [] : firstMembers.split(' ');

@@ -44,10 +44,10 @@ export function Composer({ conversation: { id, type, memberCount }, isSeen, onSe
   const typingToldAt = useRef(0);
 
   // On a phone the keyboard would cover what one came to read.
-  const wantsFocus = useIsWide() || draft.replyTo !== undefined;
+  const wantsFocus = useIsWide() || draft.replyTo !== undefined || draft.mentions.length > 0;
   useEffect(() => {
     if (wantsFocus && mentionAt === null) input.current?.focus();
-  }, [wantsFocus, draft.replyTo, mentionAt]);
+  }, [wantsFocus, draft.replyTo, draft.mentions, mentionAt]);
 
   function changeText(text: string) {
     if (type === 'group') setMentionAt(typedAtSign(draft.text, text));

@@ -81,7 +81,8 @@ function OpenConversation(props: { conversation: Conversation; opening: Opening 
       <RoomContext value={room}>
         <AnnouncementBar conversation={conversation} />
         <AboveKeyboard>
-          <YStack flex={1}>
+          {/* Squeezed to nothing as a window narrows, the list would lose its place. */}
+          <YStack flex={1} minWidth={280}>
             <Loaded query={{ ...opening, data: shownAt }}>
               {(at) => (
                 <MessageList

@@ -1,13 +1,17 @@
 import { HOUR } from '@allone/domain/calendar';
 import { countsAsUnread, type Message } from '@allone/domain/chat';
+import { compact } from 'es-toolkit';
 
 import type { Unsent } from '../message-queue';
 import type { Timeline } from '../sync/state';
 
-/** A row of the conversation, with what is drawn above it. */
-export type Entry = { key: string; at: number; hasTimeMark: boolean; isFirstUnread: boolean } & (
-  { message: Message; unsent?: undefined } | { message?: undefined; unsent: Unsent }
-);
+type Said =
+  | { kind: 'message'; key: string; at: number; message: Message }
+  | { kind: 'unsent'; key: string; at: number; unsent: Unsent };
+
+/** A row of the conversation. Marks are rows of their own, so that a new one resizes nothing. */
+export type Entry =
+  Said | { kind: 'time'; key: string; at: number } | { kind: 'unread'; key: string };
 
 interface Reader {
   userId: string;
@@ -27,28 +31,34 @@ export function entriesOf(
   // A message keeps its key from "sending" to "sent", and so its place on the screen.
   const keyOf = (senderId: string, tempId: string) => `${senderId} ${tempId}`;
 
-  const sent = messages.map((message) => ({
+  const sent = messages.map((message): Said => ({
+    kind: 'message',
     key: keyOf(message.senderId, message.tempId),
     at: Date.parse(message.sentAt),
-    isFirstUnread: message === firstUnread,
     message,
   }));
   const keys = new Set(sent.map(({ key }) => key));
   const waiting = unsent
-    .map((item) => ({
+    .map((item): Said => ({
+      kind: 'unsent',
       key: keyOf(userId, item.id),
       at: item.queuedAt,
-      isFirstUnread: false,
       unsent: item,
     }))
     .filter(({ key }) => !keys.has(key));
 
-  const all = [...sent, ...waiting];
-  return all.map((entry, index) => {
+  return [...sent, ...waiting].flatMap((said, index, all) => {
+    const { key, at } = said;
     const before = all[index - 1]?.at;
-    const hasTimeMark =
-      before === undefined || entry.at - before > HOUR || dateOf(entry.at) !== dateOf(before);
-    return { ...entry, hasTimeMark };
+    const followsGap =
+      before === undefined
+        ? !timeline?.hasOlder
+        : at - before > HOUR || dateOf(at) !== dateOf(before);
+    return compact<Entry | false>([
+      followsGap && { kind: 'time', key: `time ${key}`, at },
+      said.kind === 'message' && said.message === firstUnread && { kind: 'unread', key: 'unread' },
+      said,
+    ]);
   });
 }
 
@@ -56,4 +66,13 @@ export function entriesOf(
 function firstUnreadIn({ messages, hasOlder }: Timeline, { userId, readSeq }: Reader) {
   if (readSeq === null || (hasOlder && (messages[0]?.seq ?? 0) > readSeq + 1)) return undefined;
   return messages.find((message) => message.seq > readSeq && countsAsUnread(message, userId));
+}
+
+/** The number of the latest message at or above that row. */
+export function seqUpTo(entries: Entry[], index: number): number {
+  for (let at = index; at >= 0; at--) {
+    const entry = entries[at];
+    if (entry?.kind === 'message') return entry.message.seq;
+  }
+  return 0;
 }

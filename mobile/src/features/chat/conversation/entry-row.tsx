@@ -13,21 +13,19 @@ import type { Entry } from './entries';
 export function EntryRow({ entry }: { entry: Entry }) {
   const userId = useAccount().user.id;
   const stamp = useStamp();
-  const eventText = entry.message && eventTextOf(entry.message, userId);
 
-  return (
-    <YStack>
-      {entry.hasTimeMark && <CentredNote text={stamp.exact(entry.at)} />}
-      {entry.isFirstUnread && <UnreadDivider />}
-      {entry.unsent ? (
-        <UnsentRow unsent={entry.unsent} />
-      ) : eventText ? (
-        <CentredNote text={eventText} />
-      ) : (
-        <MessageRow message={entry.message} />
-      )}
-    </YStack>
-  );
+  switch (entry.kind) {
+    case 'time':
+      return <CentredNote text={stamp.exact(entry.at)} />;
+    case 'unread':
+      return <UnreadDivider />;
+    case 'unsent':
+      return <UnsentRow unsent={entry.unsent} />;
+    case 'message': {
+      const text = eventTextOf(entry.message, userId);
+      return text ? <CentredNote text={text} /> : <MessageRow message={entry.message} />;
+    }
+  }
 }
 
 function CentredNote({ text }: { text: string }) {

@@ -19,7 +19,7 @@ import { withdrawAlert } from '../alerts';
 import type { Unsent } from '../message-queue';
 import { chat } from '../session';
 import type { Timeline } from '../sync/state';
-import { entriesOf, type Entry } from './entries';
+import { entriesOf, seqUpTo, type Entry } from './entries';
 import { EntryRow } from './entry-row';
 import { useRoom } from './room';
 import type { Position } from './use-position';
@@ -47,9 +47,7 @@ export function MessageList({ timeline, unsent, position, isSeen, onShowLatest, 
 
   const entries = entriesOf(timeline, unsent, { userId, readSeq: markAtOpening, dateOf });
   const lowest = entries.findIndex(({ key }) => key === lowestKey);
-  // Waiting messages stand below all others.
-  const seenSeq =
-    lowest < 0 ? 0 : ((entries[lowest]?.message ?? timeline?.messages.at(-1))?.seq ?? 0);
+  const seenSeq = seqUpTo(entries, lowest);
 
   useEffect(() => {
     if (!isSeen) return;
@@ -114,8 +112,8 @@ export function MessageList({ timeline, unsent, position, isSeen, onShowLatest, 
 }
 
 function startOf({ at }: Position, entries: Entry[]) {
-  const index = entries.findIndex(({ message, isFirstUnread }) =>
-    at === 'unread' ? isFirstUnread : message?.seq === at,
+  const index = entries.findIndex((entry) =>
+    entry.kind === 'message' ? entry.message.seq === at : entry.kind === at,
   );
   if (index < 0) return { initialScrollAtEnd: true };
   return { initialScrollIndex: { index, viewPosition: at === 'unread' ? 0.1 : 0.4 } };

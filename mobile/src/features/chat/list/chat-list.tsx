@@ -13,6 +13,7 @@ import { Loaded } from '@/ui/loaded';
 import { Pressable } from '@/ui/pressable';
 import { Screen } from '@/ui/screen';
 import { useOpenDetail } from '@/ui/split-view';
+import { YStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
 import { useCatchUp } from '../background';
@@ -45,7 +46,11 @@ export function ChatList() {
             items={items}
             keyOf={(conversation) => conversation.id}
             renderItem={(conversation) => <ChatRow conversation={conversation} />}
-            header={<SearchButton />}
+            header={
+              <YStack>
+                <SearchButton />
+              </YStack>
+            }
             countText={t('chat.count', { count: items.length })}
             onRefresh={catchUp.refetch}
             inset={68}

@@ -4,7 +4,7 @@ import { peopleByIds } from '#modules/staff/index';
 import { forbidden, notFound } from '#platform/errors';
 import type { Input, Writing } from '#platform/features/index';
 import { appendNotice } from '../append-message';
-import { lockMembership, membersSince, type Membership } from '../membership';
+import { lockMembership, presentMembers, type Membership } from '../membership';
 import { requireNewcomers } from './newcomers';
 import { admit, dismiss } from './roster';
 
@@ -21,11 +21,8 @@ function authorise({ actor }: Writing, conversation: Membership, action: Convers
   );
 }
 
-const memberIdsOf = ({ db }: Writing, { id, lastSeq }: Membership) =>
-  membersSince(db, id, lastSeq + 1);
-
 async function requireMemberName(change: Writing, conversation: Membership, userId: string) {
-  const isMember = (await memberIdsOf(change, conversation)).includes(userId);
+  const isMember = (await presentMembers(change.db, conversation.id)).includes(userId);
   const person = isMember && (await peopleByIds(change.db, [userId])).get(userId);
   if (!person) throw notFound('Member');
   return person.fullName;
@@ -64,7 +61,7 @@ export async function addMembers(
 ) {
   const conversation = await lockMembership(change, params.id);
   authorise(change, conversation, 'addMembers');
-  const newIds = difference(body.memberIds, await memberIdsOf(change, conversation));
+  const newIds = difference(body.memberIds, await presentMembers(change.db, conversation.id));
   const people = await requireNewcomers(change.db, newIds, conversation.memberCount);
   if (people.length === 0) return;
 

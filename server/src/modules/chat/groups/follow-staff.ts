@@ -2,7 +2,7 @@ import { groupBy, uniq } from 'es-toolkit';
 import type { StaffChange, StaffRecord } from '#modules/staff/index';
 import { lockRows } from '#platform/database/index';
 import type { Change } from '#platform/features/index';
-import { membersSince } from '../membership';
+import { presentMembers } from '../membership';
 import { admit, dismiss } from './roster';
 
 const departmentOf = (person: StaffRecord | null) =>
@@ -41,10 +41,16 @@ export async function followStaff(change: Change, changes: StaffChange[]) {
     if (leaverIds) await dismiss(change, group, leaverIds);
     if (newcomerIds) await admit(change, group, newcomerIds);
     // The rest of a department need not all fetch it again for each new colleague.
-    if (group.departmentId) continue;
-    const others = await membersSince(db, group.id, group.lastSeq + 1);
-    change.publish(others, 'conversation:changed', { conversationId: group.id });
+    if (!group.departmentId) await tellMembers(change, group.id);
   }
+}
+
+/** A department's group goes by the department's name. */
+export const followDepartment = (change: Change, { id }: { id: string }) => tellMembers(change, id);
+
+async function tellMembers(change: Change, conversationId: string) {
+  const memberIds = await presentMembers(change.db, conversationId);
+  change.publish(memberIds, 'conversation:changed', { conversationId });
 }
 
 async function departuresOf({ db }: Change, moves: StaffChange[]) {

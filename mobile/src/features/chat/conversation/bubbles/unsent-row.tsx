@@ -55,7 +55,9 @@ function QueuedImage({
   size: NonNullable<Outgoing['attachment']>;
 }) {
   const uri = useQueuedFileUri(file);
-  return <Image source={uri} alt={file.name} cachePolicy="none" style={imageBox(size)} />;
+  return (
+    <Image source={uri} accessibilityLabel={file.name} cachePolicy="none" style={imageBox(size)} />
+  );
 }
 
 function Failure({ unsent, reason }: { unsent: Unsent; reason: string }) {
