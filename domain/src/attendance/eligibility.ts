@@ -9,6 +9,17 @@ const DISAGREEMENT_M = 100;
 export const punchMethods = ['gps', 'wifi', 'both'] as const;
 export type PunchMethod = (typeof punchMethods)[number];
 
+export const refusalReasons = [
+  'mock',
+  'no_sites',
+  'no_position',
+  'imprecise',
+  'too_far',
+  'network_required',
+  'browser_check_in_off',
+] as const;
+export type RefusalReason = (typeof refusalReasons)[number];
+
 export type EvidenceFlag = 'gps_disagrees' | 'wifi_name_only';
 
 export interface Evidence {

@@ -1,2 +1,11 @@
 export type * from './contract';
+export * from './corrections';
+export * from './day';
 export * from './eligibility';
+export * from './extra-time';
+export * from './figures';
+export * from './matching';
+export * from './minutes';
+export * from './network';
+export * from './periods';
+export * from './record';

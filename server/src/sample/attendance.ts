@@ -1,43 +1,58 @@
-import { addDays, datesIn, instantAt, MINUTE, weekdayOf } from '@allone/domain/calendar';
-import { checkIn, checkOut } from '#modules/attendance/index';
-import { Refusal } from '#platform/errors';
-import { chance, type Sample, type SamplePerson } from './sample';
-import { sampleSites } from './sites';
+import { addDays, type Instant } from '@allone/domain/calendar';
+import type { Shift } from '@allone/domain/shifts';
+import { schedulesOf } from '#modules/shifts/index';
+import { sitesInUse } from '#modules/sites/index';
+import { settleOldDays, unlessRefused } from './attendance-decisions';
+import { stepsOf, type Step } from './attendance-steps';
+import type { Sample, SamplePerson } from './sample';
 
 const DAYS_OF_HISTORY = 35;
 
+/** Everyone works the shifts that the schedule gives them, up to the present moment. */
 export async function addAttendance(sample: Sample) {
-  await Promise.all(sample.people.map((person) => attend(sample, person)));
-}
-
-async function attend(sample: Sample, person: SamplePerson) {
-  const { db, company, today, now, act } = sample;
-  const { last } = await db
-    .selectFrom('attendanceRecords')
-    .select(({ fn }) => fn.max<string | null>('date').as('last'))
-    .where('userId', '=', person.id)
-    .executeTakeFirstOrThrow();
+  const { db, company, today, people } = sample;
+  // Tomorrow's first shift may be checked in to tonight.
+  const range = { from: addDays(today, -DAYS_OF_HISTORY), to: addDays(today, 1) };
+  const schedules = await schedulesOf({ db, company }, 'everyone', range);
+  const sites = await sitesInUse(db);
 
   // Today is left to whoever signs in as one of the printed accounts.
   const visitors = [sample.employee, sample.manager, sample.hr, sample.director];
-  const to = visitors.includes(person) ? addDays(today, -1) : today;
-  const from = last ? addDays(last, 1) : addDays(today, -DAYS_OF_HISTORY);
-  const { lat, lng } = person.department === 'Factory' ? sampleSites.factory : sampleSites.office;
-  const body = { lat, lng, accuracyM: 12 };
+  const stepsFor = (person: SamplePerson) => (shift: Shift) => {
+    const site = sites.find(({ id }) => id === shift.siteId);
+    const isLeftOpen = visitors.includes(person) && shift.date >= today;
+    return site && !isLeftOpen ? stepsOf(person.id, shift, site) : [];
+  };
 
-  for (const date of datesIn({ from, to })) {
-    if (weekdayOf(date) > 5 || chance(person.id, date, 'away') < 0.05) continue;
-    const around = (time: string) =>
-      instantAt(company.zone, date, time) + Math.round(chance(person.id, date, time) * 20 * MINUTE);
-    for (const [at, punch] of [
-      [around('07:45'), checkIn],
-      [around('17:00'), checkOut],
-    ] as const) {
-      if (at > now) return;
-      // A visitor may have moved or removed the site.
-      await act(person, at, (change) => punch(change, { body })).catch((error: unknown) => {
-        if (!(error instanceof Refusal)) throw error;
-      });
-    }
+  await Promise.all(
+    people.map((person) => {
+      const shifts = schedules.daysOf(person.id).flatMap((day) => day.shifts);
+      return catchUp(sample, person, shifts.flatMap(stepsFor(person)));
+    }),
+  );
+  await settleOldDays(sample);
+}
+
+async function catchUp(sample: Sample, person: SamplePerson, steps: Step[]) {
+  const done = await lastStepOf(sample, person);
+  for (const { at, take } of steps) {
+    if (at <= done || at > sample.now) continue;
+    // A visitor may have moved the site, or punched for this person.
+    await sample.act(person, at, take).catch(unlessRefused);
   }
+}
+
+async function lastStepOf({ db }: Sample, { id }: SamplePerson): Promise<Instant> {
+  const punched = await db
+    .selectFrom('attendanceRecords')
+    .select(({ fn }) => fn.max<Instant | null>(fn.coalesce('checkOutAt', 'checkInAt')).as('at'))
+    .where('userId', '=', id)
+    .executeTakeFirstOrThrow();
+  const asked = await db
+    .selectFrom('attendanceRequests')
+    .select(({ fn }) => fn.max<Instant | null>('createdAt').as('at'))
+    .where('userId', '=', id)
+    .where('requestedBy', '=', id)
+    .executeTakeFirstOrThrow();
+  return Math.max(punched.at ?? 0, asked.at ?? 0);
 }

@@ -1,55 +1,72 @@
 import type { AttendanceRecord, AttendanceStatus } from '@allone/domain/attendance';
-import { MINUTE } from '@allone/domain/calendar';
+import { HOUR, MINUTE, SECOND } from '@allone/domain/calendar';
 import { sumBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
+import { useEffect } from 'react';
 
-import { useApiQuery } from '@/platform/query';
+import { setCached, useApiQuery } from '@/platform/query';
 import { formatDuration, useClock, useCompanyTime } from '@/platform/time';
 import { t } from '@/text';
 import { Button } from '@/ui/button';
 import { Group } from '@/ui/group';
 import { IconTile } from '@/ui/icon';
-import { Loaded } from '@/ui/loaded';
 import { XStack, YStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
-export function CheckInCard() {
-  const status = useApiQuery('GET /attendance/status');
-  // Fetched ahead, so that the check-in screen opens ready.
+import { MissedNotice } from './punch/missed-notice';
+import { useOpenRecord } from './punch/use-open-record';
+
+export function CheckInCard({ status: given }: { status?: AttendanceStatus }) {
+  // The check-in screen shares these two, so it opens ready and its punch shows here at once.
   useApiQuery('GET /sites');
+  useEffect(() => given && setCached('GET /attendance/status', {}, given), [given]);
+  const status = useApiQuery('GET /attendance/status', {}, { enabled: !given }).data ?? given;
+  return status && <Card status={status} />;
+}
+
+function Card({ status }: { status: AttendanceStatus }) {
+  const { record, mayCheckIn } = useOpenRecord(status);
 
   return (
     <Group padded>
-      <Loaded query={status}>
-        {(today) =>
-          today.openRecord ? <AtWork record={today.openRecord} /> : <Away status={today} />
-        }
-      </Loaded>
+      {record ? <AtWork record={record} /> : <Away status={status} />}
+      {mayCheckIn && (
+        <Button label={t('attendance.in.action')} onPress={() => router.push('/check-in')} />
+      )}
+      {record && (
+        <Button
+          variant="quiet"
+          label={t('attendance.out.action')}
+          onPress={() => router.push('/check-out')}
+        />
+      )}
+      <MissedNotice status={status} dismissible />
     </Group>
   );
 }
 
+/** `8:05:09`. */
+function stopwatch(elapsed: number) {
+  const twoDigits = (count: number) => String(Math.floor(count) % 60).padStart(2, '0');
+  return `${Math.floor(elapsed / HOUR)}:${twoDigits(elapsed / MINUTE)}:${twoDigits(elapsed / SECOND)}`;
+}
+
 function AtWork({ record }: { record: AttendanceRecord }) {
-  const { time } = useCompanyTime();
-  const elapsed = useClock((now) =>
-    formatDuration(Math.max(0, now - Date.parse(record.checkInAt)) / MINUTE),
-  );
+  const { today, time, dateOf, dateTime } = useCompanyTime();
+  const { checkInAt, siteName: site } = record;
+  const elapsed = useClock((now) => stopwatch(Math.max(0, now - Date.parse(checkInAt))));
+  const since = {
+    time: dateOf(checkInAt) === today ? time(checkInAt) : dateTime(checkInAt, 'weekday'),
+  };
 
   return (
-    <>
-      <Summary
-        active
-        title={t('attendance.checkedIn')}
-        detail={t('attendance.since', { time: time(record.checkInAt), site: record.siteName })}
-        figure={elapsed}
-      />
-      <Button
-        variant="quiet"
-        label={t('attendance.out.action')}
-        onPress={() => router.push('/check-out')}
-      />
-    </>
+    <Summary
+      active
+      title={t('attendance.checkedIn')}
+      detail={site ? t('attendance.sinceAt', { ...since, site }) : t('attendance.since', since)}
+      figure={elapsed}
+    />
   );
 }
 
@@ -59,19 +76,17 @@ function Away({ status }: { status: AttendanceStatus }) {
   const records = status.date === today ? status.records : [];
   const leftAt = records.at(-1)?.checkOutAt;
 
+  if (!leftAt) {
+    return (
+      <Summary title={t('attendance.notCheckedIn')} detail={t('attendance.notCheckedInHelp')} />
+    );
+  }
   return (
-    <>
-      {leftAt ? (
-        <Summary
-          title={t('attendance.checkedOut')}
-          detail={t('attendance.leftAt', { time: time(leftAt) })}
-          figure={formatDuration(sumBy(records, (record) => record.minutesWorked ?? 0))}
-        />
-      ) : (
-        <Summary title={t('attendance.notCheckedIn')} detail={t('attendance.notCheckedInHelp')} />
-      )}
-      <Button label={t('attendance.in.action')} onPress={() => router.push('/check-in')} />
-    </>
+    <Summary
+      title={t('attendance.checkedOut')}
+      detail={t('attendance.leftAt', { time: time(leftAt) })}
+      figure={formatDuration(sumBy(records, (record) => record.minutesWorked ?? 0))}
+    />
   );
 }
 
@@ -82,7 +97,12 @@ function Summary(props: { title: string; detail: string; figure?: string; active
       <YStack flex={1}>
         <XStack flexWrap="wrap" justifyContent="space-between" columnGap="$md">
           <Text variant="heading">{props.title}</Text>
-          <Text variant="heading" weight="medium" tone={props.active ? 'brand' : undefined}>
+          <Text
+            variant="heading"
+            weight="medium"
+            fontVariant={['tabular-nums']}
+            tone={props.active ? 'brand' : undefined}
+          >
             {props.figure}
           </Text>
         </XStack>

@@ -1,74 +1,97 @@
-import type { AttendanceRecord } from '@allone/domain/attendance';
-import { addMonths, monthOf, type CalendarMonth } from '@allone/domain/calendar';
-import { sumBy, uniqBy } from 'es-toolkit';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import { useState } from 'react';
+import { monthOf, rangeOfMonth, type CalendarMonth } from '@allone/domain/calendar';
+import { router } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ListIcon from 'lucide-react-native/icons/list';
+import Sheet from 'lucide-react-native/icons/sheet';
+import { useState, type ReactNode } from 'react';
 
+import { nameOf } from '@/features/staff';
 import { useApiQuery } from '@/platform/query';
-import { formatDuration, formatMonth, useCompanyTime } from '@/platform/time';
+import { useCan } from '@/platform/session';
+import { useCompanyTime } from '@/platform/time';
 import { t } from '@/text';
-import { EmptyState } from '@/ui/empty-state';
-import { Group } from '@/ui/group';
 import { Loaded } from '@/ui/loaded';
-import { PeriodStepper } from '@/ui/period-stepper';
 import { Screen } from '@/ui/screen';
-import { StatGrid, StatTile } from '@/ui/stat-tile';
+import { Segmented } from '@/ui/segmented';
 
-import { RecordRow } from './record-row';
+import { PersonMonth } from './history/person-month';
+import { TeamDay, TeamMonth } from './history/team-lists';
+import { DateStepper, MonthStepper } from './steppers';
+import { usePlaceParams } from './use-place-params';
+
+const views = ['mine', 'teamDay', 'teamMonth'] as const;
 
 export function HistoryScreen() {
-  const thisMonth = monthOf(useCompanyTime().today);
-  const [month, setMonth] = useState(thisMonth);
-  const records = useApiQuery('GET /attendance/records', { query: { month } });
+  const place = usePlaceParams();
+  const [view, setView] = useState<(typeof views)[number]>('mine');
+  const [month, setMonth] = useState(place.month);
+  const [date, setDate] = useState(useCompanyTime().today);
+  const options = views.map((value) => ({ value, label: t(`attendance.views.${value}`) }));
+  const switchesToTeam = useCan('leadTeam') && place.isOwn;
 
-  return (
-    <Screen
-      title={t('attendance.title')}
-      onRefresh={records.refetch}
-      toolbar={
-        <PeriodStepper
-          label={formatMonth(month)}
-          onPrevious={() => setMonth(addMonths(month, -1))}
-          onNext={month < thisMonth ? () => setMonth(addMonths(month, 1)) : undefined}
+  const toolbar = (
+    <>
+      {switchesToTeam && (
+        <Segmented
+          label={t('attendance.title')}
+          options={options}
+          value={view}
+          onChange={setView}
         />
-      }
-    >
-      <Loaded query={records}>{({ items }) => <Month month={month} records={items} />}</Loaded>
+      )}
+      {view === 'teamDay' ? (
+        <DateStepper date={date} onChange={setDate} />
+      ) : (
+        <MonthStepper month={month} onChange={setMonth} />
+      )}
+    </>
+  );
+  if (view === 'mine') return <MonthScreen {...place} month={month} toolbar={toolbar} />;
+
+  const actions = [timesheetAction(view === 'teamDay' ? monthOf(date) : month)];
+  return (
+    <Screen title={t('attendance.title')} actions={actions} toolbar={toolbar} scroll={false}>
+      {view === 'teamDay' ? <TeamDay date={date} /> : <TeamMonth month={month} />}
     </Screen>
   );
 }
 
-function Month({ month, records }: { month: CalendarMonth; records: AttendanceRecord[] }) {
-  if (records.length === 0) {
-    const title = t('attendance.emptyMonth', { month: formatMonth(month) });
-    return (
-      <EmptyState icon={CalendarCheck} title={title} message={t('attendance.emptyMonthHelp')} />
-    );
-  }
-
-  const minutes = sumBy(records, (record) => record.minutesWorked ?? 0);
-  const newestFirst = [...records].reverse();
-  return (
-    <>
-      <Group>
-        <StatGrid minTileWidth={150}>
-          <StatTile label={t('attendance.daysWorked')} value={countDays(records)} />
-          <StatTile
-            label={t('attendance.daysLate')}
-            value={countDays(records.filter((record) => record.late))}
-          />
-          <StatTile label={t('attendance.hoursWorked')} value={formatDuration(minutes)} />
-        </StatGrid>
-      </Group>
-      <Group>
-        {newestFirst.map((record) => (
-          <RecordRow key={record.id} record={record} />
-        ))}
-      </Group>
-    </>
-  );
+function timesheetAction(month: CalendarMonth) {
+  const params = { ...rangeOfMonth(month) };
+  const onPress = () => router.push({ pathname: '/attendance/timesheet', params });
+  return { label: t('attendance.timesheet.title'), icon: Sheet, onPress };
 }
 
-function countDays(records: AttendanceRecord[]) {
-  return uniqBy(records, (record) => record.date).length;
+interface MonthScreenProps {
+  userId: string;
+  isOwn: boolean;
+  month: CalendarMonth;
+  toolbar: ReactNode;
+}
+
+function MonthScreen({ userId, isOwn, month, toolbar }: MonthScreenProps) {
+  const [asCalendar, setAsCalendar] = useState(false);
+  const history = useApiQuery(
+    'GET /attendance/month',
+    { query: { month, userId } },
+    { staleTime: 0 },
+  );
+  const switchLayout = {
+    label: t(asCalendar ? 'attendance.showList' : 'attendance.showCalendar'),
+    icon: asCalendar ? ListIcon : CalendarDays,
+    onPress: () => setAsCalendar(!asCalendar),
+  };
+
+  return (
+    <Screen
+      title={!isOwn && history.data ? nameOf(history.data.person) : t('attendance.title')}
+      actions={isOwn ? [timesheetAction(month), switchLayout] : [switchLayout]}
+      onRefresh={history.refetch}
+      toolbar={toolbar}
+    >
+      <Loaded query={history}>
+        {(data) => <PersonMonth {...data} month={month} asCalendar={asCalendar} />}
+      </Loaded>
+    </Screen>
+  );
 }

@@ -10,10 +10,14 @@ import { Loaded } from '@/ui/loaded';
 import { NoticeBar } from '@/ui/notice-bar';
 import { Screen } from '@/ui/screen';
 
-import { EligibilityNotice } from './eligibility-notice';
-import { Evidence } from './evidence';
-import { usePunch, type Direction } from './use-punch';
-import { useWhereabouts } from './use-whereabouts';
+import { CountsFor } from './punch/counts-for';
+import { EligibilityNotice } from './punch/eligibility-notice';
+import { Evidence } from './punch/evidence';
+import { MissedNotice } from './punch/missed-notice';
+import { useOpenRecord } from './punch/use-open-record';
+import { usePunch, type Direction } from './punch/use-punch';
+import { useShiftAhead } from './punch/use-shift-ahead';
+import { useWhereabouts } from './punch/use-whereabouts';
 
 // Two routes, so that a check-in can never turn into a check-out under somebody's thumb.
 export const CheckInScreen = () => <PunchScreen direction="in" />;
@@ -21,7 +25,7 @@ export const CheckOutScreen = () => <PunchScreen direction="out" />;
 
 function PunchScreen({ direction }: { direction: Direction }) {
   const sites = useApiQuery('GET /sites');
-  const status = useApiQuery('GET /attendance/status');
+  const status = useApiQuery('GET /attendance/status', {}, { alsoStaleOn: ['/shifts'] });
 
   if (sites.data && status.data?.deviceAllowed) {
     return <Punch direction={direction} sites={sites.data.items} status={status.data} />;
@@ -48,10 +52,13 @@ interface PunchProps {
 }
 
 function Punch({ direction, sites, status }: PunchProps) {
-  const whereabouts = useWhereabouts(sites);
-  const { send, busy, failure } = usePunch(direction, whereabouts);
+  const { record, mayCheckIn } = useOpenRecord(status);
+  const ahead = useShiftAhead(status);
+  const rostered = direction === 'in' ? ahead.shift : record;
+  const whereabouts = useWhereabouts(sites, rostered?.siteId ?? null);
+  const { send, busy, failure } = usePunch(direction, whereabouts, record);
   const title = t(`attendance.${direction}.action`);
-  const needless = !busy && (direction === 'in') === (status.openRecord !== null);
+  const needless = !busy && (direction === 'in' ? !mayCheckIn : record === null);
 
   function notice() {
     if (needless) {
@@ -80,6 +87,7 @@ function Punch({ direction, sites, status }: PunchProps) {
       title={title}
       footer={
         <>
+          {failure && <MissedNotice status={status} />}
           {notice()}
           <Button
             label={title}
@@ -90,6 +98,7 @@ function Punch({ direction, sites, status }: PunchProps) {
         </>
       }
     >
+      {direction === 'in' && !needless && <CountsFor {...ahead} replaces={record} />}
       <Evidence {...whereabouts} />
     </Screen>
   );

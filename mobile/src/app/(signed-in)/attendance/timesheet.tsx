@@ -1,0 +1,1 @@
+export { TimesheetScreen as default } from '@/features/attendance/timesheet-screen';

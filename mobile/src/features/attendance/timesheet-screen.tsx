@@ -1,0 +1,146 @@
+import { periodBeside } from '@allone/domain/attendance';
+import type { DateRange } from '@allone/domain/calendar';
+import { router } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
+import Lock from 'lucide-react-native/icons/lock';
+import { useState } from 'react';
+
+import { nameOf, useDepartments } from '@/features/staff';
+import { useApiQuery } from '@/platform/query';
+import { useCan } from '@/platform/session';
+import { useCompanyTime } from '@/platform/time';
+import { t } from '@/text';
+import { Button } from '@/ui/button';
+import { Chip, ChipBar } from '@/ui/chip';
+import { NoticeBar } from '@/ui/notice-bar';
+import { OptionSheet } from '@/ui/overlay/option-sheet';
+import { PeriodStepper } from '@/ui/period-stepper';
+import { Screen } from '@/ui/screen';
+import { XStack, YStack } from '@/ui/stack';
+
+import { PeriodSheet } from './timesheet/period-sheet';
+import { DepartmentsTable, PeopleTable } from './timesheet/tables';
+import { useExport } from './timesheet/use-export';
+import { periodLabel, usePeriod } from './timesheet/use-period';
+
+const ALL = '';
+
+export function TimesheetScreen() {
+  const period = usePeriod();
+  const { today } = useCompanyTime();
+  const [leadsTeam, administers] = [useCan('leadTeam'), useCan('administer')];
+  const departments = useDepartments();
+  const exporting = useExport();
+  const [departmentId, setDepartmentId] = useState(ALL);
+  const [byDepartment, setByDepartment] = useState(false);
+  const [sheet, setSheet] = useState<'period' | 'department' | null>(null);
+  const selection = { ...period, ...(departmentId && !byDepartment && { departmentId }) };
+  const setPeriod = (other: DateRange) => router.setParams({ ...other });
+
+  function showDepartment(id: string) {
+    setDepartmentId(id);
+    setByDepartment(false);
+  }
+
+  const toolbar = (
+    <>
+      <PeriodStepper
+        label={periodLabel(period)}
+        onPrevious={() => setPeriod(periodBeside(period, -1))}
+        onNext={period.to < today ? () => setPeriod(periodBeside(period, 1)) : undefined}
+      />
+      <ChipBar>
+        <Chip menu label={t('attendance.timesheet.payPeriod')} onPress={() => setSheet('period')} />
+        {leadsTeam && (
+          <>
+            <Chip
+              label={t('attendance.timesheet.byDepartment')}
+              selected={byDepartment}
+              onPress={() => setByDepartment(!byDepartment)}
+            />
+            <Chip
+              menu
+              label={
+                departments.nameOf(selection.departmentId) ??
+                t('attendance.timesheet.allDepartments')
+              }
+              selected={!!selection.departmentId}
+              onPress={() => setSheet('department')}
+            />
+          </>
+        )}
+      </ChipBar>
+      {leadsTeam && <LockNotice period={period} />}
+    </>
+  );
+
+  const footer = (
+    <XStack gap="$sm" width="100%" maxWidth={440} alignSelf="center">
+      {administers && (
+        <YStack flex={1}>
+          <Button
+            variant="quiet"
+            icon={Lock}
+            label={t('attendance.lock.open')}
+            onPress={() => router.push({ pathname: '/attendance/lock', params: { ...period } })}
+          />
+        </YStack>
+      )}
+      <YStack flex={1}>
+        <Button
+          icon={Download}
+          label={t('attendance.timesheet.export')}
+          busy={exporting.busy}
+          onPress={() => exporting.start(selection)}
+        />
+      </YStack>
+    </XStack>
+  );
+
+  return (
+    <Screen
+      title={t('attendance.timesheet.title')}
+      back="/more"
+      width="full"
+      scroll={false}
+      toolbar={toolbar}
+      footer={footer}
+    >
+      {byDepartment ? (
+        <DepartmentsTable {...period} onOpen={showDepartment} />
+      ) : (
+        <PeopleTable {...selection} />
+      )}
+      <PeriodSheet
+        open={sheet === 'period'}
+        period={period}
+        onChoose={setPeriod}
+        onClose={() => setSheet(null)}
+      />
+      <OptionSheet
+        open={sheet === 'department'}
+        onClose={() => setSheet(null)}
+        title={t('attendance.timesheet.department')}
+        options={[
+          { value: ALL, label: t('attendance.timesheet.allDepartments') },
+          ...departments.options,
+        ]}
+        value={departmentId}
+        onSelect={showDepartment}
+      />
+    </Screen>
+  );
+}
+
+function LockNotice({ period: { from, to } }: { period: DateRange }) {
+  const { date } = useCompanyTime();
+  const periods = useApiQuery('GET /attendance/periods').data?.items;
+  const lock = periods?.find((other) => !other.reopened && other.from <= to && from <= other.to);
+  if (!lock) return null;
+  const facts = {
+    period: periodLabel(lock),
+    name: nameOf(lock.lockedBy),
+    date: date(lock.lockedAt),
+  };
+  return <NoticeBar flush icon={Lock} message={t('attendance.lock.notice', facts)} />;
+}

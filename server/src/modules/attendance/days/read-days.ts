@@ -1,0 +1,100 @@
+import {
+  companyDate,
+  personDay,
+  type DayFacts,
+  type PersonDay,
+  type WorkRecord,
+} from '@allone/domain/attendance';
+import { datesIn, type CalendarDate, type DateRange } from '@allone/domain/calendar';
+import { withNeighbours } from '@allone/domain/shifts';
+import { groupBy, memoize } from 'es-toolkit';
+import { schedulesOf } from '#modules/shifts/index';
+import { prepare } from '#platform/database/index';
+import { notFound } from '#platform/errors';
+import type { Scope } from '#platform/features/index';
+import { fullRecordsOf, recordsOfPeople, type FullRecord, type StoredRecord } from './records';
+
+/** What is stored about one person around a range of dates. */
+export interface Timeline<Record extends WorkRecord = StoredRecord> extends DayFacts<Record> {
+  userId: string;
+  dayOn(date: CalendarDate): PersonDay<Record>;
+  /** Brings it up to date with a record that was just saved. */
+  put(record: Record): void;
+}
+
+const employmentOf = prepare((db, { userIds }: { userIds: string[] }) =>
+  db
+    .selectFrom('users')
+    .select(['id', 'startDate', 'lastDay', 'attendanceExempt'])
+    .where('id', 'in', userIds),
+);
+
+const requestsOf = prepare((db, asked: DateRange & { userIds: string[] }) =>
+  db
+    .selectFrom('attendanceRequests')
+    .select(['userId', 'date', 'kind', 'status', 'minutes'])
+    .where('userId', 'in', asked.userIds)
+    .where((row) => row.between('date', asked.from, asked.to)),
+);
+
+const inOrder = <Record extends WorkRecord>(records: Record[]) =>
+  records.sort(
+    (first, second) => first.checkInAt - second.checkInAt || (first.id < second.id ? -1 : 1),
+  );
+
+async function assemble<Record extends StoredRecord>(
+  scope: Scope,
+  userIds: string[],
+  around: DateRange,
+  records: Record[],
+): Promise<Timeline<Record>[]> {
+  const { db, company, now } = scope;
+  const people = await employmentOf(db, { userIds });
+  const schedules = await schedulesOf(scope, userIds, around);
+  const requests = groupBy(await requestsOf(db, { ...around, userIds }), ({ userId }) => userId);
+  const recordsByPerson = groupBy(records, ({ userId }) => userId);
+  const holidays = [...schedules.holidays.keys()];
+  const on = memoize((date: CalendarDate) => companyDate(company.zone, date, holidays));
+
+  return people.map((person) => {
+    const timeline: Timeline<Record> = {
+      userId: person.id,
+      person,
+      schedule: schedules.daysOf(person.id),
+      records: inOrder(recordsByPerson[person.id] ?? []),
+      requests: requests[person.id] ?? [],
+      dayOn: (date) => personDay(timeline, on(date), now),
+      put(record) {
+        const others = timeline.records.filter(({ id }) => id !== record.id);
+        timeline.records = inOrder([...others, record]);
+      },
+    };
+    return timeline;
+  });
+}
+
+/** Many people in a fixed number of queries. Unknown ids are passed over. */
+export async function timelinesOf(scope: Scope, userIds: string[], range: DateRange) {
+  const around = withNeighbours(range);
+  return assemble(scope, userIds, around, await recordsOfPeople(scope.db, { ...around, userIds }));
+}
+
+/** One person, with their punches. */
+export async function timelineOf(scope: Scope, userId: string, range: DateRange) {
+  const around = withNeighbours(range);
+  const records = await fullRecordsOf(scope.db, { ...around, userId });
+  const [timeline] = await assemble<FullRecord>(scope, [userId], around, records);
+  if (!timeline) throw notFound('Person');
+  return timeline;
+}
+
+export type StoredDay = PersonDay<StoredRecord>;
+
+/** Each person's days, one for each date of the range. Ask for a few hundred people at a time. */
+export async function daysOf(scope: Scope, userIds: string[], range: DateRange) {
+  const dates = datesIn(range);
+  const timelines = await timelinesOf(scope, userIds, range);
+  return new Map<string, StoredDay[]>(
+    timelines.map(({ userId, dayOn }) => [userId, dates.map(dayOn)]),
+  );
+}

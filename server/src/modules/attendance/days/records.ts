@@ -1,0 +1,116 @@
+import { exceptionsOf, type WorkRecord } from '@allone/domain/attendance';
+import type { DateRange } from '@allone/domain/calendar';
+import type { InferResult } from 'kysely';
+import { prepare, type Db, type Row } from '#platform/database/index';
+import type { Change } from '#platform/features/index';
+
+/** Without the punches, which are most of a row and which no figure needs. */
+const selectRecords = (db: Db) =>
+  db
+    .selectFrom('attendanceRecords as records')
+    .select(['records.id', 'userId', 'date', 'checkInAt', 'checkOutAt', 'closesAt', 'isOpen'])
+    .select(['siteId', 'method', 'shifts', 'flags', 'review']);
+
+export const selectFullRecords = (db: Db) =>
+  selectRecords(db)
+    .leftJoin('sites', 'sites.id', 'records.siteId')
+    .select(['checkIn', 'checkOut', 'sites.name as siteName']);
+
+export type StoredRecord = InferResult<ReturnType<typeof selectRecords>>[number];
+export type FullRecord = InferResult<ReturnType<typeof selectFullRecords>>[number];
+
+export const recordsOfPeople = prepare((db, asked: DateRange & { userIds: string[] }) =>
+  selectRecords(db)
+    .where('userId', 'in', asked.userIds)
+    .where((row) => row.between('date', asked.from, asked.to)),
+);
+
+export const fullRecordsOf = prepare((db, asked: DateRange & { userId: string }) =>
+  selectFullRecords(db)
+    .where('userId', '=', asked.userId)
+    .where((row) => row.between('date', asked.from, asked.to)),
+);
+
+const markedOpen = prepare((db, { userId }: { userId: string }) =>
+  selectFullRecords(db)
+    .where('userId', '=', userId)
+    .where((row) => row.ref('isOpen')),
+);
+
+/** The person's record that is marked open. It may have lapsed without a sweep seeing it yet. */
+export async function findMarkedOpen(db: Db, userId: string): Promise<FullRecord | undefined> {
+  const [record] = await markedOpen(db, { userId });
+  return record;
+}
+
+/** The dates whose days these records are a part of. */
+export function datesOf(...records: Pick<WorkRecord, 'date' | 'shifts'>[]): DateRange {
+  const dates = records.flatMap(({ date, shifts }) => [date, ...shifts.map((shift) => shift.date)]);
+  return {
+    from: dates.reduce((first, date) => (date < first ? date : first)),
+    to: dates.reduce((last, date) => (date > last ? date : last)),
+  };
+}
+
+type JsonColumns = Record<'shifts' | 'flags', string> &
+  Record<'review' | 'checkIn' | 'checkOut', string | null>;
+type Columns = Omit<Row<'attendanceRecords'>, 'companyId' | keyof JsonColumns> & JsonColumns;
+
+const changingColumns = (row: Columns) => ({
+  date: row.date,
+  checkInAt: row.checkInAt,
+  checkOutAt: row.checkOutAt,
+  closesAt: row.closesAt,
+  isOpen: row.isOpen,
+  needsReview: row.needsReview,
+  shifts: row.shifts,
+  flags: row.flags,
+  review: row.review,
+});
+
+const insert = prepare((db, row: Columns) =>
+  db.insertInto('attendanceRecords').values({
+    ...changingColumns(row),
+    id: row.id,
+    userId: row.userId,
+    siteId: row.siteId,
+    method: row.method,
+    checkIn: row.checkIn,
+  }),
+);
+
+// A punch is written once: only a check-out that is still empty can be filled.
+const update = prepare((db, row: Columns) =>
+  db
+    .updateTable('attendanceRecords')
+    .set(changingColumns(row))
+    .set(({ fn, val }) => ({
+      checkOut: fn<string | null>('coalesce', ['checkOut', val(row.checkOut)]),
+    }))
+    .where('id', '=', row.id),
+);
+
+type Savable = StoredRecord & Partial<Pick<FullRecord, 'checkIn' | 'checkOut'>>;
+
+function toColumns(change: Change, record: Savable): Columns {
+  const needsReview = exceptionsOf(record, change.now).length > 0;
+  if (needsReview) change.markStale('overseeCompany', '/attendance/exceptions');
+  const json = (value: object | null | undefined) => (value ? JSON.stringify(value) : null);
+  return {
+    ...record,
+    needsReview,
+    shifts: JSON.stringify(record.shifts),
+    flags: JSON.stringify(record.flags),
+    review: json(record.review),
+    checkIn: json(record.checkIn),
+    checkOut: json(record.checkOut),
+  };
+}
+
+export async function insertRecord(change: Change, record: Savable) {
+  await insert(change.db, toColumns(change, record));
+}
+
+export async function updateRecord(change: Change, record: Savable) {
+  await update(change.db, toColumns(change, record));
+}
