@@ -10,8 +10,9 @@ export async function writeServiceWorker(folder: string) {
   const { manifestEntries, warnings } = await getManifest({
     globDirectory: folder,
     globPatterns: ['**/*'],
-    // Workbox skips node_modules by default, which is the name Expo gives to libraries' images.
-    globIgnores: [],
+    // The PDF viewer is large, and needs a connection anyway. This replaces Workbox's own list,
+    // which skips node_modules, the name that Expo gives to libraries' images.
+    globIgnores: ['**/pdfjs-dist/**', '**/pdf-pages-*.js'],
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     maximumFileSizeToCacheInBytes: 20_000_000,
   });

@@ -27,6 +27,7 @@ export function openSqlite(file: string): Engine {
   // Gives the space back after a backup or a restore has made the log long.
   writing.pragma(`journal_size_limit = ${64 * 1024 * 1024}`);
   const reading = writing.memory ? writing : new Sqlite(file, { readonly: true });
+  reading.pragma('temp_store = MEMORY');
   const writer = sqliteConnection(writing);
 
   const waiting: Write[] = [];
