@@ -27,7 +27,7 @@ export const commentRoutes = {
     reply: listOf(comment),
   },
   'POST /comments': {
-    summary: 'Comment on a post or a task. Only mentioned people who may see it are told',
+    summary: 'Comment on a post or a task. A mention of somebody who may not see it is dropped',
     body: commentParent.extend({
       id: id.optional(),
       text: commentText,

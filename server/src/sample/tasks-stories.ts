@@ -1,10 +1,11 @@
 import type { NewTask, TaskStatus } from '@allone/domain/tasks';
+import { signInsByRole } from './company';
 
 export interface Story extends Pick<
   NewTask,
   'title' | 'description' | 'priority' | 'progress' | 'repeat'
 > {
-  /** The assignee. Their manager creates the task. */
+  /** The assignee's name or e-mail address. Their manager creates the task. */
   to: string;
   /** Days from today. */
   dueIn?: number;
@@ -53,7 +54,8 @@ export const currentWork: Story[] = [
     progress: 25,
     steps: started,
   },
-  { title: 'Plan the first-aid course', to: 'Amira Haddad', dueIn: 9 },
+  { title: 'Plan the first-aid course', to: signInsByRole['HR admin'], dueIn: 9 },
+  { title: 'Renew the factory’s lease', to: signInsByRole.Leadership, dueIn: 12 },
   {
     title: 'Reconcile supplier accounts',
     to: 'Võ Thị Lan',

@@ -50,7 +50,7 @@ async function addHistory(sample: Sample) {
 async function tell(sample: Sample, story: Story) {
   const { people, today, now, act } = sample;
   const { to, dueIn, items = [], ticked = 0, steps = [], talk = [], ...fields } = story;
-  const worker = people.find(({ fullName }) => fullName === to);
+  const worker = people.find(({ fullName, email }) => fullName === to || email === to);
   if (!worker) return;
   const manager = managerOf(sample, worker);
 

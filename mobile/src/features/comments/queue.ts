@@ -1,10 +1,13 @@
 import type { Comment, CommentParent } from '@allone/domain/comments';
 import type { Mention } from '@allone/domain/mentions';
+import { differenceBy } from 'es-toolkit';
 
 import { api } from '@/platform/api';
 import { createListeners } from '@/platform/listeners';
 import { defineQueue, useQueued } from '@/platform/outbox';
 import { patchCachedList } from '@/platform/query';
+import { t } from '@/text';
+import { toast } from '@/ui/overlay/toast';
 
 /** Shared with task edits, so that a comment never overtakes the task that it is on. */
 export const WORK_LANE = 'tasks';
@@ -27,6 +30,9 @@ export const commentQueue = defineQueue<QueuedComment>('comment', async ({ id, p
   const list = { params: { parentId }, query: { parentType } };
   patchCachedList('GET /comments/:parentId', list, withNewest(comment));
   for (const listener of sentListeners.all()) listener(comment);
+
+  const [untold] = differenceBy(mentions, comment.mentions, ({ userId }) => userId);
+  if (untold) toast.info(t('comments.notTold', { name: untold.name }));
 });
 
 /** A patch for a cached list that runs newest first, and may already hold the entry. */

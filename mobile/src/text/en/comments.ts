@@ -4,6 +4,7 @@ export const comments = {
   mention: 'Mention somebody',
   tooLong: 'Use at most {{limit}} characters',
   tooManyMentions: 'Mention at most {{limit}} people',
+  notTold: '{{name}} cannot see this, and so was not told',
   waiting: 'Waiting to send',
   notSent: 'Not sent: {{reason}}',
   earlier: 'Show earlier',

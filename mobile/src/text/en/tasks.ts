@@ -115,6 +115,7 @@ export const tasks = {
   refused: {
     notice_one: '{{count}} change was not saved',
     notice_other: '{{count}} changes were not saved',
+    toast: 'A change to “{{title}}” was not saved. It is kept under Tasks.',
     show: 'Show',
     title: 'Not saved',
     discardQuestion: 'Discard this change?',

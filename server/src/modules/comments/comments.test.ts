@@ -18,7 +18,7 @@ test('a comment tells its followers, and a mention only those who may see the ta
   const { manager, worker, hr, outsider, on } = await thread();
   const mentionIds = [hr.id, outsider.id];
   const comment = await worker.call('POST /comments', on('@Hana Reyes, see', { mentionIds }));
-  expect(comment.mentions[0]).toEqual({ userId: hr.id, name: 'Hana Reyes' });
+  expect(comment.mentions).toEqual([{ userId: hr.id, name: 'Hana Reyes' }]);
   expect(await kindsFor(hr)).toEqual(['tasks.mentioned']);
   expect(await kindsFor(manager)).toEqual(['tasks.commented']);
   expect(await kindsFor(outsider)).toEqual([]);

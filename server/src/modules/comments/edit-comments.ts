@@ -1,4 +1,5 @@
 import type { CommentParent } from '@allone/domain/comments';
+import type { Mention } from '@allone/domain/mentions';
 import { difference, uniq } from 'es-toolkit';
 import { notifyEach } from '#modules/notifications/index';
 import { peopleByIds } from '#modules/staff/index';
@@ -13,11 +14,12 @@ type NewComment = Input<'POST /comments'>['body'];
 
 export async function addComment(change: Writing, { body }: { body: NewComment }) {
   const thread = await openThread(change, body);
-  const row = await storeComment(change, body);
+  const named = await mentionsOf(change.db, body.mentionIds ?? []);
+  const mentioned = await thread.readersAmong(named.map(({ userId }) => userId));
+  const mentions = named.filter(({ userId }) => mentioned.includes(userId));
+  const row = await storeComment(change, body, mentions);
 
-  const named = row.mentions.map(({ userId }) => userId);
-  const mentioned = await thread.readersAmong(named);
-  const following = await thread.readersAmong(difference(await thread.followerIds(), named));
+  const following = await thread.readersAmong(difference(await thread.followerIds(), mentioned));
   await notifyEach(change, [
     { kind: thread.notices.mentioned, subjectId: row.parentId, userIds: mentioned },
     { kind: thread.notices.commented, subjectId: row.parentId, userIds: following },
@@ -29,15 +31,18 @@ export async function addComment(change: Writing, { body }: { body: NewComment }
 }
 
 /** Only the row. The caller has checked the actor's right, and tells whoever should know. */
-export async function storeComment({ db, actor, now }: Writing, comment: NewComment) {
-  const { id = newId(), parentType, parentId, text, mentionIds = [] } = comment;
+export async function storeComment(
+  { db, actor, now }: Writing,
+  { id = newId(), parentType, parentId, text }: NewComment,
+  mentions: Mention[] = [],
+) {
   const row: CommentRow = {
     id,
     parentType,
     parentId,
     authorId: actor.id,
     text,
-    mentions: await mentionsOf(db, mentionIds),
+    mentions,
     createdAt: now,
     serial: newId(),
   };

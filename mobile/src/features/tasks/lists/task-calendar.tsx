@@ -40,7 +40,7 @@ export function TaskCalendar({ filter }: { filter: TaskFilter }) {
         today={today}
         selected={day}
         onSelect={setDay}
-        renderDay={(date) => <DueCount due={dueOn(date)} />}
+        renderDay={(date) => <DueCount due={dueOn(date)} isPast={date < today} />}
         describeDay={(date) => describe(dueOn(date))}
       />
       <Text
@@ -65,8 +65,9 @@ export function TaskCalendar({ filter }: { filter: TaskFilter }) {
   );
 }
 
-function DueCount({ due }: { due?: DueDay }) {
-  return due && <Tag label={String(due.count)} tone={due.overdue > 0 ? 'danger' : 'info'} />;
+function DueCount({ due, isPast }: { due?: DueDay; isPast: boolean }) {
+  const calm = isPast ? 'neutral' : 'info';
+  return due && <Tag label={String(due.count)} tone={due.overdue > 0 ? 'danger' : calm} />;
 }
 
 function describe(day?: DueDay) {

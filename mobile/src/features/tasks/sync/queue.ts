@@ -3,10 +3,12 @@ import type { NewTask, Task, TaskEdit } from '@allone/domain/tasks';
 
 import { onCommentSent, withNewest, WORK_LANE } from '@/features/comments';
 import { uploadMedia } from '@/features/media';
-import { api, type Upload } from '@/platform/api';
+import { api, isTemporary, type Upload } from '@/platform/api';
 import { defineQueue, openQueuedFile, type OutboxItem } from '@/platform/outbox';
 import { markStale, patchCachedList } from '@/platform/query';
 import { isLive } from '@/platform/socket';
+import { t } from '@/text';
+import { toast } from '@/ui/overlay/toast';
 
 import { cacheAttachments, cacheTask } from './cache';
 
@@ -19,7 +21,16 @@ export type QueuedChange = { task: Task } & (
 
 export type QueuedItem = OutboxItem<QueuedChange>;
 
-export const taskQueue = defineQueue<QueuedChange>('task', async (item, remember) => {
+export const taskQueue = defineQueue<QueuedChange>('task', (item, remember) =>
+  send(item, remember).catch((error: unknown) => {
+    // Its author may be on any screen by now.
+    const { title } = item.payload.task;
+    if (!isTemporary(error)) toast.error(t('tasks.refused.toast', { title }));
+    throw error;
+  }),
+);
+
+async function send(item: QueuedItem, remember: (payload: QueuedChange) => Promise<void>) {
   const { payload } = item;
   const params = { id: payload.task.id };
   const once = { idempotencyKey: item.id };
@@ -36,7 +47,7 @@ export const taskQueue = defineQueue<QueuedChange>('task', async (item, remember
   }
   // With a socket, the server says so itself.
   if (!isLive()) void markStale(['/tasks']);
-});
+}
 
 async function uploadFileOf({ files }: QueuedItem) {
   const file = await openQueuedFile(files[0]!);
