@@ -48,6 +48,8 @@ export function createCompanyTurns() {
     /** Checking a password keeps one of Node's four pool threads busy. */
     signIns: createTurns(4),
     /** Counted in bytes, since an upload is held in memory. */
-    uploads: createTurns(128 * 1024 * 1024),
+    uploadBytes: createTurns(256 * 1024 * 1024),
+    /** Uploads that have arrived, which share a few threads to be decoded in. */
+    decoding: createTurns(4),
   };
 }

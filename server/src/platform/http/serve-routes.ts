@@ -57,12 +57,16 @@ function serveRoute(
   }
 
   function answerCaller(request: FastifyRequest, caller: Caller) {
-    const answer = async () => {
+    const companyId = caller.company.id;
+    async function answer() {
       const input = await inputOf(request);
-      return handle(stagingFor(services, caller, repeatableOf(request)), input);
-    };
-    if (!upload) return turns.calls(caller.company.id, answer);
-    return turns.uploads(caller.company.id, answer, uploadSize(request, upload.maxBytes));
+      const inTurn = upload ? turns.decoding : turns.calls;
+      return inTurn(companyId, () =>
+        handle(stagingFor(services, caller, repeatableOf(request)), input),
+      );
+    }
+    if (!upload) return answer();
+    return turns.uploadBytes(companyId, answer, uploadSize(request, upload.maxBytes));
   }
 
   async function answerVisitor(request: FastifyRequest, reply: FastifyReply) {
