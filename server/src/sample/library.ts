@@ -41,7 +41,9 @@ export async function addLibrary({ db, services, company, now, hr, people, act }
 
   await Promise.all(
     books.map(async ({ title, department, pages }, index) => {
-      const bytes = writePdf(pages.map(([heading = '', ...lines]) => ({ heading, lines })));
+      const bytes = writePdf(
+        pages.map(([heading = '', ...lines], at) => ({ heading, lines, cover: at === 0 })),
+      );
       const pdf = await storeMedia(context, hr.id, await prepareUpload({ name: title, bytes }));
       const member = people.find((person) => person.department === department);
       const body = { title, pdfUrl: pdf.key, departmentIds: member && [member.departmentId] };

@@ -85,6 +85,7 @@ export function ComposeScreen() {
             name="recognitionTitle"
             label={t('feed.recognitionTitle')}
             placeholder={t('feed.recognitionExample')}
+            maxLength={postLimits.title}
           />
         </Group>
       )}

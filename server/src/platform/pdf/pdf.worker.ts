@@ -1,5 +1,5 @@
 import { parentPort, workerData } from 'node:worker_threads';
-import { PDFiumLibrary } from '@hyzyla/pdfium';
+import { PDFiumLibrary, type PDFiumDocument } from '@hyzyla/pdfium';
 import type { PdfQuestion } from './open-pdf';
 
 const opening = PDFiumLibrary.init().then((pdfium) =>
@@ -10,10 +10,7 @@ async function answer(question: PdfQuestion) {
   const document = await opening;
   if (question.ask === 'pageCount') return document.getPageCount();
 
-  // A page that cannot be loaded has no size.
-  if (question.ask === 'allPagesLoad') {
-    return [...document.pages()].every((page) => page.getOriginalSize().originalWidth > 0);
-  }
+  if (question.ask === 'allPagesLoad') return allPagesLoad(document);
 
   const page = document.getPage(question.index);
   const { originalWidth, originalHeight } = page.getOriginalSize();
@@ -25,6 +22,16 @@ async function answer(question: PdfQuestion) {
     render: 'bitmap',
   });
   return { width, height, pixels: data };
+}
+
+async function allPagesLoad(document: PDFiumDocument) {
+  for (const page of document.pages()) {
+    // A page that cannot be loaded has no size.
+    if (page.getOriginalSize().originalWidth === 0) return false;
+    // The library frees a page only after drawing it, and drawing no pixels costs nothing.
+    await page.render({ width: 0, height: 0 });
+  }
+  return true;
 }
 
 parentPort?.on('message', (question: PdfQuestion) => {

@@ -1,17 +1,20 @@
 export interface PlainPage {
   heading: string;
   lines?: string[];
+  /** White on green. */
+  cover?: boolean;
   /** Degrees clockwise, as a scanner may save a page. */
   rotate?: number;
 }
 
 const literal = (text: string) => `(${text.replace(/[\\()]/g, '\\$&')})`;
 
-function contentOf({ heading, lines = [] }: PlainPage) {
+function contentOf({ heading, lines = [], cover }: PlainPage) {
   return [
-    '0.02 0.49 0.24 rg 0 575 420 20 re f',
-    `BT /Bold 22 Tf 44 510 Td ${literal(heading)} Tj`,
-    '0.1 g /Plain 14 Tf 22 TL 0 -16 Td',
+    `0.02 0.49 0.24 rg 0 ${cover ? 0 : 575} 420 595 re f BT`,
+    cover ? '1 g /Bold 40 Tf 36 380 Td' : '/Bold 22 Tf 44 510 Td',
+    `${literal(heading)} Tj`,
+    `${cover ? 1 : 0.1} g /Plain 14 Tf 22 TL 0 -16 Td`,
     ...lines.map((line) => `${literal(line)} '`),
     'ET',
   ].join('\n');

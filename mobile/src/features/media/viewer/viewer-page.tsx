@@ -32,6 +32,11 @@ export function ViewerPage(props: ViewerPageProps) {
     };
   });
 
+  // Without it, a white page that swings over another has no edge.
+  const shade = useAnimatedStyle(() => ({
+    opacity: effect === 'turn' ? Math.max(0, position.get() - index) * 0.3 : 0,
+  }));
+
   return (
     <Animated.View
       aria-hidden={!current}
@@ -55,6 +60,12 @@ export function ViewerPage(props: ViewerPageProps) {
           />
         )}
       </YStack>
+      <Animated.View
+        style={[
+          { position: 'absolute', inset: 0, backgroundColor: 'black', pointerEvents: 'none' },
+          shade,
+        ]}
+      />
     </Animated.View>
   );
 }
