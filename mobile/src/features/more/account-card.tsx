@@ -1,26 +1,26 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+
+import { PersonCard } from '@/features/staff';
 import { useAccount } from '@/platform/session';
 import { t } from '@/text';
-import { Avatar } from '@/ui/avatar';
 import { Group } from '@/ui/group';
-import { XStack, YStack } from '@/ui/stack';
-import { Text } from '@/ui/text';
+import { Icon } from '@/ui/icon';
+import { Pressable } from '@/ui/pressable';
 
 export function AccountCard() {
   const { user, company } = useAccount();
+  const job = user.jobTitle ?? t(`accounts.roles.${user.role}`);
   return (
-    <Group padded>
-      <XStack alignItems="center" gap="$lg">
-        <Avatar name={user.fullName} size={72} />
-        <YStack flex={1} gap={2}>
-          <Text variant="title">{user.fullName}</Text>
-          <Text variant="detail" tone="secondary">
-            {user.jobTitle ?? t(`accounts.roles.${user.role}`)} · {user.employeeCode}
-          </Text>
-          <Text variant="detail" tone="secondary">
-            {company.name}
-          </Text>
-        </YStack>
-      </XStack>
+    <Group>
+      <Pressable
+        label={t('more.openProfile', { name: user.fullName })}
+        onPress={() => router.push('/profile')}
+      >
+        <PersonCard person={user} details={[`${job} · ${user.employeeCode}`, company.name]}>
+          <Icon icon={ChevronRight} size={18} color="disabled" />
+        </PersonCard>
+      </Pressable>
     </Group>
   );
 }

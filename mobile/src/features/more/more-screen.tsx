@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 
 import { askToSignOut } from '@/features/accounts';
 import { placeSections, type Place } from '@/features/shell';
@@ -38,6 +39,12 @@ export function MoreScreen() {
           tone="neutral"
           title={t('accounts.changePassword')}
           onPress={() => router.push('/change-password')}
+        />
+        <Row
+          icon={MonitorSmartphone}
+          tone="neutral"
+          title={t('accounts.devices.title')}
+          onPress={() => router.push('/devices')}
         />
       </Group>
       <Group>

@@ -1,6 +1,7 @@
 export { DepartmentField } from './pickers/department-field';
 export { PeopleSheet } from './pickers/people-sheet';
 export { PersonField } from './pickers/person-field';
+export { PersonCard } from './person-card';
 export { nameOf, PersonAvatar, PersonRow } from './person-row';
 export { useStaffPlaces } from './places';
 export { useDepartments } from './use-departments';

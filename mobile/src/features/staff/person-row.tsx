@@ -1,6 +1,7 @@
 import type { Person } from '@allone/domain/staff';
 import type { ComponentProps } from 'react';
 
+import { useMediaSource } from '@/features/media';
 import { t } from '@/text';
 import { Avatar } from '@/ui/avatar';
 import { Row } from '@/ui/row';
@@ -17,7 +18,7 @@ interface PersonAvatarProps {
 }
 
 export function PersonAvatar({ person, ...frame }: PersonAvatarProps) {
-  return <Avatar name={person.fullName} {...frame} />;
+  return <Avatar name={person.fullName} source={useMediaSource(person.avatarUrl)} {...frame} />;
 }
 
 type PersonRowProps = { person: Person } & Omit<ComponentProps<typeof Row>, 'title' | 'leading'>;

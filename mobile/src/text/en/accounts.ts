@@ -24,6 +24,23 @@ export const accounts = {
   signOutQuestion: 'Signing out removes your data from this device.',
   unsentWarning_one: '{{count}} change has not been sent yet, and signing out discards it.',
   unsentWarning_other: '{{count}} changes have not been sent yet, and signing out discards them.',
+  devices: {
+    title: 'Signed-in devices',
+    help: 'Sign out a device that you have lost or do not know, and change your password.',
+    unnamed: 'Unnamed device',
+    current: 'This device',
+    signedIn: 'Signed in {{date}}',
+    lastUsed: 'Last used {{time}}',
+    signOutQuestion: 'Sign out {{name}}?',
+    signOutOthers: 'Sign out all other devices',
+    signOutOthersQuestion: 'Sign out all other devices?',
+    signOutHelp: 'Your password is needed to sign in there again.',
+    signedOut: 'Signed out',
+  },
+  notifications: {
+    passwordReset: '{{actor}} reset your password',
+    passwordResetByOperator: "The server's operator reset your password",
+  },
   notAllowed: 'Not available to you',
   notAllowedHelp: 'Your role does not include this. Ask your HR team if you need it.',
   roles: {

@@ -18,6 +18,8 @@ export interface Candidates {
   /** Only the signed-in person and everyone below them. */
   teamOnly?: boolean;
   excludeIds?: readonly string[];
+  /** Also lists people who have left, for those who may see them. */
+  withLeavers?: boolean;
 }
 
 interface SheetProps extends Candidates {
@@ -117,9 +119,10 @@ interface CandidateListProps extends Candidates {
 }
 
 function CandidateList(props: CandidateListProps) {
-  const { teamOnly, excludeIds = [], role, isChosen, onPress } = props;
+  const { teamOnly, withLeavers, excludeIds = [], role, isChosen, onPress } = props;
   const [search, setSearch] = useState('');
-  const people = usePeople({ status: 'active', team: teamOnly || undefined }, search);
+  const status = withLeavers ? undefined : 'active';
+  const people = usePeople({ status, team: teamOnly || undefined }, search);
   const describeJob = useDescribeJob();
 
   return (

@@ -11,7 +11,7 @@ import { nameOf } from '../person-row';
 import { PeopleSheet, type Candidates } from './people-sheet';
 
 interface PersonFieldProps<Values extends FieldValues, Output>
-  extends FieldProps<Values, Output>, Candidates {
+  extends FieldProps<Values, Output>, Omit<Candidates, 'withLeavers'> {
   clearable?: boolean;
   placeholder?: string;
 }

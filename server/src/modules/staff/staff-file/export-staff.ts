@@ -1,35 +1,29 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { dateIn } from '@allone/domain/calendar';
-import { sortBy } from 'es-toolkit';
-import type { Download, Input, Scope } from '#platform/features/index';
-import { mapInSteps } from '../map-in-steps';
-import { writeInWorker } from './in-worker';
-import { lineWriter, readStaffList } from './staff-list';
-import type { StaffLine } from './write-staff-file';
+import { chunk, sortBy } from 'es-toolkit';
+import type { Input, Scope } from '#platform/features/index';
+import { fields } from './columns';
+import { lineWriter, readStaffList, type StaffList } from './staff-list';
+import { writeStaffFile } from './write-staff-file';
 
-const contentTypes = {
-  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-  csv: 'text/csv; charset=utf-8',
-};
+const PEOPLE_PER_BATCH = 500;
 
 export async function exportStaff(
   { db, company, now }: Scope,
   { query }: Input<'GET /users/export'>,
 ) {
-  const list = await readStaffList(db);
-  const lineOf = lineWriter(list, (manager) => manager.employeeCode);
-  const lines = await mapInSteps(sortBy(list.people, ['sortName']), lineOf);
-  return download(`staff-${dateIn(company.zone, now)}`, query.format, lines);
+  const name = `staff-${dateIn(company.zone, now)}`;
+  return writeStaffFile(name, query.format, batchesOf(await readStaffList(db)));
 }
 
 export function staffTemplate(_: Scope, { query }: Input<'GET /users/template'>) {
-  return download('staff-template', query.format, []);
+  return writeStaffFile('staff-template', query.format, []);
 }
 
-async function download(
-  name: string,
-  format: 'xlsx' | 'csv',
-  lines: StaffLine[],
-): Promise<Download> {
-  const bytes = await writeInWorker(format, lines);
-  return { name: `${name}.${format}`, contentType: contentTypes[format], bytes };
+async function* batchesOf(list: StaffList) {
+  const lineOf = lineWriter(list, (manager) => manager.employeeCode);
+  for (const people of chunk(sortBy(list.people, ['sortName']), PEOPLE_PER_BATCH)) {
+    yield people.map(lineOf).map((line) => fields.map((field) => line[field]));
+    await nextTurn();
+  }
 }

@@ -9,8 +9,8 @@ import { addDepartments } from '../edit-departments';
 import { catchUpSearch } from '../people-search';
 import { lockStaffList, saveStaff } from '../save-staff';
 import { prepareSlips } from '../slips';
-import { readInWorker } from './in-worker';
 import { planImport } from './plan-import';
+import { readInWorker } from './read-in-worker';
 import { reportImport } from './report-import';
 import { readStaffList } from './staff-list';
 

@@ -118,7 +118,7 @@ test('a file that cannot be read says why', async () => {
     ['ID,Name,Surname\n1,Ann,Lee', 400, 'Rename the column "Name"'],
     ['Code,Name\n1,Ann\n2,"Bo\n3,Cy', 400, 'quotation mark in row 3'],
     [await writeXlsx([sheet('2026'), sheet('2027')]).toBuffer(), 400, '"2026" and "2027"'],
-    [await writeStaffFile('xlsx', []), 400, 'nobody below the headings'],
+    [(await writeStaffFile('template', 'xlsx', [])).bytes, 400, 'nobody below the headings'],
     [`Code,Name\n${'1,Ann\n'.repeat(20_001)}`, 413, 'more than 20,000 rows'],
     [zipSync({ 'xl/workbook.xml': new Uint8Array(11 * 1024 * 1024) }), 413, 'Unpacked'],
   ];
@@ -156,15 +156,16 @@ test('a date is read right or refused, never guessed', () => {
 });
 
 test('exported text that looks like a formula stays text, and reads back as it was', async () => {
-  const line = {
+  const batches = [[['007', '=SUM(A1)', null, '+84 90', '@home', null, '-x']]];
+  const values = {
     employeeCode: '007',
     fullName: '=SUM(A1)',
     phone: '+84 90',
     jobTitle: '@home',
     department: '-x',
   };
-  const csv = await writeStaffFile('csv', [line]);
+  const csv = (await writeStaffFile('staff', 'csv', batches)).bytes;
   expect(csv.toString()).toContain("007,'=SUM(A1),,'+84 90,'@home,,'-x");
-  expect(await valuesIn(csv)).toEqual([line]);
-  expect(await valuesIn(await writeStaffFile('xlsx', [line]))).toEqual([line]);
+  expect(await valuesIn(csv)).toEqual([values]);
+  expect(await valuesIn((await writeStaffFile('staff', 'xlsx', batches)).bytes)).toEqual([values]);
 });

@@ -1,17 +1,14 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import { pick } from 'es-toolkit';
 import { Refusal } from '#platform/errors';
-import type { Job } from './in-worker';
+import type { Answer } from './read-in-worker';
+import { readStaffFile } from './read-staff-file';
 
-// Each job loads only its own libraries.
-async function run(job: Job) {
-  if ('bytes' in job) return (await import('./read-staff-file')).readStaffFile(job.bytes);
-  return (await import('./write-staff-file')).writeStaffFile(job.format, job.lines);
-}
+const answer = (message: Answer) => parentPort?.postMessage(message);
 
 try {
-  parentPort?.postMessage({ result: await run(workerData as Job) });
+  answer({ file: await readStaffFile(workerData as Uint8Array) });
 } catch (error) {
   if (!(error instanceof Refusal)) throw error;
-  parentPort?.postMessage({ refusal: pick(error, ['status', 'code', 'message']) });
+  answer({ refusal: pick(error, ['status', 'code', 'message']) });
 }

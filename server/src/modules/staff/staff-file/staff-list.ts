@@ -2,8 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Db } from '#platform/database/index';
 import { allDepartments, defaultDepartment } from '../department-queries';
 import type { StaffRecord } from '../extension-points';
-import { flagName, roleNames, statusNames } from './columns';
-import type { StaffLine } from './write-staff-file';
+import { flagName, roleNames, statusNames, type Field } from './columns';
 
 const PEOPLE_PER_READ = 1000;
 
@@ -44,7 +43,7 @@ export function lineWriter(
   const byId = new Map(people.map((person) => [person.id, person]));
   const departmentNames = new Map(departments.map(({ id, name }) => [id, name]));
 
-  return (person: StaffRecord): StaffLine => {
+  return (person: StaffRecord): Record<Field, string | null> => {
     const { employeeCode, fullName, email, phone, jobTitle, startDate, lastDay } = person;
     const manager = byId.get(person.managerId ?? '');
     return {

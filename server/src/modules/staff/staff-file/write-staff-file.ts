@@ -1,12 +1,5 @@
-import { stringify } from 'csv-stringify/sync';
-import { range } from 'es-toolkit';
-import writeXlsx from 'write-excel-file/node';
+import { writeSpreadsheet, type Sheet, type SpreadsheetFormat } from '#platform/spreadsheet/index';
 import { fields, headings, roleNames, type Field } from './columns';
-
-export type StaffLine = Record<Field, string | null>;
-
-/** Rows that are formatted as text beforehand, so that typed codes keep their zeros. */
-const TEMPLATE_ROWS = 1000;
 
 const guide: Record<Field, string> = {
   employeeCode: 'What they sign in with. Each row needs this or an e-mail address',
@@ -23,39 +16,23 @@ const guide: Record<Field, string> = {
   status: 'Active or Left',
 };
 
-/** Every cell is text, so a spreadsheet runs none of them as a formula. */
-export async function writeStaffFile(
-  format: 'xlsx' | 'csv',
-  lines: StaffLine[],
-): Promise<Uint8Array> {
-  const titles = fields.map((field) => headings[field]);
-  const rows = lines.map((line) => fields.map((field) => line[field] ?? ''));
-  if (format === 'csv') {
-    const options = { bom: true, escape_formulas: true, record_delimiter: 'windows' } as const;
-    return Buffer.from(stringify([titles, ...rows], options));
-  }
+const guideSheet: Sheet = {
+  name: 'Guide',
+  columns: [
+    { title: 'Column', width: 20 },
+    { title: 'What goes in it. For somebody who exists, an empty cell changes nothing', width: 90 },
+  ],
+  batches: [fields.map((field) => [headings[field], guide[field]])],
+};
 
-  const heading = (value: string) => ({ value, fontWeight: 'bold' }) as const;
-  const text = (value: string) => ({ value, type: String, format: '@' });
-  const body = rows.length > 0 ? rows : range(TEMPLATE_ROWS).map(() => fields.map(() => ''));
-  const wide: Field[] = ['fullName', 'email', 'jobTitle'];
-  return writeXlsx([
-    {
-      sheet: 'Staff',
-      data: [titles.map(heading), ...body.map((cells) => cells.map(text))],
-      columns: fields.map((field) => ({ width: wide.includes(field) ? 30 : 18 })),
-      stickyRowsCount: 1,
-    },
-    {
-      sheet: 'Guide',
-      data: [
-        [
-          heading('Column'),
-          heading('What goes in it. For somebody who exists, an empty cell changes nothing'),
-        ],
-        ...fields.map((field) => [text(headings[field]), text(guide[field])]),
-      ],
-      columns: [{ width: 20 }, { width: 90 }],
-    },
-  ]).toBuffer();
+const wide: Field[] = ['fullName', 'email', 'jobTitle'];
+
+/** The table that the import reads. Its columns are text, so that typed codes keep their zeros. */
+export function writeStaffFile(name: string, format: SpreadsheetFormat, batches: Sheet['batches']) {
+  const columns = fields.map((field) => ({
+    title: headings[field],
+    width: wide.includes(field) ? 30 : 18,
+    text: true,
+  }));
+  return writeSpreadsheet(name, format, [{ name: 'Staff', columns, batches }, guideSheet]);
 }

@@ -4,32 +4,25 @@ import { Semaphore } from 'es-toolkit';
 import { Refusal, tooLarge } from '#platform/errors';
 import { startWorker } from '#platform/start-worker';
 import type { StaffFile } from './read-staff-file';
-import type { StaffLine } from './write-staff-file';
 
 const PATIENCE = 60 * SECOND;
 const MEMORY_MB = 512;
 const threads = new Semaphore(2);
 
-export type Job = { bytes: Uint8Array } | { format: 'xlsx' | 'csv'; lines: StaffLine[] };
-type Answer<Result> =
-  { result: Result } | { refusal: Pick<Refusal, 'status' | 'code' | 'message'> };
-
-export const readInWorker = (bytes: Uint8Array) => inWorker<StaffFile>({ bytes });
-
-export const writeInWorker = (format: 'xlsx' | 'csv', lines: StaffLine[]) =>
-  inWorker<Uint8Array>({ format, lines });
+export type Answer =
+  { file: StaffFile } | { refusal: Pick<Refusal, 'status' | 'code' | 'message'> };
 
 /** A thread for each file, so that a large one stalls nothing and its memory returns afterwards. */
-async function inWorker<Result>(job: Job) {
+export async function readInWorker(bytes: Uint8Array) {
   await threads.acquire();
   const worker = startWorker('staff-file', import.meta.url, {
-    workerData: job,
+    workerData: bytes,
     resourceLimits: { maxOldGenerationSizeMb: MEMORY_MB },
   });
   try {
     const signal = AbortSignal.timeout(PATIENCE);
-    const [answer] = (await once(worker, 'message', { signal })) as [Answer<Result>];
-    if ('result' in answer) return answer.result;
+    const [answer] = (await once(worker, 'message', { signal })) as [Answer];
+    if ('file' in answer) return answer.file;
     throw new Refusal(answer.refusal.status, answer.refusal.code, answer.refusal.message);
   } catch (error) {
     const { code } = error as NodeJS.ErrnoException;

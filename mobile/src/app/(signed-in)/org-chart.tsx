@@ -1,0 +1,1 @@
+export { OrgChartScreen as default } from '@/features/staff/directory/org-chart-screen';

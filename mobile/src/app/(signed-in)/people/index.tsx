@@ -1,0 +1,1 @@
+export { SplitIndex as default } from '@/ui/split-view';

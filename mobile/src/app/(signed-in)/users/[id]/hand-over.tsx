@@ -1,0 +1,1 @@
+export { HandOverScreen as default } from '@/features/staff/users/hand-over-screen';

@@ -1,0 +1,1 @@
+export { UsersLayout as default } from '@/features/staff/users/users-layout';

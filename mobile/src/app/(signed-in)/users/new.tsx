@@ -1,0 +1,1 @@
+export { NewUserScreen as default } from '@/features/staff/users/new-user-screen';

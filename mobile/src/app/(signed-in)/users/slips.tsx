@@ -1,0 +1,1 @@
+export { SlipsScreen as default } from '@/features/staff/slips/slips-screen';

@@ -1,0 +1,33 @@
+import type { Person } from '@allone/domain/staff';
+import { compact } from 'es-toolkit';
+import type { ReactNode } from 'react';
+
+import { XStack, YStack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+
+import { nameOf, PersonAvatar } from './person-row';
+
+interface PersonCardProps {
+  person: Person;
+  details: (string | null | undefined)[];
+  /** Stands at the end. */
+  children?: ReactNode;
+}
+
+/** The head of a page about somebody. */
+export function PersonCard({ person, details, children }: PersonCardProps) {
+  return (
+    <XStack alignItems="center" gap="$lg" padding="$lg">
+      <PersonAvatar person={person} size={72} />
+      <YStack flex={1} gap={2}>
+        <Text variant="title">{nameOf(person)}</Text>
+        {compact(details).map((detail, index) => (
+          <Text key={index} variant="detail" tone="secondary">
+            {detail}
+          </Text>
+        ))}
+      </YStack>
+      {children}
+    </XStack>
+  );
+}
