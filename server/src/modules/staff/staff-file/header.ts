@@ -52,7 +52,11 @@ export function findTable(sheets: Sheet[]): Table {
   const header = table.row;
   // A long list may repeat its headings on each printed page.
   const isHeader = ({ cells }: Row) => header.cells.every((cell, at) => cell === (cells[at] ?? ''));
-  const rows = table.sheet.rows.filter((row) => row.number > header.number && !isHeader(row));
+  // A note in a column that is left out is not a person.
+  const saysSomething = ({ cells }: Row) => cells.some((cell, at) => cell && table.columns[at]);
+  const rows = table.sheet.rows.filter(
+    (row) => row.number > header.number && saysSomething(row) && !isHeader(row),
+  );
   return { header, positions: positionsOf(header, table.columns), rows };
 }
 

@@ -102,8 +102,8 @@ export function cellReader(allDates: string[]) {
     if (SPREADSHEET_ERROR.test(text))
       return { problem: `The spreadsheet shows the error ${text} here` };
     // U+FFFD is what remains of a letter after a file was opened in the wrong encoding.
-    if (text.includes('\ufffd'))
-      return { problem: `Letters were lost in "${text}". Type it again` };
+    if (/[\ufffd\p{Control}]/u.test(text))
+      return { problem: 'This holds damaged characters. Type it again' };
     return readers[field](text);
   };
 }

@@ -36,8 +36,8 @@ test.for(
     'a plain file': `employeeCode,fullName,email,phone,role,manager,startDate
 0031,Võ Thị Hạnh,,0911222333,manager,,2025-10-27
 0108,"Diaz, Rui",rui@acme.example,,,0031,2026-02-03`,
-    "a European Excel's, under a title": `\ufeffsep=;\r\nPeople, "all sites";;\r\n;;\r\nStaff no.;Name;E-mail address;Tel.;Role;Line manager;Hire date\r
-0031;Võ Thị Hạnh;;0911222333;MANAGER;;27.10.2025\r\n;;;;;;\r\n0108;Diaz, Rui;Rui@Acme.example;;;0031;03.02.2026\r\n`,
+    "a European Excel's, under a title": `\ufeffsep=;\r\nPeople, "all sites";;\r\n;;\r\nStaff no.;Name;E-mail address;Tel.;Role;Line manager;Hire date;Notes\r
+0031;Võ Thị Hạnh;;0911222333;MANAGER;;27.10.2025\r\n;;;;;;;on leave\r\n0108;Diaz, Rui;Rui@Acme.example;;;0031;03.02.2026\r\n`,
     'a typed one, with tabs': `NAME\tID\tMOBILE\tROLE\tEMAIL\tREPORTS TO\tSTART DATE (m/d/y)
  ${'Võ  Thị Hạnh'.normalize('NFD')}\u00a0\t'0031\t0911222333\tManager\t-\tn/a\t10/27/25\n
 NAME\tID\tMOBILE\tROLE\tEMAIL\tREPORTS TO\tSTART DATE (m/d/y)
@@ -83,7 +83,7 @@ test('a workbook gives what its cells show, from whichever sheet holds the table
 test('a cell that cannot be trusted is named, with its cure', async () => {
   const { rows } = await read(`Code,Name,Phone,Role,Department,Start date\n
 1,"Ann\nLee",8.49E+10,HR,#N/A,31/02/2027
-Total,2
+Total,2,,,Caf\ufffd
 3,Lee, Bo,,,Sales,2027-01-04`);
   expect(rows[0]).toEqual({
     number: 3,
@@ -95,7 +95,10 @@ Total,2
       startDate: expect.stringContaining('is not a date'),
     },
   });
-  expect(rows[1]).toMatchObject({ number: 4, problems: { fullName: '"2" is not a name' } });
+  expect(rows[1]).toMatchObject({
+    number: 4,
+    problems: { fullName: '"2" is not a name', department: expect.stringContaining('damaged') },
+  });
   expect(rows[2].problems.row).toContain('more cells than headings');
 });
 
