@@ -116,7 +116,7 @@ function DatesSheet({ onSelect, ...sheet }: DatesSheetProps) {
   });
 
   return (
-    <Sheet {...sheet} open action={{ label: t('audit.apply'), onPress: apply }}>
+    <Sheet {...sheet} open action={{ label: t('audit.apply'), onPress: () => void apply() }}>
       <Group>
         <DateField control={control} name="from" label={t('audit.from')} clearable />
         <DateField control={control} name="to" label={t('audit.to')} clearable />

@@ -63,7 +63,7 @@ export function UsersScreen() {
       title={t('staff.users.title')}
       back="/more"
       actions={[
-        { label: t('staff.users.more'), icon: Ellipsis, onPress: showMore },
+        { label: t('staff.users.more'), icon: Ellipsis, onPress: () => void showMore() },
         { label: t('staff.users.add'), icon: Plus, onPress: () => router.push('/users/new') },
       ]}
       toolbar={toolbar}
