@@ -1,7 +1,7 @@
 import { can, type Role } from '@allone/domain/permissions';
-import { sql } from 'kysely';
 import type { Db } from '#platform/database/index';
 import { isAbove, managersOf } from './reporting-lines';
+import { hasRole } from './user-queries';
 
 interface Someone {
   id: string;
@@ -12,7 +12,7 @@ export async function activeAdmins(db: Db) {
   const admins = await db
     .selectFrom('users')
     .select(['id', 'email', 'employeeCode'])
-    .where('role', '=', sql.lit('hr_admin'))
+    .where(hasRole('hr_admin'))
     .where('status', '=', 'active')
     .execute();
   return admins.map(({ id, email, employeeCode }) => ({ id, login: email ?? employeeCode }));

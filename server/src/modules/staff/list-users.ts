@@ -2,6 +2,7 @@ import { can } from '@allone/domain/permissions';
 import { fold } from '@allone/domain/search';
 import type { User } from '@allone/domain/staff';
 import { sumBy } from 'es-toolkit';
+import { sql } from 'kysely';
 import type { Actor } from '#platform/auth/index';
 import { fetchPage, type Db } from '#platform/database/index';
 import { forbidden } from '#platform/errors';
@@ -11,6 +12,7 @@ import { teamOf } from './reporting-lines';
 import {
   byName,
   hasNeverSignedIn,
+  hasRole,
   presentUser,
   requireUser,
   selectUsers,
@@ -24,8 +26,8 @@ export async function listUsers({ db, actor }: Reading, { query }: Input<'GET /u
   const status = administers ? query.status : 'active';
 
   let users = selectUsers(db);
-  if (status) users = users.where('status', '=', status);
-  if (role) users = users.where('role', '=', role);
+  if (status) users = users.where('status', '=', sql.lit(status));
+  if (role) users = users.where(hasRole(role));
   if (departmentId) users = users.where('departmentId', '=', departmentId);
   if (neverSignedIn) users = users.where(hasNeverSignedIn);
   if (from) users = users.where('sortName', '>=', fold(from));

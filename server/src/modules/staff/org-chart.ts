@@ -1,6 +1,6 @@
 import type { ChartEntry } from '@allone/domain/staff';
 import { pick, sortBy, takeWhile } from 'es-toolkit';
-import type { InferResult } from 'kysely';
+import { sql, type InferResult } from 'kysely';
 import { fetchPage, wholeList, type Db } from '#platform/database/index';
 import type { Input, Scope } from '#platform/features/index';
 import { managersOf } from './reporting-lines';
@@ -30,13 +30,15 @@ function presentEntry(row: InferResult<ReturnType<typeof selectEntries>>[number]
 /** Whoever still reports to a leaver stands at the top, so that nobody drops out of the chart. */
 export async function listReports({ db }: Scope, { query }: Input<'GET /users/chart'>) {
   const manager = query.managerId ? await requireUser(db, query.managerId) : null;
-  const leavers = db.selectFrom('users').select('id').where('status', '=', 'disabled');
+  const leavers = db.selectFrom('users').select('id').where('status', '=', sql.lit('disabled'));
+  const everyone = db.selectFrom('users').select('id');
+  const unmanaged = everyone
+    .where('managerId', 'is', null)
+    .unionAll(everyone.where('managerId', 'in', leavers));
   const reports = selectEntries(db)
     .where('status', '=', 'active')
     .where((row) =>
-      manager
-        ? row('managerId', '=', manager.id)
-        : row('managerId', 'is', null).or('managerId', 'in', leavers),
+      manager ? row('managerId', '=', manager.id) : row('users.id', 'in', unmanaged),
     );
   const { rows, nextCursor } = await fetchPage(reports, query, byName());
   return { items: rows.map(presentEntry), nextCursor };

@@ -11,12 +11,14 @@ export function teamOf(db: Db, leaderId: string) {
         .union(
           query
             .selectFrom('team')
-            .innerJoin('users', 'users.managerId', 'team.id')
-            .select('users.id'),
+            // With an inner join and no statistics yet, SQLite reads all users for each member.
+            .leftJoin('users', 'users.managerId', 'team.id')
+            .select(({ ref }) => ref('users.id').$notNull().as('id')),
         ),
     )
     .selectFrom('team')
-    .select('team.id');
+    .select('team.id')
+    .where('team.id', 'is not', null);
 }
 
 const findLine = prepare((db, { personId }: { personId: string }) =>

@@ -1,7 +1,8 @@
 import { mediaUrl } from '@allone/domain/media';
+import type { Role } from '@allone/domain/permissions';
 import type { Person, User } from '@allone/domain/staff';
 import { compact } from 'es-toolkit';
-import type { ExpressionBuilder, InferResult } from 'kysely';
+import { sql, type ExpressionBuilder, type InferResult } from 'kysely';
 import { prepare, type CompanyTables, type Db } from '#platform/database/index';
 import type { Ordering } from '#platform/database/paging';
 import { invalid, notFound } from '#platform/errors';
@@ -19,6 +20,12 @@ export type UserRow = InferResult<ReturnType<typeof selectUsers>>[number];
 /** For `selectUsers`. A sign-in counts once the person has replaced their temporary password. */
 export const hasNeverSignedIn = (row: ExpressionBuilder<CompanyTables, 'credentials'>) =>
   row.and([row('temporaryUntil', 'is not', null), row.not(row.ref('hadOwnPassword'))]);
+
+/** Few people have another role than employee, and an index holds just those. */
+export const hasRole = (role: Role) => (row: ExpressionBuilder<CompanyTables, 'users'>) => {
+  const matches = row('role', '=', role);
+  return role === 'employee' ? matches : matches.and('role', '<>', sql.lit('employee'));
+};
 
 export async function requireUser(db: Db, id: string): Promise<UserRow> {
   const user = await selectUsers(db).where('users.id', '=', id).executeTakeFirst();

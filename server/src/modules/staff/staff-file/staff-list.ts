@@ -4,7 +4,7 @@ import { allDepartments, defaultDepartment } from '../department-queries';
 import type { StaffRecord } from '../extension-points';
 import { flagName, roleNames, statusNames, type Field } from './columns';
 
-const PEOPLE_PER_READ = 1000;
+const PEOPLE_PER_READ = 500;
 
 export interface StaffList {
   people: StaffRecord[];

@@ -36,8 +36,9 @@ create table users (
 );
 create index users_by_name on users (company_id, sort_name, id);
 create index users_by_manager on users (company_id, manager_id, sort_name, id);
-create index users_by_department on users (company_id, department_id, sort_name, id);
-create index users_who_administer on users (company_id, role) where role = 'hr_admin';
+create index users_by_department on users (company_id, department_id, sort_name, id, status);
+create index users_by_role on users (company_id, role, sort_name, id) where role <> 'employee';
+create index users_who_left on users (company_id, status, sort_name, id) where status = 'disabled';
 create index users_by_last_day on users (company_id, last_day) where last_day is not null;
 create index users_by_avatar on users (company_id, avatar_key) where avatar_key is not null;
 create index users_to_index on users (company_id, indexed_text) where indexed_text is not null;
