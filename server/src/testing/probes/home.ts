@@ -1,3 +1,3 @@
-import type { Probes } from './probe';
+import { noInput, type Probes } from './probe';
 
-export const homeProbes: Probes = {};
+export const homeProbes: Probes = { 'GET /home': noInput };

@@ -1,0 +1,49 @@
+import type { ShiftsToday, ShiftView } from '@allone/domain/shifts';
+import { router } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+
+import { formatDate, useCompanyTime } from '@/platform/time';
+import { t } from '@/text';
+import { Group } from '@/ui/group';
+import { Row } from '@/ui/row';
+
+export function TodayShifts({ today: { shifts, next, leave, holiday } }: { today: ShiftsToday }) {
+  const { today, time } = useCompanyTime();
+  const timesOf = ({ startsAt, endsAt }: ShiftView) => `${time(startsAt)}–${time(endsAt)}`;
+  const open = ({ slotId }: Partial<ShiftView> = {}) =>
+    router.push(slotId ? `/shifts/slots/${slotId}` : '/shifts');
+
+  return (
+    <Group inset={68}>
+      {shifts.map((shift) => (
+        <Row
+          key={shift.startsAt}
+          icon={CalendarClock}
+          tone="brand"
+          title={t(shift.date === today ? 'home.todaysShift' : 'home.lastNightsShift', {
+            times: timesOf(shift),
+          })}
+          subtitle={[shift.name, shift.siteName, leave && t('home.halfDayLeave')]
+            .filter(Boolean)
+            .join(' · ')}
+          onPress={() => open(shift)}
+        />
+      ))}
+      {shifts.length === 0 && (
+        <Row
+          icon={CalendarClock}
+          title={leave ? t('home.onLeave') : (holiday ?? t('home.noShift'))}
+          subtitle={
+            next
+              ? t('home.nextShift', {
+                  date: formatDate(next.date, 'weekday'),
+                  times: timesOf(next),
+                })
+              : undefined
+          }
+          onPress={open}
+        />
+      )}
+    </Group>
+  );
+}
