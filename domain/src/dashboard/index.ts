@@ -1,1 +1,3 @@
 export type * from './contract';
+export * from './figures';
+export * from './marks';

@@ -1,19 +1,28 @@
 import type { Dashboard } from '@allone/domain/dashboard';
-import Radio from 'lucide-react-native/icons/radio';
+import { router } from 'expo-router';
+import FunnelX from 'lucide-react-native/icons/funnel-x';
+import { Fragment } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Requires } from '@/features/accounts';
-import { formatDate, useCompanyTime } from '@/platform/time';
+import { refreshAll } from '@/platform/query';
 import { t } from '@/text';
-import { Group } from '@/ui/group';
+import { EmptyState } from '@/ui/empty-state';
+import { HAIRLINE } from '@/ui/hairline';
+import { HeaderBar } from '@/ui/header-bar';
 import { Loaded } from '@/ui/loaded';
-import { ProgressBar } from '@/ui/progress-bar';
 import { Screen } from '@/ui/screen';
 import { XStack, YStack } from '@/ui/stack';
-import { StatGrid, StatTile } from '@/ui/stat-tile';
-import { Tag } from '@/ui/tag';
-import { Text } from '@/ui/text';
+import { useIsWide } from '@/ui/use-is-wide';
 
+import { FilterBar } from './filters/filter-bar';
+import { formatCount } from './formats';
+import { Freshness } from './freshness';
+import { drillDownOf } from './lists/drill-down';
+import type { ListName } from './lists/names';
+import { Overview } from './overview';
 import { useLiveDashboard } from './use-live-dashboard';
+import { useView } from './use-view';
 
 export function DashboardScreen() {
   return (
@@ -24,58 +33,88 @@ export function DashboardScreen() {
 }
 
 function LiveDashboard() {
-  const { query, live } = useLiveDashboard();
-  return (
-    <Screen title={t('dashboard.title')} onRefresh={query.refetch}>
-      <Loaded query={query}>
-        {(figures) => (
-          <>
-            <Freshness figures={figures} live={live} />
-            <AttendanceFigures {...figures.attendance} />
-          </>
-        )}
-      </Loaded>
-    </Screen>
-  );
-}
+  const view = useView();
+  const { query, live } = useLiveDashboard(view.filter);
+  const wide = useIsWide();
+  const figures = query.data;
 
-function Freshness({ figures: { date, asOf }, live }: { figures: Dashboard; live: boolean }) {
-  const { today, time, dateTime } = useCompanyTime();
-  const when = date === today ? time(asOf) : dateTime(asOf, 'short');
+  if (query.error?.status === 400)
+    return <RefusedFilter reason={Object.values(query.error.fields).join('. ')} />;
+  if (!figures) {
+    return (
+      <Screen title={t('dashboard.title')}>
+        <Loaded query={query}>{() => null}</Loaded>
+      </Screen>
+    );
+  }
+
+  const toolbar = (
+    <>
+      <Freshness figures={figures} live={live} />
+      <FilterBar view={view} />
+    </>
+  );
+  const drillDown = view.list && openDrillDown(view.list, figures);
+  if (drillDown && !wide) {
+    return (
+      <Screen title={drillDown.title} back="/dashboard" toolbar={toolbar} scroll={false}>
+        {drillDown.list}
+      </Screen>
+    );
+  }
+
   return (
-    <XStack alignItems="center" gap="$md" paddingHorizontal="$lg" paddingTop="$sm">
-      <Text variant="heading" flex={1}>
-        {formatDate(date, 'long')}
-      </Text>
-      {live ? (
-        <Tag tone="brand" icon={Radio} label={t('dashboard.live')} />
-      ) : (
-        <Tag tone="warning" label={t('dashboard.asOf', { time: when })} />
-      )}
+    <XStack flex={1}>
+      <YStack flex={1}>
+        <Screen title={t('dashboard.title')} width="full" toolbar={toolbar} onRefresh={refreshAll}>
+          <Overview figures={figures} view={view} />
+        </Screen>
+      </YStack>
+      {drillDown && <SidePane {...drillDown} />}
     </XStack>
   );
 }
 
-function AttendanceFigures({ headcount, present, late }: Dashboard['attendance']) {
+function openDrillDown(name: ListName, figures: Dashboard) {
+  const { title, count, list } = drillDownOf(name, figures);
+  return {
+    title: `${title} (${formatCount(count)})`,
+    list: <Fragment key={name}>{list}</Fragment>,
+  };
+}
+
+function SidePane({ title, list }: ReturnType<typeof openDrillDown>) {
+  const insets = useSafeAreaInsets();
   return (
-    <Group title={t('dashboard.attendanceToday')} inset={0}>
-      <StatGrid>
-        <StatTile
-          tone="brand"
-          label={t('dashboard.present')}
-          value={present}
-          detail={t('dashboard.ofHeadcount', { count: headcount })}
-        />
-        <StatTile
-          tone={late > 0 ? 'warning' : undefined}
-          label={t('dashboard.late')}
-          value={late}
-          detail={t('dashboard.ofThosePresent')}
-        />
-      </StatGrid>
-      <YStack padding="$lg">
-        <ProgressBar label={t('dashboard.present')} value={present / Math.max(headcount, 1)} />
-      </YStack>
-    </Group>
+    <YStack
+      role="complementary"
+      aria-label={title}
+      width="32%"
+      minWidth={320}
+      maxWidth={440}
+      paddingTop={insets.top}
+      paddingBottom={insets.bottom}
+      borderLeftWidth={HAIRLINE}
+      borderColor="$hairline"
+      backgroundColor="$page"
+    >
+      <HeaderBar title={title} />
+      {list}
+    </YStack>
+  );
+}
+
+/** A shared address may name a site or department that has since been removed. */
+function RefusedFilter({ reason }: { reason: string }) {
+  const showAll = { label: t('dashboard.showAll'), onPress: () => router.replace('/dashboard') };
+  return (
+    <Screen title={t('dashboard.title')}>
+      <EmptyState
+        icon={FunnelX}
+        title={t('dashboard.badFilter')}
+        message={reason}
+        action={showAll}
+      />
+    </Screen>
   );
 }

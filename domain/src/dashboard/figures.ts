@@ -1,0 +1,70 @@
+import type { Standing } from '../attendance';
+import { MINUTE, type Instant } from '../calendar';
+import type { Mark } from './marks';
+
+export const peopleFigures = ['present', 'late', 'absent', 'notDue', 'onLeave', 'off'] as const;
+export type PeopleFigure = (typeof peopleFigures)[number];
+export type PeopleCounts = Record<PeopleFigure | 'headcount', number>;
+
+/** How far back the task chart counts what is done or cancelled, today included. */
+export const CLOSED_TASK_DAYS = 30;
+
+const figureOfStanding = {
+  present: 'present',
+  absent: 'absent',
+  not_due: 'notDue',
+  on_leave: 'onLeave',
+  off: 'off',
+} as const satisfies Record<Standing, PeopleFigure>;
+
+/** The one definition behind each attendance tile and its list. */
+export function countsAs(mark: Mark, figure: PeopleFigure): boolean {
+  return figure === 'late' ? mark.late : figureOfStanding[mark.standing] === figure;
+}
+
+export function countPeople(marks: readonly Mark[]): PeopleCounts {
+  const count = (figure: PeopleFigure) =>
+    marks.reduce((sum, mark) => sum + Number(countsAs(mark, figure)), 0);
+  return {
+    headcount: marks.length,
+    present: count('present'),
+    late: count('late'),
+    absent: count('absent'),
+    notDue: count('notDue'),
+    onLeave: count('onLeave'),
+    off: count('off'),
+  };
+}
+
+/** A whole percentage, or null out of nothing. Only none is 0, and only all is 100. */
+export function percentOf(part: number, whole: number): number | null {
+  if (whole === 0) return null;
+  const percent = Math.round((100 * part) / whole);
+  return part > 0 && part < whole ? Math.min(Math.max(percent, 1), 99) : percent;
+}
+
+const ARRIVAL_STEPS = [15, 30];
+const MOST_ARRIVAL_STEPS = 24;
+
+/** First check-ins in equal steps from the earliest to the latest: finer while they are close. */
+export function countArrivals(marks: readonly Mark[], dayStart: Instant) {
+  const arrivals = marks.flatMap(({ arrivedAt, late }) =>
+    // A double shift may have begun the day before.
+    arrivedAt === null ? [] : { minute: Math.max(arrivedAt - dayStart, 0) / MINUTE, late },
+  );
+  if (arrivals.length === 0) return [];
+  const earliest = arrivals.reduce((least, { minute }) => Math.min(least, minute), Infinity);
+  const latest = arrivals.reduce((most, { minute }) => Math.max(most, minute), 0);
+  const step = ARRIVAL_STEPS.find((one) => latest - earliest < one * MOST_ARRIVAL_STEPS) ?? 60;
+
+  const first = Math.floor(earliest / step);
+  const steps = Array.from({ length: Math.floor(latest / step) - first + 1 }, (_, index) => {
+    const from = dayStart + (first + index) * step * MINUTE;
+    return { from, to: from + step * MINUTE, onTime: 0, late: 0 };
+  });
+  for (const { minute, late } of arrivals) {
+    const counts = steps[Math.floor(minute / step) - first];
+    if (counts) counts[late ? 'late' : 'onTime'] += 1;
+  }
+  return steps;
+}

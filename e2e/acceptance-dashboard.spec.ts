@@ -1,0 +1,103 @@
+import { addDocument } from '../server/src/testing/documents';
+import { checkIn, EVENING_BEFORE, playTenPeople } from '../server/src/testing/ten-people';
+import { expect, shot, test } from './support';
+
+test.use({ serverOptions: { now: EVENING_BEFORE } });
+
+const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
+const tile = (page, label, count) => button(page, new RegExp(`^${label}: ${count}(,|$)`));
+
+test('12. Dashboard', async ({ server, company, signIn }) => {
+  const { director, absent } = await playTenPeople(server, company);
+  const page = await signIn(director);
+  await button(page, /^Dashboard/).click();
+
+  const counts = { Present: 4, Late: 1, Absent: 1, 'Not due yet': 2, 'On leave': 1, Off: 2 };
+  for (const [label, count] of Object.entries(counts)) {
+    await expect(tile(page, label, count)).toBeVisible();
+  }
+  await expect(page.getByText('Live', { exact: true })).toBeVisible();
+
+  await tile(page, 'Late', 1).click();
+  await button(page, /Ben Carter.*In at 08:05:01/).click();
+  await expect(page).toHaveURL(/\/attendance\/day\?.*date=2027-01-12/);
+  await page.goBack();
+  await page.goBack();
+
+  await tile(page, 'Absent', 1).click();
+  await expect(button(page, /Chloé Martin/)).toBeVisible();
+  await shot(page, 'dashboard-absent');
+  server.clock.set('2027-01-12T08:31:00+07:00');
+  await checkIn(absent);
+  await expect(page.getByText('Nobody is absent')).toBeVisible();
+
+  server.clock.set('2027-01-12T14:05:01+07:00');
+  await expect(button(page, /Emeka Nwosu/)).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(tile(page, 'Present', 5)).toBeVisible();
+  await expect(tile(page, 'Late', 2)).toBeVisible();
+  await expect(tile(page, 'Absent', 1)).toBeVisible();
+});
+
+test('a director acts on what the dashboard shows', async ({ server, company, signIn }) => {
+  const { director, late, absent, unscheduled } = await playTenPeople(server, company);
+  const managerId = director.id;
+  await company.hr.call('PATCH /users/:id', {
+    params: { id: unscheduled.id },
+    body: { managerId },
+  });
+  const task = {
+    title: 'Count the stock',
+    assigneeId: late.id,
+    dueAt: '2027-01-12T08:31:00+07:00',
+  };
+  await director.call('POST /tasks', { body: task });
+  await addDocument(company.hr, { title: 'Laptop receipt', signerIds: [late.id, absent.id] });
+  const kindsFor = async (person) =>
+    (await person.call('GET /notifications')).items.map(({ kind }) => kind);
+
+  const page = await signIn(director, { path: '/dashboard', desktop: true });
+  const pane = page.getByRole('complementary');
+  await tile(page, 'Overdue tasks', 0).click();
+  await expect(pane.getByText('Nothing is overdue')).toBeVisible();
+  server.clock.set('2027-01-12T08:32:00+07:00');
+  await button(pane, 'Remind').click();
+  await expect.poll(() => kindsFor(late)).toContain('tasks.reminded');
+  await shot(page, 'dashboard-overdue');
+  await button(pane, 'Reassign').click();
+  await page.getByRole('radio', { name: 'Grace Tan' }).click();
+  await expect(button(pane, /Count the stock.*Grace Tan/)).toBeVisible();
+
+  await tile(page, 'Pending signatures', 1).click();
+  await expect(button(pane, /Laptop receipt.*Ben Carter/)).toBeVisible();
+
+  await tile(page, 'Short-staffed shifts', 2).click();
+  await button(pane, 'Find cover').first().click();
+  await expect(page.getByRole('checkbox', { name: /Grace Tan.*Rested/ })).toBeChecked();
+  await shot(page, 'dashboard-cover');
+  await button(page, /^Ask \d+ (person|people) for cover/).click();
+  await expect
+    .poll(async () => (await unscheduled.call('GET /shifts/covers')).items)
+    .toHaveLength(1);
+
+  await page
+    .getByRole('img', { name: /^First check-ins\. 05:45–06:00: On time 1/ })
+    .click({ position: { x: 46, y: 80 } });
+  await expect(page.getByText('05:45–06:00', { exact: true })).toBeVisible();
+  await button(page, 'Show Lateness as text').click();
+  await expect(page.getByText('Tue 12 Jan: Late among those present 25%')).toBeVisible();
+
+  await button(page, /^Factory/).click();
+  await expect(tile(page, 'Present', 1)).toBeVisible();
+  await page.reload();
+  await button(page, 'Factory').click();
+  await page.getByRole('radio', { name: 'All departments' }).click();
+  await button(page, 'Today').click();
+  await button(page, /11 January/).click();
+  await expect(tile(page, 'Off', 9)).toBeVisible();
+
+  await page.goto(`/dashboard?siteId=${director.id}`);
+  await button(page, 'Show everything').click();
+  await button(pane, 'Message').click();
+  await expect(page).toHaveURL(/\/chat\//);
+});

@@ -1,0 +1,32 @@
+import { sumBy } from 'es-toolkit';
+import Svg, { Rect } from 'react-native-svg';
+
+import { YStack } from '@/ui/stack';
+import { useColors } from '@/ui/theme/use-colors';
+
+import type { Share } from './series';
+
+const HEIGHT = 8;
+
+/** Parts of a whole, side by side. Its figures stand in the text beside it. */
+export function ShareBar({ shares }: { shares: Share[] }) {
+  const colors = useColors();
+  const total = (some: Share[]) => sumBy(some, ({ value }) => value);
+  const whole = Math.max(total(shares), 1);
+
+  return (
+    <YStack aria-hidden borderRadius="$full" overflow="hidden" backgroundColor="$hairline">
+      <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${whole} 1`} preserveAspectRatio="none">
+        {shares.map(({ label, color, value }, index) => (
+          <Rect
+            key={label}
+            x={total(shares.slice(0, index))}
+            width={value}
+            height={1}
+            fill={colors[color]}
+          />
+        ))}
+      </Svg>
+    </YStack>
+  );
+}

@@ -1,0 +1,105 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { CalendarDate } from '@allone/domain/calendar';
+import { Mutex } from 'es-toolkit';
+import type { Scope } from '#platform/features/index';
+import type { DayNews } from './day-news';
+import { countsAlike, readMembers, type Member } from './members';
+import { readEntries } from './read-entries';
+import { createRoll, type Roll } from './roll';
+
+/** A month of trends, and some other dates that are being looked at. */
+const MOST_ROLLS = 45;
+/** What one step computes, which bounds how long a check-in waits for the processor. */
+const DAYS_PER_STEP = 1000;
+const ALL_DATES = { from: '0000-01-01', to: '9999-12-31' };
+
+export type Register = ReturnType<typeof createRegister>;
+
+/** A company's attendance on the dates that were asked for. Only what changed is read again. */
+export function createRegister() {
+  /** The least recently used comes first. */
+  const rolls = new Map<CalendarDate, Roll>();
+  const oneStepAtATime = new Mutex();
+  /** News is applied between steps, so that a read which it overtook cannot hide it. */
+  const unheeded: DayNews[] = [];
+  let members = new Map<string, Member>();
+  let staffChangesHeard = 1;
+  let staffChangesRead = 0;
+
+  async function heedNews({ db }: Scope) {
+    if (staffChangesRead < staffChangesHeard) {
+      const heard = staffChangesHeard;
+      const latest = await readMembers(db);
+      const people = [...latest.values()].filter((one) => !countsAlike(one, members.get(one.id)));
+      unheeded.push({ people: people.map(({ id }) => id), ...ALL_DATES });
+      [members, staffChangesRead] = [latest, heard];
+    }
+    for (const { people, from, to } of unheeded.splice(0)) {
+      for (const roll of rolls.values()) {
+        if (roll.reach.to < from || roll.reach.from > to) continue;
+        for (const id of people === 'everyone' ? members.keys() : people) roll.outdated.add(id);
+      }
+    }
+  }
+
+  function rollOn(date: CalendarDate) {
+    const roll = rolls.get(date) ?? createRoll(date, [...members.keys()]);
+    rolls.delete(date);
+    rolls.set(date, roll);
+    for (const oldest of [...rolls.keys()].slice(0, -MOST_ROLLS)) rolls.delete(oldest);
+    return roll;
+  }
+
+  /** Recomputes some of what is outdated. Returns the rolls once none of it is left. */
+  async function step(scope: Scope, dates: CalendarDate[]) {
+    await heedNews(scope);
+    const now = scope.services.clock.now();
+    const wanted = dates.map(rollOn);
+    for (const roll of wanted) roll.advanceTo(now);
+
+    const behind = wanted.filter(({ outdated }) => outdated.size > 0);
+    const [first, last] = [behind[0], behind.at(-1)];
+    if (!first || !last) return wanted;
+
+    const span = wanted.slice(wanted.indexOf(first), wanted.indexOf(last) + 1);
+    const userIds = someOutdated(behind, Math.ceil(DAYS_PER_STEP / span.length));
+    const range = { from: first.date, to: last.date };
+    const entryOf = await readEntries({ ...scope, now }, userIds, range, members);
+    for (const roll of span) for (const id of userIds) roll.put(id, entryOf(id, roll.date));
+    return behind.some(({ outdated }) => outdated.size > 0) ? null : wanted;
+  }
+
+  return {
+    hear(news: DayNews) {
+      unheeded.push(news);
+    },
+
+    hearOfStaff() {
+      staffChangesHeard += 1;
+    },
+
+    /** How much news waits. A register that nobody reads is dropped before this grows large. */
+    backlog: () => unheeded.length,
+
+    /** The rolls of these consecutive dates, holding every change that was made before the call. */
+    async read(scope: Scope, dates: CalendarDate[]) {
+      for (;;) {
+        await oneStepAtATime.acquire();
+        const current = await step(scope, dates).finally(() => oneStepAtATime.release());
+        if (current) return { rolls: current, members: [...members.values()] };
+        await nextTurn();
+      }
+    },
+  };
+}
+
+function someOutdated(rolls: Roll[], limit: number) {
+  const userIds = new Set<string>();
+  for (const { outdated } of rolls) {
+    for (const id of outdated) {
+      if (userIds.size === limit) return [...userIds];
+      userIds.add(id);
+    }
+  }
+  return [...userIds];
+}

@@ -1,0 +1,108 @@
+import { addDays, startOfDay, toIso } from '@allone/domain/calendar';
+import {
+  countArrivals,
+  countPeople,
+  countsAs,
+  type CountedPerson,
+  type Mark,
+} from '@allone/domain/dashboard';
+import { fold } from '@allone/domain/search';
+import { groupBy, pick } from 'es-toolkit';
+import { peopleByIds } from '#modules/staff/index';
+import type { Input } from '#platform/features/index';
+import type { Member } from './memory/members';
+import type { Roll } from './memory/roll';
+import { pageOf } from './page-of';
+import { keyOf, type Named, type View } from './view';
+
+type Part = 'day' | 'night';
+
+/** Who a filter takes in, by name. Every count and list of people starts from this. */
+function rowsOf({ filter }: View, members: Member[], roll: Roll, part: Part) {
+  const { siteId, departmentId } = filter;
+  const rows: { member: Member; mark: Mark }[] = [];
+  for (const member of members) {
+    if (departmentId && member.departmentId !== departmentId) continue;
+    const mark = roll.entryOf(member.id)?.[part];
+    if (mark && (!siteId || mark.siteId === siteId)) rows.push({ member, mark });
+  }
+  return rows;
+}
+
+type Row = ReturnType<typeof rowsOf>[number];
+
+const marksIn = (rows: Row[]) => rows.map(({ mark }) => mark);
+
+export function turnoutOf(view: View, members: Member[], roll: Roll, part: Part) {
+  return roll.derive(`turnout ${part} ${keyOf({ ...view.filter, date: undefined })}`, () =>
+    pick(countPeople(marksIn(rowsOf(view, members, roll, part))), ['present', 'late', 'absent']),
+  );
+}
+
+async function readDayAndEve(view: View) {
+  const { rolls, members } = await view.register.read(view, [addDays(view.date, -1), view.date]);
+  const [eve, day] = rolls as [Roll, Roll];
+  return { eve, day, members };
+}
+
+export async function attendanceFigures(view: View) {
+  const { eve, day, members } = await readDayAndEve(view);
+  const { counts, arrivals, bySite, byDepartment } = day.derive(`day ${keyOf(view.filter)}`, () => {
+    const rows = rowsOf(view, members, day, 'day');
+    const countBy = (idOf: (row: Row) => string) =>
+      new Map(
+        Object.entries(groupBy(rows, idOf)).map(([id, own]) => [id, countPeople(marksIn(own))]),
+      );
+    return {
+      counts: countPeople(marksIn(rows)),
+      arrivals: countArrivals(marksIn(rows), startOfDay(view.company.zone, view.date)),
+      bySite: countBy(({ mark }) => mark.siteId ?? ''),
+      byDepartment: countBy(({ member }) => member.departmentId),
+    };
+  });
+
+  const compare = (all: Named[], countsOf: typeof bySite) =>
+    all.flatMap((named) => {
+      const own = countsOf.get(named.id);
+      return own ? { ...named, ...own } : [];
+    });
+  return {
+    until: Math.min(eve.changesAt(), day.changesAt()),
+    value: {
+      attendance: { ...counts, lastNight: turnoutOf(view, members, eve, 'night') },
+      arrivals: arrivals.map((step) => ({ ...step, from: toIso(step.from), to: toIso(step.to) })),
+      sites: compare(view.sites, bySite),
+      departments: compare(view.departments, byDepartment),
+    },
+  };
+}
+
+export async function listPeople(view: View, query: Input<'GET /dashboard/lists/people'>['query']) {
+  const { eve, day, members } = await readDayAndEve(view);
+  const [roll, part] = query.lastNight ? ([eve, 'night'] as const) : ([day, 'day'] as const);
+  const words = fold(query.search ?? '').split(/\s+/);
+  const matching = rowsOf(view, members, roll, part).filter(
+    ({ member, mark }) =>
+      countsAs(mark, query.figure) && words.every((word) => member.sortName.includes(word)),
+  );
+
+  const { rows, nextCursor } = pageOf(matching, query, ({ member }) => member.rank);
+  const people = await peopleByIds(
+    view.db,
+    rows.map(({ member }) => member.id),
+  );
+  const items = rows.flatMap(({ member, mark }): CountedPerson | [] => {
+    const person = people.get(member.id);
+    if (!person) return [];
+    const { shift } = mark;
+    return {
+      ...pick(mark, ['siteId', 'lateMinutes']),
+      person,
+      departmentId: member.departmentId,
+      date: roll.date,
+      arrivedAt: toIso(mark.arrivedAt),
+      shift: shift && { startsAt: toIso(shift.startsAt), endsAt: toIso(shift.endsAt) },
+    };
+  });
+  return { items, nextCursor };
+}
