@@ -1,3 +1,4 @@
+import type { Instant } from '../calendar';
 import { mentionsIn, type Mention } from '../mentions';
 import type { Role } from '../permissions';
 import type { ReactionEmoji } from './limits';
@@ -7,6 +8,9 @@ const QUOTE_LENGTH = 160;
 
 /** `@everyone`, which needs no picking from a list. */
 export const EVERYONE: Mention = { userId: 'everyone', name: 'everyone' };
+
+/** Any unique text serves, but those that rise with time share a page of the server's index. */
+export const tempIdAt = (now: Instant, uuid: string) => `${Math.floor(now).toString(36)}-${uuid}`;
 
 type Kind = Pick<Conversation, 'type' | 'ownerId' | 'departmentId'>;
 

@@ -1,9 +1,11 @@
-import type { NewMessage } from '@allone/domain/chat';
+import { tempIdAt, type NewMessage } from '@allone/domain/chat';
+import { randomUUID } from 'expo-crypto';
 
 import { uploadMedia } from '@/features/media';
 import { api, ApiError, isTemporary, type Upload } from '@/platform/api';
 import { defineQueue, openQueuedFile, useQueued, type OutboxItem } from '@/platform/outbox';
 import { emit, onDisconnect, onServerEvent } from '@/platform/socket';
+import { serverNow } from '@/platform/time';
 import { t } from '@/text';
 
 import type { Draft } from './drafts';
@@ -79,7 +81,8 @@ function errorOf(outcome: Exclude<Outcome, { state: 'sent' }>) {
 }
 
 export function queueMessage(payload: Outgoing, file?: Upload) {
-  return messageQueue.add({ lane: payload.conversationId, payload, files: file && [file] });
+  const id = tempIdAt(serverNow(), randomUUID());
+  return messageQueue.add({ id, lane: payload.conversationId, payload, files: file && [file] });
 }
 
 export function useUnsent(conversationId: string): Unsent[] {

@@ -1,7 +1,7 @@
 import { LISTED_PEOPLE, seenFrom, type Message, type Notice } from '@allone/domain/chat';
 import { difference } from 'es-toolkit';
 import { prepare } from '#platform/database/index';
-import { conflict, notFound } from '#platform/errors';
+import { notFound } from '#platform/errors';
 import type { Change, Writing } from '#platform/features/index';
 import { newId } from '#platform/ids';
 import { firstMembersOf, membersSince } from './membership';
@@ -33,25 +33,21 @@ type Encoded = Omit<MessageRow, 'mentions' | 'notice'> & {
 };
 
 const insertMessage = prepare((db, row: Encoded) =>
-  db
-    .insertInto('messages')
-    .values({
-      conversationId: row.conversationId,
-      seq: row.seq,
-      id: row.id,
-      senderId: row.senderId,
-      tempId: row.tempId,
-      sentAt: row.sentAt,
-      text: row.text,
-      imageKey: row.imageKey,
-      fileKey: row.fileKey,
-      replyToSeq: row.replyToSeq,
-      isForwarded: row.isForwarded,
-      mentions: row.mentions,
-      notice: row.notice,
-    })
-    .onConflict((existing) => existing.columns(['companyId', 'senderId', 'tempId']).doNothing())
-    .returning('seq'),
+  db.insertInto('messages').values({
+    conversationId: row.conversationId,
+    seq: row.seq,
+    id: row.id,
+    senderId: row.senderId,
+    tempId: row.tempId,
+    sentAt: row.sentAt,
+    text: row.text,
+    imageKey: row.imageKey,
+    fileKey: row.fileKey,
+    replyToSeq: row.replyToSeq,
+    isForwarded: row.isForwarded,
+    mentions: row.mentions,
+    notice: row.notice,
+  }),
 );
 
 export const jsonOrNull = (value: object | null) => value && JSON.stringify(value);
@@ -92,8 +88,7 @@ export async function appendMessage(
     reactions: null,
   };
   const encoded = { ...row, mentions: jsonOrNull(row.mentions), notice: jsonOrNull(row.notice) };
-  const [inserted] = await insertMessage(db, encoded);
-  if (!inserted) throw conflict('already_sent', 'This message has been sent already');
+  await insertMessage(db, encoded);
 
   const message = await presentOne(db, row);
   await announce(change, 'message:new', message, memberIds);

@@ -3,7 +3,7 @@ import { compact } from 'es-toolkit';
 import { claimMedia } from '#modules/media/index';
 import { peopleByIds } from '#modules/staff/index';
 import { lockRows } from '#platform/database/index';
-import { conflict, invalid, notFound, Refusal } from '#platform/errors';
+import { conflict, invalid, notFound, type Refusal } from '#platform/errors';
 import type { EventHandler, Staging, Writing } from '#platform/features/index';
 import { appendMessage, type Content } from './append-message';
 import { requireMembership } from './membership';
@@ -62,9 +62,8 @@ async function copyOf(change: Writing, messageId: string, targetId: string): Pro
   return { text, imageKey, fileKey, isForwarded: true };
 }
 
-/** A repeat may be refused for any reason, as the chat may have changed since the first time. */
+/** A repeat breaks the unique `tempId`, or fails sooner if the chat has changed since. */
 async function firstSending({ db, actor }: Staging, tempId: string, error: unknown) {
-  if (!(error instanceof Refusal)) throw error;
   const first = await db
     .selectFrom('messages')
     .select(['id', 'seq'])

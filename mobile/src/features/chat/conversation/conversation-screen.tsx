@@ -86,7 +86,7 @@ function OpenConversation(props: { conversation: Conversation; opening: Opening 
             <Loaded query={{ ...opening, data: shownAt }}>
               {(at) => (
                 <MessageList
-                  ref={list}
+                  list={list}
                   position={at}
                   {...{ timeline, unsent, isSeen }}
                   onShowLatest={showLatest}

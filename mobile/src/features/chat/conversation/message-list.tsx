@@ -1,7 +1,7 @@
 import { LegendList } from '@legendapp/list/react-native';
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useEffect, useState, type Ref } from 'react';
+import { useEffect, useState, type RefObject } from 'react';
 
 import { useAccount } from '@/platform/session';
 import { useCompanyTime } from '@/platform/time';
@@ -22,6 +22,7 @@ import type { Timeline } from '../sync/state';
 import { entriesOf, seqUpTo, type Entry } from './entries';
 import { EntryRow } from './entry-row';
 import { useRoom } from './room';
+import { usePlace } from './use-place';
 import type { Position } from './use-position';
 
 interface Props {
@@ -31,13 +32,13 @@ interface Props {
   /** Messages count as read only while this is true. */
   isSeen: boolean;
   onShowLatest: () => void;
-  ref: Ref<ListRef>;
+  list: RefObject<ListRef | null>;
 }
 
 const VIEWABILITY = { itemVisiblePercentThreshold: 1 };
 const renderItem = ({ item }: { item: Entry }) => <EntryRow entry={item} />;
 
-export function MessageList({ timeline, unsent, position, isSeen, onShowLatest, ref }: Props) {
+export function MessageList({ timeline, unsent, position, isSeen, onShowLatest, list }: Props) {
   const { id, unreadCount, readSeq, lastMessage } = useRoom().conversation;
   const userId = useAccount().user.id;
   const { dateOf } = useCompanyTime();
@@ -46,6 +47,7 @@ export function MessageList({ timeline, unsent, position, isSeen, onShowLatest, 
   const [failedLoad, setFailedLoad] = useState<'loadOlder' | 'loadNewer' | null>(null);
 
   const entries = entriesOf(timeline, unsent, { userId, readSeq: markAtOpening, dateOf });
+  const place = usePlace(list, position, entries);
   const lowest = entries.findIndex(({ key }) => key === lowestKey);
   const seenSeq = seqUpTo(entries, lowest);
 
@@ -84,39 +86,36 @@ export function MessageList({ timeline, unsent, position, isSeen, onShowLatest, 
           action={{ label: t('common.retry'), onPress: () => load(failedLoad) }}
         />
       )}
-      <LegendList
-        key={position.visit}
-        ref={ref}
-        aria-label={t('chat.messages')}
-        data={entries}
-        keyExtractor={(entry) => entry.key}
-        renderItem={renderItem}
-        recycleItems={false}
-        estimatedItemSize={88}
-        {...startOf(position, entries)}
-        maintainVisibleContentPosition
-        maintainScrollAtEnd={!timeline?.hasNewer}
-        maintainScrollAtEndThreshold={0.12}
-        onStartReached={() => load('loadOlder')}
-        onStartReachedThreshold={1}
-        onEndReached={() => load('loadNewer')}
-        viewabilityConfig={VIEWABILITY}
-        onViewableItemsChanged={({ viewableItems }) => setLowestKey(viewableItems.at(-1)?.key)}
-        keyboardDismissMode="interactive"
-        keyboardShouldPersistTaps="handled"
-        style={{ flex: 1 }}
-      />
+      <YStack flex={1} onLayout={place.onLayout}>
+        {place.isShown && (
+          <LegendList
+            key={position.visit}
+            ref={list}
+            aria-label={t('chat.messages')}
+            data={entries}
+            keyExtractor={(entry) => entry.key}
+            renderItem={renderItem}
+            recycleItems={false}
+            estimatedItemSize={88}
+            {...place.start}
+            onScroll={place.remember}
+            maintainVisibleContentPosition
+            maintainScrollAtEnd={!timeline?.hasNewer}
+            maintainScrollAtEndThreshold={0.12}
+            onStartReached={() => load('loadOlder')}
+            onStartReachedThreshold={1}
+            onEndReached={() => load('loadNewer')}
+            viewabilityConfig={VIEWABILITY}
+            onViewableItemsChanged={({ viewableItems }) => setLowestKey(viewableItems.at(-1)?.key)}
+            keyboardDismissMode="interactive"
+            keyboardShouldPersistTaps="handled"
+            style={{ flex: 1 }}
+          />
+        )}
+      </YStack>
       {isBehind && <LatestPill count={hasNews ? unreadCount : 0} onPress={onShowLatest} />}
     </>
   );
-}
-
-function startOf({ at }: Position, entries: Entry[]) {
-  const index = entries.findIndex((entry) =>
-    entry.kind === 'message' ? entry.message.seq === at : entry.kind === at,
-  );
-  if (index < 0) return { initialScrollAtEnd: true };
-  return { initialScrollIndex: { index, viewPosition: at === 'unread' ? 0.1 : 0.4 } };
 }
 
 function LatestPill({ count, onPress }: { count: number; onPress: () => void }) {

@@ -56,7 +56,7 @@ create table messages (
   text string,
   primary key (company_id, conversation_id, seq),
   unique (company_id, id),
-  unique (company_id, sender_id, temp_id),
+  unique (company_id, temp_id, sender_id),
   foreign key (company_id, conversation_id) references conversations (company_id, id),
   foreign key (company_id, sender_id) references users (company_id, id)
 ) without rowid;
