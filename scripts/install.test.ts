@@ -1,20 +1,14 @@
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { readdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { expect, onTestFinished, test } from 'vitest';
-import { imageFile, pdfFile } from '../server/src/testing/files';
 import { createApiClient } from '../server/src/testing/api-client';
+import { imageFile, pdfFile } from '../server/src/testing/files';
+import { temporaryFolder } from '../server/src/testing/temporary-folder';
 import { ROOT } from './lib/root';
 import { runQuietly, start, stop } from './lib/run';
-
-async function temporaryFolder() {
-  const folder = await mkdtemp(path.join(tmpdir(), 'allone-install-'));
-  onTestFinished(() => rm(folder, { recursive: true, force: true }));
-  return folder;
-}
 
 async function install(source) {
   const cwd = await temporaryFolder();

@@ -4,11 +4,12 @@ import { join } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
 import { eraseCompany } from '#platform/erase-company';
-import { backupOf, emptyServer, restoreInto, temporaryFolder } from '#testing/backups';
+import { backupOf, emptyServer, restoreInto } from '#testing/backups';
 import { allone } from '#testing/command-line';
 import { companyRows } from '#testing/company-rows';
 import { answersTo, storedFiles, useEveryRoute } from '#testing/every-route';
 import { upload } from '#testing/files';
+import { temporaryFolder } from '#testing/temporary-folder';
 import { setUp } from '#testing/vitest';
 
 const ON_SQLITE = { env: { DATABASE_URL: '' } };

@@ -2,11 +2,11 @@ import { execFileSync } from 'node:child_process';
 import { chown, mkdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { temporaryFolder } from '#testing/backups';
 import { allone } from '#testing/command-line';
 import { addOffice } from '#testing/index';
 import { createPhone, expectStoredOnce } from '#testing/mixed-load';
 import { createCompanyIn, startServerProcess } from '#testing/server-process';
+import { temporaryFolder } from '#testing/temporary-folder';
 import { runOnce } from '#testing/test-store';
 import { startPostgres, unprivilegedAccount } from '../../../scripts/lib/postgres';
 

@@ -4,7 +4,7 @@ import { errorReply } from '@allone/domain/wire';
 import { uniqBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { companyRows } from '#testing/company-rows';
+import { companyRows, UUID } from '#testing/company-rows';
 import { filesLike, inputsLike, paramsLike } from '#testing/generated-input';
 import { startTestServer } from '#testing/index';
 import { probes } from '#testing/probes/index';
@@ -12,8 +12,6 @@ import { probes } from '#testing/probes/index';
 // For a deeper search: INPUTS=500 SEED=7 npm run test:unit -- generated-input
 const numRuns = Number(process.env.INPUTS ?? 25);
 const seed = Number(process.env.SEED ?? 1);
-
-const UUID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
 let server;
 beforeAll(async () => {

@@ -3,11 +3,9 @@ import { cloneDeep, flattenObject } from 'es-toolkit';
 import { get, set } from 'es-toolkit/compat';
 import { describe, expect, test } from 'vitest';
 import { z } from 'zod';
-import { companyRows } from '#testing/company-rows';
+import { companyRows, UUID } from '#testing/company-rows';
 import { probes } from '#testing/probes/index';
 import { setUp } from '#testing/vitest';
-
-const UUID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
 const publicRoutes = Object.keys(routes).filter((name) => routes[name].access === 'public');
 const guardedRoutes = Object.keys(routes).filter((name) => !publicRoutes.includes(name));

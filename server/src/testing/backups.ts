@@ -1,19 +1,12 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
 import { backUp } from '#platform/backup/back-up';
 import { withBackup } from '#platform/backup/open-backup';
 import { restore } from '#platform/backup/restore';
+import { temporaryFolder } from './temporary-folder';
 import { startTestServer, type TestServer, type TestServerOptions } from './test-server';
 
 const progress = () => () => {};
-
-export async function temporaryFolder() {
-  const folder = await mkdtemp(join(tmpdir(), 'allone-test-'));
-  onTestFinished(() => rm(folder, { recursive: true, force: true }));
-  return folder;
-}
 
 /** A server with no company, and a store that can be backed up or restored into. */
 export async function emptyServer(options?: TestServerOptions) {

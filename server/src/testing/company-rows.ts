@@ -2,6 +2,8 @@ import { companyTables } from '#platform/database/catalogue';
 import { toSqlName } from '#platform/database/names';
 import type { TestServer } from './test-server';
 
+export const UUID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+
 /** All that is stored for one company, as sorted lines of text. */
 export async function companyRows(server: Pick<TestServer, 'services'>, companyId: string) {
   const db = server.services.readerOf(companyId);

@@ -9,6 +9,20 @@ import { toCodeName } from './names';
 const DEADLOCK = '40P01';
 const MAX_ATTEMPTS = 4;
 
+/** How a transaction begins, and how long each of its statements may go unanswered. */
+interface Mode {
+  begin: string;
+  patienceMs?: number;
+}
+
+// A machine that freezes or is cut off closes no connection, so each side gives up on the other.
+const ORDINARY: Mode = {
+  begin: "begin; set local idle_in_transaction_session_timeout = '60s'",
+  patienceMs: 60_000,
+};
+const SNAPSHOT: Mode = { begin: 'begin isolation level repeatable read read only' };
+const LOAD: Mode = { begin: 'begin; set constraints all deferred' };
+
 // Instants, counts and sums all fit a JavaScript number.
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -23,13 +37,15 @@ function explain(error: NodeJS.ErrnoException): never {
   throw new Unreachable(`PostgreSQL did not answer: ${error.message || error.code}`);
 }
 
-function connectionOf(client: pg.Pool | pg.PoolClient): Connection {
-  return {
+function connectionOf(client: pg.Pool | pg.PoolClient, { patienceMs }: Mode) {
+  function query(text: string, values: unknown[] = [], name?: string) {
+    const config = { name, text, values, rowMode: 'array' as const, query_timeout: patienceMs };
+    return client.query<unknown[]>(config).catch(explain);
+  }
+
+  const connection: Connection = {
     async run({ sql, parameters, reused }) {
-      const name = reused ? nameOf(sql) : undefined;
-      const result = await client
-        .query<unknown[]>({ name, text: sql, values: [...parameters], rowMode: 'array' })
-        .catch(explain);
+      const result = await query(sql, [...parameters], reused ? nameOf(sql) : undefined);
       const names = result.fields.map((field) => toCodeName(field.name));
       const rows = result.rows.map((values) => {
         const row: Record<string, unknown> = {};
@@ -38,26 +54,28 @@ function connectionOf(client: pg.Pool | pg.PoolClient): Connection {
       });
       return { rows, changed: result.rowCount ?? 0 };
     },
+    // A migration takes as long as it needs.
     script: async (sql) => void (await client.query(sql).catch(explain)),
   };
+  return { connection, query };
 }
 
 export function openPostgres(url: string, onError: (error: Error) => void): Engine {
   // Separate pools, so that reads are not kept waiting behind writes that wait for a lock.
   const [readers, writers] = [openPool(url, onError), openPool(url, onError)];
 
-  async function attempt<Result>(begin: string, work: (connection: Connection) => Promise<Result>) {
+  async function attempt<Result>(mode: Mode, work: (connection: Connection) => Promise<Result>) {
     const client = await writers.connect().catch(explain);
-    const connection = connectionOf(client);
+    const { connection, query } = connectionOf(client, mode);
     let broken = false;
     try {
-      await connection.script(begin);
+      await query(mode.begin);
       const result = await lend(connection, work);
-      const { command } = await client.query('commit').catch(explain);
+      const { command } = await query('commit');
       if (command !== 'COMMIT') throw new Error('A statement failed, so nothing was committed');
       return result;
     } catch (error) {
-      await client.query('rollback').catch(() => (broken = true));
+      await query('rollback').catch(() => (broken = true));
       throw error;
     } finally {
       client.release(broken);
@@ -68,19 +86,19 @@ export function openPostgres(url: string, onError: (error: Error) => void): Engi
     name: 'postgres',
     compiler: new PostgresCompiler(),
     adapter: new PostgresAdapter(),
-    reader: connectionOf(readers),
+    reader: connectionOf(readers, ORDINARY).connection,
     async transaction(work) {
       for (let attempts = 1; ; attempts++) {
         try {
-          return await attempt('begin', work);
+          return await attempt(ORDINARY, work);
         } catch (error) {
           const deadlocked = error instanceof pg.DatabaseError && error.code === DEADLOCK;
           if (!deadlocked || attempts === MAX_ATTEMPTS) throw error;
         }
       }
     },
-    snapshot: (work) => attempt('begin isolation level repeatable read read only', work),
-    load: (work) => attempt('begin; set constraints all deferred', work),
+    snapshot: (work) => attempt(SNAPSHOT, work),
+    load: (work) => attempt(LOAD, work),
     close: async () => void (await Promise.all([readers.end(), writers.end()])),
   };
 }

@@ -2,7 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { io } from 'socket.io-client';
 import { expect, test, vi } from 'vitest';
-import { temporaryFolder } from '#testing/backups';
+import { temporaryFolder } from '#testing/temporary-folder';
 import { setUp } from '#testing/vitest';
 
 async function loggedRequest(server, response) {
