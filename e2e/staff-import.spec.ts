@@ -53,10 +53,19 @@ test('600 people go from a spreadsheet to signed in', async ({ company, signIn, 
   await expect(page.getByText('Remarks')).toBeVisible();
   await shot(page, 'import-preview');
 
-  // A check-in gets its answer while the import is still under way.
+  const imported = page.getByText('Imported: 600 new, 0 changed');
   await page.getByRole('button', { name: 'Import 600 people' }).click();
-  await worker.call('POST /attendance/check-in', { body: fixAt(20) });
-  await expect(page.getByText('Imported: 600 new, 0 changed')).toBeVisible({ timeout: 30_000 });
+  // Somebody checks in and out for as long as it runs, and is never refused.
+  await expect
+    .poll(
+      async () => {
+        await worker.call('POST /attendance/check-in', { body: fixAt(20) });
+        await worker.call('POST /attendance/check-out', { body: fixAt(20) });
+        return imported.isVisible();
+      },
+      { intervals: [100], timeout: 30_000 },
+    )
+    .toBe(true);
   await shot(page, 'slips');
 
   // Without a print dialog the frame would be gone at once, so printing only takes a copy of it.

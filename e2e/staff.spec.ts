@@ -136,6 +136,8 @@ test('an employee sets a photo, signs a lost phone out and looks colleagues up',
   await shot(page, 'org-chart');
   await press(page, /^Bo Berg.*0 direct reports/);
   await expect(page.getByRole('heading', { name: 'Bo Berg' })).toBeVisible();
+  await press(page, 'Message');
+  await expect(page).toHaveURL(/\/chat\/[0-9a-f-]{36}$/);
 
   await page.goto('/users');
   await expect(page.getByText('Your role does not include this')).toBeVisible();

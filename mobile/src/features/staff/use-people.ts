@@ -1,23 +1,16 @@
 import type { User } from '@allone/domain/staff';
-import { useEffect, useState } from 'react';
 
 import type { Input } from '@/platform/api';
 import { useApiList } from '@/platform/query';
+import { useSearchText } from '@/platform/use-search-text';
 
 import { useDepartments } from './use-departments';
-
-const TYPING_PAUSE_MS = 150;
 
 export type PeopleFilter = NonNullable<Input<'GET /users'>['query']>;
 
 /** A paged list of people that follows a search box once the typing pauses. */
 export function usePeople(filter: PeopleFilter, typed = '') {
-  const [search, setSearch] = useState(typed.trim());
-  useEffect(() => {
-    const timer = setTimeout(() => setSearch(typed.trim().slice(0, 100)), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [typed]);
-
+  const search = useSearchText(typed);
   const query = { ...filter, search: search || undefined };
   return useApiList('GET /users', { query }, { keepPrevious: true, persist: !search });
 }

@@ -28,6 +28,7 @@ export async function changePassword(
     await saveCredentials(change.db, [{ ...credential, userId: actor.id }]);
     await endSessionsOf(change, [actor.id], actor.sessionId);
     change.markStale([actor.id], '/sessions');
+    if (actor.mustChangePassword) change.markStale('administer', '/users');
     return presentAccount(change, actor.id);
   });
 }

@@ -12,5 +12,8 @@ export async function signOut(visit: Visit, { body }: Input<'POST /auth/logout'>
 
   const [company] = await companies.withIds([key.companyId]);
   if (!company) return;
-  await visit.services.unattended(company).write((change) => endSession(change, key.sessionId));
+  await visit.services.unattended(company).write(async (change) => {
+    await endSession(change, key.sessionId);
+    change.markStale([key.userId], '/sessions');
+  });
 }

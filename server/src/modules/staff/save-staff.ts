@@ -19,11 +19,11 @@ const savedColumns = [...updatedColumns, 'id', 'createdAt'] as const;
 
 /**
  * Manager cycles and the last admin span the whole staff list, so its changes take turns. Take it
- * before reading what is to be changed. Returns the list's version until now.
+ * before reading what is to be changed. It also moves the list's version on.
  */
 export async function lockStaffList({ db, company }: Change) {
   await lockRows(db, 'companies', [company.id]);
-  const { version } = await db
+  await db
     .insertInto('staffVersions')
     .values({ version: 1 })
     .onConflict((existing) =>
@@ -31,9 +31,12 @@ export async function lockStaffList({ db, company }: Change) {
         .column('companyId')
         .doUpdateSet((row) => ({ version: row('staffVersions.version', '+', 1) })),
     )
-    .returning('version')
-    .executeTakeFirstOrThrow();
-  return version - 1;
+    .execute();
+}
+
+export async function staffVersion(db: Db) {
+  const counter = await db.selectFrom('staffVersions').select('version').executeTakeFirst();
+  return counter?.version ?? 0;
 }
 
 /** The one way in which people are written. Somebody new must come before those who report to them. */

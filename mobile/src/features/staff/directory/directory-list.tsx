@@ -56,6 +56,8 @@ export function DirectoryList({ search, departmentId, header }: DirectoryListPro
     />
   );
 
+  const top = from ? backToTop : header;
+
   return (
     <Loaded query={people}>
       {(items) => (
@@ -71,7 +73,7 @@ export function DirectoryList({ search, departmentId, header }: DirectoryListPro
                 <Colleague person={person} />
               </>
             )}
-            header={from ? backToTop : header}
+            header={top && <YStack paddingBottom="$sm">{top}</YStack>}
             paging={people}
             onRefresh={people.refetch}
             countText={search ? undefined : headcounts.describe(departmentId)}

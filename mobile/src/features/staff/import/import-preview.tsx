@@ -52,7 +52,7 @@ export function ImportPreview({ report, fileName }: { report: ImportReport; file
           message={nameSome(ignoredColumns)}
         />
       )}
-      {newDepartments.length > 0 && (
+      {shown !== 'refused' && newDepartments.length > 0 && (
         <NoticeBar
           flush
           title={t('staff.import.newDepartments', { count: newDepartments.length })}

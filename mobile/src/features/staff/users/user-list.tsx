@@ -38,7 +38,7 @@ export function UserList({ users, query }: UsersProps) {
           leading={<PersonAvatar person={user} />}
           onPress={() => open(user)}
         >
-          <XStack flexWrap="wrap" gap="$xs">
+          <XStack flexWrap="wrap" gap="$xs" paddingVertical={2}>
             {user.role !== 'employee' && (
               <Tag tone="brand" label={t(`accounts.roles.${user.role}`)} />
             )}

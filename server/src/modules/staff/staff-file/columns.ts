@@ -35,7 +35,7 @@ export const statusNames = { active: 'Active', disabled: 'Left' };
 export const flagName = (flag: boolean) => (flag ? 'Yes' : 'No');
 
 /** A heading or a choice without its case, accents, spaces, punctuation or a note in brackets. */
-export const plain = (text: string) => fold(text).replace(/\(.*\)|[^\p{L}\p{N}]/gu, '');
+export const plain = (text: string) => fold(text).replace(/\([^()]*\)|[^\p{L}\p{N}]/gu, '');
 
 /** What each spelling in a list between commas stands for. */
 export function spellings<Meaning extends string>(lists: Record<Meaning, string>) {

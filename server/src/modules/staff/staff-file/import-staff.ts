@@ -2,12 +2,13 @@ import { dateIn } from '@allone/domain/calendar';
 import type { ImportReport } from '@allone/domain/staff';
 import { pick } from 'es-toolkit';
 import { audit } from '#platform/audit';
+import { lockRows } from '#platform/database/index';
 import { conflict, Refusal } from '#platform/errors';
 import type { Input, Staging } from '#platform/features/index';
 import { newId } from '#platform/ids';
 import { addDepartments } from '../edit-departments';
 import { catchUpSearch } from '../people-search';
-import { lockStaffList, saveStaff } from '../save-staff';
+import { lockStaffList, saveStaff, staffVersion } from '../save-staff';
 import { prepareSlips } from '../slips';
 import { planImport } from './plan-import';
 import { readInWorker } from './read-in-worker';
@@ -43,7 +44,10 @@ export async function importStaff(context: Staging, { file, query }: Input<'POST
     const credentials = newcomers.flatMap(({ id }) => credentialsById.get(id) ?? []);
 
     const saved = await context.write(async (change) => {
-      if ((await lockStaffList(change)) !== list.version) return false;
+      // An attempt that gives up leaves the version alone, or two imports could foil each other.
+      await lockRows(change.db, 'companies', [company.id]);
+      if ((await staffVersion(change.db)) !== list.version) return false;
+      await lockStaffList(change);
       await addDepartments(change, plan.newDepartments);
       await saveStaff(change, plan.changes, credentials);
       await audit(change, {

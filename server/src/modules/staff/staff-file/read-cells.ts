@@ -1,7 +1,6 @@
 import type { CalendarDate } from '@allone/domain/calendar';
 import type { Role } from '@allone/domain/permissions';
 import { departmentFields, userFields } from '@allone/domain/staff/contract';
-import { requiredText } from '@allone/domain/wire';
 import type { z } from 'zod';
 import { roleNames, spellings, type Field } from './columns';
 import { dateReader } from './read-dates';
@@ -29,6 +28,7 @@ type Reader<Value> = (text: string) => Outcome<Value>;
 /** What people and programs write for "nothing". */
 export const isBlank = (text: string) => /^([-–—]*|n\/a|null|none)$/i.test(text);
 
+const LONGEST_CELL = 254;
 const SPREADSHEET_ERROR = /^#(#+|[A-Z/0]+[!?]|N\/A)$/;
 
 /** The forms' own rules. */
@@ -36,9 +36,7 @@ const checkedBy =
   (schema: z.ZodType<string | null | undefined>): Reader<string> =>
   (text) => {
     const { data, error } = schema.safeParse(text);
-    return data
-      ? { value: data }
-      : { problem: `${error?.issues[0]?.message}: "${text.slice(0, 60)}"` };
+    return data ? { value: data } : { problem: `${error?.issues[0]?.message}: "${text}"` };
   };
 
 /** For codes and phone numbers, which a spreadsheet may have taken for amounts. */
@@ -57,7 +55,9 @@ function oneOf<Choice extends string>(lists: Record<Choice, string>, hint: strin
     const value = choiceOf(text);
     return value
       ? { value }
-      : { problem: `"${text.slice(0, 60)}" is not known here. Write ${hint}` };
+      : {
+          problem: `"${text}" is not known here. Write ${hint}, or rename the column to leave it out`,
+        };
   };
 }
 
@@ -84,7 +84,7 @@ function readersFor(allDates: string[]): { [Name in Field]: Reader<NonNullable<V
       `one of: ${Object.values(roleNames).join(', ')}`,
     ),
     department: checkedBy(departmentFields.shape.name),
-    manager: digitsKept(checkedBy(requiredText(254))),
+    manager: digitsKept((value) => ({ value })),
     startDate: readDate,
     lastDay: readDate,
     attendanceExempt(text) {
@@ -99,6 +99,7 @@ function readersFor(allDates: string[]): { [Name in Field]: Reader<NonNullable<V
 export function cellReader(allDates: string[]) {
   const readers = readersFor(allDates);
   return (field: Field, text: string): Outcome<Values[Field]> => {
+    if (text.length > LONGEST_CELL) return { problem: 'This text is too long' };
     if (SPREADSHEET_ERROR.test(text))
       return { problem: `The spreadsheet shows the error ${text} here` };
     // U+FFFD is what remains of a letter after a file was opened in the wrong encoding.

@@ -2,6 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Db } from '#platform/database/index';
 import { allDepartments, defaultDepartment } from '../department-queries';
 import type { StaffRecord } from '../extension-points';
+import { staffVersion } from '../save-staff';
 import { flagName, roleNames, statusNames, type Field } from './columns';
 
 const PEOPLE_PER_READ = 500;
@@ -14,7 +15,7 @@ export interface StaffList {
 
 /** Everyone, read in short steps. It is all of one moment if the version is the same afterwards. */
 export async function readStaffList(db: Db): Promise<StaffList & { version: number }> {
-  const counter = await db.selectFrom('staffVersions').select('version').executeTakeFirst();
+  const version = await staffVersion(db);
   const people: StaffRecord[] = [];
   for (let more = true; more; await nextTurn()) {
     const some = await db
@@ -31,7 +32,7 @@ export async function readStaffList(db: Db): Promise<StaffList & { version: numb
     people,
     departments: await allDepartments(db),
     defaultDepartmentId: (await defaultDepartment(db)).id,
-    version: counter?.version ?? 0,
+    version,
   };
 }
 
