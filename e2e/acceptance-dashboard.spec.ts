@@ -12,7 +12,7 @@ test('12. Dashboard', async ({ server, company, signIn }) => {
   const page = await signIn(director);
   await button(page, /^Dashboard/).click();
 
-  const counts = { Present: 4, Late: 1, Absent: 1, 'Not due yet': 2, 'On leave': 1, Off: 2 };
+  const counts = { Present: 4, Late: 1, Absent: 1, 'Not due': 2, 'On leave': 1, Off: 2 };
   for (const [label, count] of Object.entries(counts)) {
     await expect(tile(page, label, count)).toBeVisible();
   }
@@ -74,7 +74,6 @@ test('a director acts on what the dashboard shows', async ({ server, company, si
   await tile(page, 'Short-staffed shifts', 2).click();
   await button(pane, 'Find cover').first().click();
   await expect(page.getByRole('checkbox', { name: /Grace Tan.*Rested/ })).toBeChecked();
-  await shot(page, 'dashboard-cover');
   await button(page, /^Ask \d+ (person|people) for cover/).click();
   await expect
     .poll(async () => (await unscheduled.call('GET /shifts/covers')).items)

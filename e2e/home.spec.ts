@@ -61,6 +61,6 @@ test('Home shows the day and follows what waits, without a reload', async ({
     conversationId: chat.id,
     text: 'Hi',
   });
-  await expect(button(page, 'Unread chats: 1')).toBeVisible();
+  await expect(button(page, 'Unread: 1, in chats')).toBeVisible();
   await shot(page, 'home-manager');
 });

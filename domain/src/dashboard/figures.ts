@@ -44,6 +44,7 @@ export function percentOf(part: number, whole: number): number | null {
 }
 
 const ARRIVAL_STEPS = [15, 30];
+const FEWEST_ARRIVAL_STEPS = 8;
 const MOST_ARRIVAL_STEPS = 24;
 
 /** First check-ins in equal steps from the earliest to the latest: finer while they are close. */
@@ -58,7 +59,8 @@ export function countArrivals(marks: readonly Mark[], dayStart: Instant) {
   const step = ARRIVAL_STEPS.find((one) => latest - earliest < one * MOST_ARRIVAL_STEPS) ?? 60;
 
   const first = Math.floor(earliest / step);
-  const steps = Array.from({ length: Math.floor(latest / step) - first + 1 }, (_, index) => {
+  const length = Math.max(Math.floor(latest / step) - first + 1, FEWEST_ARRIVAL_STEPS);
+  const steps = Array.from({ length }, (_, index) => {
     const from = dayStart + (first + index) * step * MINUTE;
     return { from, to: from + step * MINUTE, onTime: 0, late: 0 };
   });

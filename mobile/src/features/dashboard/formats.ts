@@ -4,4 +4,4 @@ export const formatPercent = (percent: number | null) => (percent === null ? '�
 
 /** Facts on one line, leaving out those that are missing. */
 export const inLine = (...facts: (string | false | null | undefined)[]) =>
-  facts.filter(Boolean).join(' · ');
+  [...new Set(facts.filter(Boolean))].join(' · ');

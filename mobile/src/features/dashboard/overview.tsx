@@ -17,6 +17,10 @@ const TWO_COLUMNS_FROM = 740;
 /** The sections in order of urgency: one below another, or in pairs where there is room. */
 export function Overview(props: SectionProps) {
   const [paired, setPaired] = useState(false);
+  // Until the day's first shift begins, the night is the news.
+  const { present, absent } = props.figures.attendance;
+  const beforeDawn = present + absent === 0;
+  const lastNight = <LastNight {...props} />;
   const pair = (first: ReactNode, second: ReactNode) => (
     <XStack flexDirection={paired ? 'row' : 'column'} columnGap="$md" rowGap="$sm">
       <YStack flex={paired ? 1 : undefined} gap="$sm">
@@ -33,14 +37,10 @@ export function Overview(props: SectionProps) {
       style={{ gap: space.sm }}
       onLayout={({ nativeEvent }) => setPaired(nativeEvent.layout.width >= TWO_COLUMNS_FROM)}
     >
-      {pair(<Attendance {...props} />, <Attention {...props} />)}
+      {pair(<><Attendance {...props} />{beforeDawn && lastNight}</>, <Attention {...props} />)}
       {pair(
-        <>
-          <Arrivals {...props} />
-          <LastNight {...props} />
-          <Tasks {...props} />
-        </>,
-        <Comparison {...props} />,
+        <><Arrivals {...props} /><Tasks {...props} /></>,
+        <>{!beforeDawn && lastNight}<Comparison {...props} /></>,
       )}
       <Trends filter={props.view.filter} paired={paired} />
     </View>

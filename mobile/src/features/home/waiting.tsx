@@ -27,7 +27,7 @@ export function Waiting({ home: { tasks, documentsToSign, requestsToDecide } }: 
         />
         <StatTile
           label={t('home.unread')}
-          value={unread}
+          value={unread} detail={t('home.inChats')}
           onPress={() => router.navigate('/chat')}
         />
         <StatTile

@@ -22,7 +22,7 @@ export const dashboard = {
     present: 'Present',
     late: 'Late',
     absent: 'Absent',
-    notDue: 'Not due yet',
+    notDue: 'Not due',
     onLeave: 'On leave',
     off: 'Off',
   },
@@ -42,6 +42,7 @@ export const dashboard = {
   nobodyExpected:
     'Nobody has a shift on this day. People count as late or absent once HR has given them working hours.',
   lastNight: 'Last night',
+  night: { present: 'Worked', late: 'Came late', absent: 'Missed' },
   lastNightFigure: '{{figure}} last night',
   searchPeople: 'Search by name',
   arrivedAt: 'In at {{time}}',
@@ -58,7 +59,7 @@ export const dashboard = {
   noSlots: 'No shifts published',
   short: 'Short-staffed shifts',
   requests: 'Requests for HR',
-  exceptions: 'Attendance exceptions',
+  exceptions: 'Records to check',
 
   tasks: 'Tasks',
   taskUnit_one: 'task',
@@ -94,6 +95,7 @@ export const dashboard = {
   sites: 'Sites',
   departments: 'Departments',
   turnout: '{{present}} present · {{late}} late · {{absent}} absent',
+  notDueCount: '{{notDue}} not due yet',
   turnoutNote: 'The share who came, of those whose shift has begun. The lowest is first.',
   showAllOf: 'Show all {{total}}',
   nothingToCompare: 'There is nothing to compare until somebody is expected or checks in.',

@@ -1,12 +1,12 @@
 import { sumBy } from 'es-toolkit';
 import { Rect } from 'react-native-svg';
 
-import { useColors } from '@/ui/theme/use-colors';
 
 import { formatCount } from '../formats';
 import { Chart } from './chart';
 import { middleOf, type Scales } from './plot';
 import type { ChartProps } from './series';
+import { useChartColors } from './use-chart-colors';
 
 const WIDEST_COLUMN = 32;
 
@@ -15,7 +15,7 @@ const total = (values: (number | null)[]) => sumBy(values, (value) => value ?? 0
 /** Counts, with each point's series stacked in one column. */
 export function ColumnChart(props: ChartProps) {
   const { series, points } = props;
-  const colors = useColors();
+  const colors = useChartColors();
 
   function drawColumns({ x, y }: Scales) {
     const width = Math.min(x.bandwidth() * 0.7, WIDEST_COLUMN);

@@ -1,12 +1,12 @@
 import { line } from 'd3-shape';
 import { Circle, G, Path } from 'react-native-svg';
 
-import { useColors } from '@/ui/theme/use-colors';
 
 import { formatPercent } from '../formats';
 import { Chart } from './chart';
 import { middleOf, type Scales } from './plot';
 import type { ChartProps } from './series';
+import { useChartColors } from './use-chart-colors';
 
 /** Keeps a small rate from filling the chart, which would make it look alarming. */
 const LOWEST_CEILING = 20;
@@ -14,7 +14,7 @@ const LOWEST_CEILING = 20;
 /** Percentages as lines. A point with nothing to measure has no dot. */
 export function RateChart(props: ChartProps) {
   const { series, points } = props;
-  const colors = useColors();
+  const colors = useChartColors();
 
   const drawLines = ({ x, y }: Scales) =>
     series.map(({ label, color }, level) => {

@@ -5,10 +5,10 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { YStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { BAR_TEXT_SCALE } from '@/ui/theme/metrics';
-import { useColors } from '@/ui/theme/use-colors';
 
 import { formatCount } from '../formats';
 import type { Share } from './series';
+import { useChartColors } from './use-chart-colors';
 
 const RADIUS = 60;
 const THICKNESS = 16;
@@ -20,7 +20,7 @@ const toSlices = pie<Share>()
 
 /** Parts of a whole around their total. Their figures stand in the legend beside it. */
 export function RingChart({ shares, unit }: { shares: Share[]; unit: string }) {
-  const colors = useColors();
+  const colors = useChartColors();
   const size = 2 * RADIUS;
   const total = sumBy(shares, ({ value }) => value);
   const ring = { innerRadius: RADIUS - THICKNESS, outerRadius: RADIUS };

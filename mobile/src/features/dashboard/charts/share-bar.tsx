@@ -2,15 +2,15 @@ import { sumBy } from 'es-toolkit';
 import Svg, { Rect } from 'react-native-svg';
 
 import { YStack } from '@/ui/stack';
-import { useColors } from '@/ui/theme/use-colors';
 
 import type { Share } from './series';
+import { useChartColors } from './use-chart-colors';
 
 const HEIGHT = 8;
 
 /** Parts of a whole, side by side. Its figures stand in the text beside it. */
 export function ShareBar({ shares }: { shares: Share[] }) {
-  const colors = useColors();
+  const colors = useChartColors();
   const total = (some: Share[]) => sumBy(some, ({ value }) => value);
   const whole = Math.max(total(shares), 1);
 

@@ -63,7 +63,7 @@ export function LastNight({ figures, view }: SectionProps) {
             key={figure}
             {...tileOf(figure, lastNight[figure])}
             {...opening(view, `night-${figure}`)}
-            label={t('dashboard.lastNightFigure', { figure: t(`dashboard.people.${figure}`) })}
+            label={t(`dashboard.night.${figure}`)}
           />
         ))}
       </StatGrid>

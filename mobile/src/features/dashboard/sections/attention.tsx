@@ -24,7 +24,7 @@ export function Attention({ figures, view }: SectionProps) {
 
   return (
     <Group title={t('dashboard.attention')} footer={notes.filter(Boolean).join(' ')}>
-      <StatGrid>
+      <StatGrid minTileWidth={170}>
         <StatTile
           label={t('dashboard.overdue')}
           {...counted(tasks.overdue, 'danger')}
