@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { person } from '../staff/contract';
 import { date, id, instant, listOf, pageQuery, text, type RouteTable } from '../wire';
+import { MAX_DECISIONS, NOTE_LENGTH } from './limits';
 
 /** A waiting request, worded by its own feature so that the inbox can show any kind. */
 export const approvalRequest = z.object({
@@ -26,9 +27,6 @@ export const approvalRequest = z.object({
   path: z.string().nullable(),
 });
 export type ApprovalRequest = z.infer<typeof approvalRequest>;
-
-export const NOTE_LENGTH = 500;
-export const MAX_DECISIONS = 200;
 
 const note = text(NOTE_LENGTH).optional();
 

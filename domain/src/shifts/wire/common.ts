@@ -20,7 +20,11 @@ export type ShiftView = z.infer<typeof shiftView>;
 export const obstacle = z.object({ code: z.string(), message: z.string() });
 
 export const REASON_LENGTH = 500;
-export const reason = requiredText(REASON_LENGTH);
+
+export const removalFields = z.object({
+  reason: requiredText(REASON_LENGTH),
+  replacementId: id.nullish(),
+});
 
 const capacityMessage = 'Use a whole number from 1 to 10,000';
 export const capacity = z.int(capacityMessage).min(1, capacityMessage).max(10_000, capacityMessage);

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { person } from '../../staff/contract';
 import { date, id, instant, listOf, pageQuery, type RouteTable } from '../../wire';
 import { leaveParts } from '../leave';
-import { bulkOutcome, reason, shiftView, spanOfAtMost } from './common';
+import { bulkOutcome, removalFields, shiftView, spanOfAtMost } from './common';
 
 export const myDay = z.object({
   date,
@@ -82,7 +82,7 @@ export const rosterRoutes = {
   'POST /shifts/roster/remove': {
     summary: "Take a person off one of their pattern's shifts, and perhaps put another on it",
     access: 'leadTeam',
-    body: z.object({ userId: id, date, startsAt: instant, reason, replacementId: id.optional() }),
+    body: removalFields.extend({ userId: id, date, startsAt: instant }),
   },
   'POST /shifts/roster/restore': {
     summary: "Put a person back on their pattern's shift",

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { person } from '../../staff/contract';
-import { date, id, instant, listOf, pageQuery, text, type RouteTable } from '../../wire';
+import { date, id, instant, listOf, pageQuery, queryFlag, text, type RouteTable } from '../../wire';
 import { registrationStatuses } from '../booking';
 import {
   bulkOutcome,
   capacity,
   obstacle,
-  reason,
   REASON_LENGTH,
+  removalFields,
   shiftView,
   spanOfAtMost,
 } from './common';
@@ -65,13 +65,21 @@ export const publishFields = z
   })
   .superRefine(spanOfAtMost(93));
 
+export const capacityFields = z.object({ capacity });
+
 const optionalReason = z.object({ reason: text(REASON_LENGTH).optional() }).nullish();
 
 export const slotRoutes = {
   'GET /shifts/slots': {
     summary: 'List slots by their start. Without dates, those of the week of `from` or of today',
     query: pageQuery
-      .extend({ from: date.optional(), to: date.optional(), siteId: id.optional() })
+      .extend({
+        from: date.optional(),
+        to: date.optional(),
+        siteId: id.optional(),
+        /** Only slots with a place left. */
+        withGaps: queryFlag.optional(),
+      })
       .superRefine(spanOfAtMost(93)),
     reply: listOf(calendarSlot),
   },
@@ -91,7 +99,7 @@ export const slotRoutes = {
   'PATCH /shifts/slots/:id': {
     summary: "Change a slot's capacity",
     access: 'administer',
-    body: z.object({ capacity }),
+    body: capacityFields,
     reply: shiftSlot,
   },
   'DELETE /shifts/slots/:id': {
@@ -123,7 +131,7 @@ export const slotRoutes = {
   'POST /shifts/registrations/:id/remove': {
     summary: 'Take a person off a slot, and perhaps put another in their place',
     access: 'leadTeam',
-    body: z.object({ reason, replacementId: id.optional() }),
+    body: removalFields,
     reply: shiftRegistration,
   },
 } satisfies RouteTable;

@@ -4,7 +4,7 @@ import { can } from '@allone/domain/permissions';
 import { sumBy } from 'es-toolkit';
 import { mayDecideFor, peopleByIds, teamOf } from '#modules/staff/index';
 import { fetchPage, wholeList } from '#platform/database/index';
-import type { Input, Reading, Scope } from '#platform/features/index';
+import type { Input, Reading } from '#platform/features/index';
 import { requestKinds } from './kinds';
 import { ANY_ADMIN } from './requests';
 
@@ -91,14 +91,4 @@ export async function countByKind(context: Reading, reach: 'mine' | 'all') {
 export async function countWaiting(context: Reading) {
   if (!can(context.actor, 'leadTeam')) return 0;
   return sumBy((await countByKind(context, 'mine')).items, ({ count }) => count);
-}
-
-/** How many requests are HR's, because nobody above their person has a manager's rights. */
-export async function countWaitingForHr({ db }: Pick<Scope, 'db'>) {
-  const { count } = await db
-    .selectFrom('approvalRequests')
-    .select(({ fn }) => fn.countAll<number>().as('count'))
-    .where('approver', '=', ANY_ADMIN)
-    .executeTakeFirstOrThrow();
-  return count;
 }

@@ -6,9 +6,9 @@ import { countByKind, listRequests } from './inbox';
 import { requestSubjects, rerouteRequests } from './requests';
 
 export { decideRequest, requireDecider } from './decide';
-export { countWaiting, countWaitingForHr } from './inbox';
+export { countWaiting } from './inbox';
 export { requestKinds, type Decision, type RequestKind, type RequestSummary } from './kinds';
-export { closeRequests, openRequest } from './requests';
+export { ANY_ADMIN, closeRequests, openRequest } from './requests';
 
 export const approvalsFeature: Feature = {
   routes: {

@@ -53,7 +53,8 @@ export async function listSlots(context: Reading, { query }: Input<'GET /shifts/
   const { from = week.from, to = week.to, siteId } = query;
   const slots = publishedSlots(db)
     .where((eb) => eb.between('shiftSlots.date', from, to))
-    .$if(siteId !== undefined, (all) => all.where('siteId', '=', siteId!));
+    .$if(siteId !== undefined, (all) => all.where('siteId', '=', siteId!))
+    .$if(query.withGaps === true, (all) => all.whereRef('approvedCount', '<', 'capacity'));
   const { rows, nextCursor } = await fetchPage(slots, query, {
     by: [
       ['shiftSlots.date', 'string'],
