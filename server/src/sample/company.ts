@@ -30,7 +30,7 @@ export async function createSampleCompany(services: Services, password: string) 
 
   await services.unattended(company).write(async (change) => {
     await change.db.updateTable('companies').set({ browserCheckIn: true }).execute();
-    await addPeople(change, admin.id);
+    await addPeople({ ...change, actorId: admin.id }, admin.id);
     const users = await change.db.selectFrom('users').select('id').execute();
     await saveCredentials(
       change.db,

@@ -12,6 +12,7 @@ import { Text } from '@/ui/text';
 import { describeAction, describeValues } from './wording';
 
 const VALUES_IN_ROW = 3;
+const LONGEST_BESIDE_LABEL = 20;
 
 function useWording(entry: AuditEntry) {
   const { dateTime } = useCompanyTime();
@@ -70,7 +71,11 @@ export function EntrySheet({ entry, onClose, onShowAll }: EntrySheetProps) {
       </Group>
       <Group>
         {values.map(({ label, text }) => (
-          <Row key={label} title={label} value={text} />
+          <Row
+            key={label}
+            title={label}
+            {...(text.length > LONGEST_BESIDE_LABEL ? { subtitle: text } : { value: text })}
+          />
         ))}
       </Group>
     </Sheet>

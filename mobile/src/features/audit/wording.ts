@@ -11,7 +11,7 @@ const ID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const DATE = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 const INSTANT = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
 /** Fields that hold one of a few names from the code, where others hold what somebody typed. */
-const CHOICE = /(role|status|kind|type|audience|area|decision)$/i;
+const CHOICE = /(role|status|kind|type|audience|area|decision|flags)$/i;
 
 function inWords(name: string): string {
   const defaultValue = upperFirst(lowerCase(name.replace(/Id(s?)$/, '$1')));

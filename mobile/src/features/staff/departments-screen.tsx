@@ -20,6 +20,7 @@ import { Sheet } from '@/ui/overlay/sheet';
 import { toast } from '@/ui/overlay/toast';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
+import { YStack } from '@/ui/stack';
 
 import { useDepartments } from './use-departments';
 import { useHeadcounts } from './use-headcounts';
@@ -96,7 +97,9 @@ function EditSheet({ department, onClose }: { department?: Department; onClose: 
           autoFocus={!department}
         />
       </Group>
-      {department && <MembersOrRemoval department={department} onDone={onClose} />}
+      <YStack paddingBottom="$lg">
+        {department && <MembersOrRemoval department={department} onDone={onClose} />}
+      </YStack>
     </Sheet>
   );
 }

@@ -31,6 +31,7 @@ export const audit = {
     wifiNames: 'Wi-Fi names',
     timezone: 'Time zone',
     browserCheckIn: 'Check in from a browser',
+    gps_disagrees: 'GPS disagrees',
     slips: 'Sign-in slips',
   },
 } as const;
