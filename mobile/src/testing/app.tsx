@@ -14,12 +14,12 @@ import { startServer } from './server';
 configure({ asyncUtilTimeout: 60_000 });
 
 /** Gives each test of the file a real server, and leaves the phone signed out afterwards. */
-export function withServer() {
+export function withServer(options) {
   const server = {};
   beforeEach(async () => {
     // Replies and events come from a real server whenever they like, outside any act().
     globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-    Object.assign(server, await startServer());
+    Object.assign(server, await startServer(options));
     await startPlatform();
     await chooseServer(server.url);
   });

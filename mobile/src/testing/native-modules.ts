@@ -85,3 +85,24 @@ jest.mock('@react-native-community/netinfo', () => {
     },
   };
 });
+
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('react-native-signature-canvas', () => ({ __esModule: true, default: 'SignaturePad' }));
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { DEFAULT: 5, HIGH: 6 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  setNotificationHandler() {},
+  setNotificationChannelAsync: async () => null,
+  getPermissionsAsync: async () => ({ status: 'granted', granted: true }),
+  requestPermissionsAsync: async () => ({ status: 'granted', granted: true }),
+  scheduleNotificationAsync: jest.fn(async ({ identifier }) => identifier),
+  getAllScheduledNotificationsAsync: async () => [],
+  cancelScheduledNotificationAsync: async () => {},
+  cancelAllScheduledNotificationsAsync: async () => {},
+  dismissNotificationAsync: async () => {},
+  dismissAllNotificationsAsync: async () => {},
+  getLastNotificationResponse: () => null,
+  clearLastNotificationResponse() {},
+  addNotificationResponseReceivedListener: () => ({ remove() {} }),
+}));

@@ -5,8 +5,8 @@ import { join } from 'node:path';
 const program = join(__dirname, '../../../server/src/testing/remote-control.ts');
 
 /** The real server with one company. Its commands are those of `remote-control.ts`. */
-export async function startServer() {
-  const child = fork(program, { execArgv: ['--import', 'tsx'] });
+export async function startServer({ sample = false } = {}) {
+  const child = fork(program, sample ? ['--sample'] : [], { execArgv: ['--import', 'tsx'] });
   const waiting = new Map();
   child.on('message', ({ number, result, error }) => waiting.get(number)(result, error));
 

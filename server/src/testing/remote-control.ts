@@ -1,17 +1,21 @@
 import type { RouteName, Sent } from '@allone/domain/contract';
 import type { TestRequest } from './api-client';
 import { addOffice } from './places';
+import { prepareTour } from './sample-tour';
 import { startTestServer } from './test-server';
 
 // A test server in a process of its own, for the phone's tests: Jest cannot load the server.
 
 const server = await startTestServer();
+// The sample company is made only in an empty store, so it comes first.
+const tour = process.argv.includes('--sample') ? await prepareTour(server) : null;
 const company = await server.createCompany();
 const people = new Map([[company.hr.id, company.hr]]);
 
 const commands = {
   describe: () => ({
     url: server.url,
+    tour,
     hr: { id: company.hr.id, credentials: company.hr.credentials },
   }),
   setClock: (time: string) => server.clock.set(time),
