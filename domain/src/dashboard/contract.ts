@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { person } from '../staff/contract';
-import { taskStatuses } from '../tasks/status';
+import { taskStatuses } from '../tasks';
 import {
   date,
   id,

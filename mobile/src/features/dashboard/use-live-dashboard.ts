@@ -40,12 +40,13 @@ export function useLiveDashboard(filter: DashboardFilter) {
     };
   }, [connected, focused, siteId, departmentId, date]);
 
-  useServerEvent('dashboard:update', async (figures) => {
+  useServerEvent('dashboard:update', (figures) => {
     if (!focused || keyOf(figures.filter) !== keyOf(filter)) return;
     // A reply that is still on its way may be older than this push.
-    await queryClient.cancelQueries({ queryKey: ['/dashboard'] });
-    setCached('GET /dashboard', { query: filter }, figures);
-    setPushedKey(keyOf(filter));
+    void queryClient.cancelQueries({ queryKey: ['/dashboard'] }).then(() => {
+      setCached('GET /dashboard', { query: filter }, figures);
+      setPushedKey(keyOf(filter));
+    });
   });
 
   return { query, live: connected && pushedKey === keyOf(filter) };
