@@ -1,4 +1,6 @@
 import { HOUR, MINUTE } from '@allone/domain/calendar';
+import { at, dayOf, punchClock } from '../server/src/testing/attendance';
+import { givePattern } from '../server/src/testing/shifts';
 import { addOffice, expect, fixAt, moveTo, shot, submitSignInForm, test } from './support';
 
 test.beforeEach(async ({ company }) => {
@@ -34,8 +36,9 @@ test('a first day at work, seen live by leadership', async ({
   await expect(page.getByText('You are at Head office')).toBeVisible();
   await shot(page, 'check-in');
   await page.getByRole('button', { name: 'Check in' }).click();
-  await expect(page.getByText('Checked in at 08:00, Head office')).toBeVisible();
+  await expect(page.getByText('Checked in at 08:00 by GPS')).toBeVisible();
   await expect(page.getByText('Since 08:00 at Head office')).toBeVisible();
+  await expect(page.getByText(/^0:00:\d\d$/)).toBeVisible();
   await expect(director.getByLabel(/^Present: 1,/)).toBeVisible();
   await shot(page, 'home');
   await shot(director, 'dashboard');
@@ -45,11 +48,11 @@ test('a first day at work, seen live by leadership', async ({
   await page.getByRole('button', { name: 'Check out' }).click();
   await expect(page.getByText('You are at Head office')).toBeVisible();
   await page.getByRole('button', { name: 'Check out' }).click();
-  await expect(page.getByText('Checked out at 17:05')).toBeVisible();
+  await expect(page.getByText('Checked out at 17:05 by GPS')).toBeVisible();
 
   await page.getByRole('button', { name: 'Attendance history' }).click();
-  await expect(page.getByText('08:00 – 17:05 · Head office')).toBeVisible();
-  await expect(page.getByLabel('Hours worked: 9 h 5 min')).toBeVisible();
+  await expect(page.getByText('08:00 – 17:05')).toBeVisible();
+  await expect(page.getByLabel('Hours worked: 9:05')).toBeVisible();
   await shot(page, 'history');
 });
 
@@ -84,9 +87,15 @@ test('a browser is sent to the phone app where the company says so', async ({
   await expect(page.getByText('Use the phone app')).toBeVisible();
 });
 
-test('a check-in fails offline and is never queued', async ({ company, signIn }) => {
+test('a check-in with no signal is never queued, and fills in a correction', async ({
+  server,
+  company,
+  signIn,
+}) => {
   const person = await company.hire();
-  const page = await signIn(person, { path: '/check-in', position: fixAt(20) });
+  await givePattern(company, person);
+  const page = await signIn(person, { position: fixAt(20) });
+  await page.getByRole('button', { name: 'Check in' }).click();
   await expect(page.getByText('You are at Head office')).toBeVisible();
 
   await page.context().setOffline(true);
@@ -94,10 +103,38 @@ test('a check-in fails offline and is never queued', async ({ company, signIn })
   await expect(page.getByRole('alert')).toContainText('You are not checked in');
   await shot(page, 'check-in-offline');
 
-  const caughtUp = page.waitForResponse('**/api/attendance/status');
+  server.clock.advance(20 * MINUTE);
   await page.context().setOffline(false);
-  await caughtUp;
+  await page.getByRole('button', { name: 'Request correction' }).click();
+  await expect(page.getByLabel('In at')).toHaveValue('08:00');
   expect((await person.call('GET /attendance/status')).records).toEqual([]);
+  await shot(page, 'correction-unverified');
+  await page.getByRole('button', { name: 'Send for approval' }).click();
+  await expect(page.getByText('Sent for approval')).toBeVisible();
+
+  const [request] = (await company.hr.call('GET /approvals')).items;
+  await company.hr.call('POST /approvals/:id/approve', { params: request });
+  expect((await dayOf(person, 12)).records).toMatchObject([{ late: false, flags: ['unverified'] }]);
+});
+
+test('before the next night, Check in comes first and Check out stays', async ({
+  server,
+  company,
+  signIn,
+}) => {
+  const person = await company.hire();
+  await givePattern(company, person, '22:00-06:00');
+  await punchClock(server.clock).checkIn(person, '12 21:55');
+  server.clock.set(at('13 21:55'));
+  const page = await signIn(person, { position: fixAt(20) });
+  await expect(page.getByRole('button', { name: 'Check out' })).toBeVisible();
+  await shot(page, 'home-replaceable');
+
+  await page.getByRole('button', { name: 'Check in' }).click();
+  await expect(page.getByText(/closes that record as "Missing check-out"/)).toBeVisible();
+  await page.getByRole('button', { name: 'Check in' }).click();
+  await expect(page.getByText('Since 21:55 at Head office')).toBeVisible();
+  expect((await dayOf(person, 12)).records[0].flags).toEqual(['missing_check_out']);
 });
 
 test('a retry after a lost reply is the same check-in', async ({ company, openApp }) => {
@@ -118,6 +155,6 @@ test('a retry after a lost reply is the same check-in', async ({ company, openAp
   await expect(page.getByText('30 m', { exact: true })).toBeVisible();
   await page.getByRole('button', { name: 'Retry' }).click();
 
-  await expect(page.getByText('Checked in at 08:00, Head office')).toBeVisible();
+  await expect(page.getByText('Checked in at 08:00 by GPS')).toBeVisible();
   expect((await person.call('GET /attendance/status')).records).toHaveLength(1);
 });

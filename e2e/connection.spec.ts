@@ -31,7 +31,7 @@ test.describe('with the service worker', () => {
 test('a slow call times out and offers a retry', async ({ company, signIn }) => {
   const page = await signIn(company.hr);
   await expect(page.getByText('Not checked in')).toBeVisible();
-  await page.route('**/api/attendance/records*', () => undefined);
+  await page.route('**/api/attendance/month*', () => undefined);
 
   await page.getByRole('button', { name: 'Attendance history' }).click();
   await expect(page.getByText('The server took too long')).toBeVisible({ timeout: 45 * SECOND });

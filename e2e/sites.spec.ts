@@ -24,12 +24,26 @@ test('HR makes a site from their position, moves it and removes it', async ({
   await page.getByRole('button', { name: 'Add a network by name' }).click();
   await page.getByLabel('Network name', { exact: true }).fill('Dock-2G');
   await page.getByRole('button', { name: 'Add', exact: true }).click();
+  await page.getByRole('button', { name: /^Add my current address/ }).click();
+  await page.getByRole('button', { name: 'Add an access point by BSSID' }).click();
+  await page.getByLabel('BSSID', { exact: true }).fill('3C-84-6A-0B-1F-E2');
+  await page.getByRole('button', { name: 'Add', exact: true }).click();
+  await page.getByRole('switch', { name: /^Require this evidence/ }).click();
   await shot(page, 'site');
   await page.getByRole('button', { name: 'Save' }).click();
 
   const row = page.getByRole('button', { name: /^Warehouse/ });
   await expect(row).toContainText('150 m radius · 1 Wi-Fi network');
-  expect(await savedSites()).toMatchObject([{ ...OFFICE, radiusM: 150, wifiNames: ['Dock-2G'] }]);
+  expect(await savedSites()).toMatchObject([
+    {
+      ...OFFICE,
+      radiusM: 150,
+      wifiNames: ['Dock-2G'],
+      accessPoints: ['3c:84:6a:0b:1f:e2'],
+      addressRanges: ['127.0.0.1'],
+      requireNetwork: true,
+    },
+  ]);
 
   await row.click();
   await page.getByRole('img', { name: /^Map/ }).click({ position: { x: 60, y: 40 } });

@@ -17,15 +17,11 @@ import { Text } from '@/ui/text';
 import { MissedNotice } from './punch/missed-notice';
 import { useOpenRecord } from './punch/use-open-record';
 
-export function CheckInCard({ status: given }: { status?: AttendanceStatus }) {
+export function CheckInCard({ status: given }: { status: AttendanceStatus }) {
   // The check-in screen shares these two, so it opens ready and its punch shows here at once.
   useApiQuery('GET /sites');
-  useEffect(() => given && setCached('GET /attendance/status', {}, given), [given]);
-  const status = useApiQuery('GET /attendance/status', {}, { enabled: !given }).data ?? given;
-  return status && <Card status={status} />;
-}
-
-function Card({ status }: { status: AttendanceStatus }) {
+  useEffect(() => setCached('GET /attendance/status', {}, given), [given]);
+  const status = useApiQuery('GET /attendance/status', {}, { enabled: false }).data ?? given;
   const { record, mayCheckIn } = useOpenRecord(status);
 
   return (

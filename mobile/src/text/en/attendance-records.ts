@@ -96,7 +96,7 @@ export const attendanceRecords = {
     withdrawQuestion: 'Withdraw this request?',
   },
   rules: {
-    attended: 'On time: in no more than 5 minutes after {{start}}.',
+    attended: 'On time: checked in within 5 minutes of {{start}}, or before.',
     absent: 'Absent: no check-in, and {{start}} is more than 5 minutes past.',
     not_due: 'Not due yet. A check-in counts for it from 2 hours before {{start}}.',
     late: 'Late by {{duration}}: the first check-in was more than 5 minutes after {{start}}.',

@@ -80,7 +80,7 @@ function Totals({ totals }: Pick<AttendanceMonth, 'totals'>) {
           label={t('attendance.figures.timesLate')}
           value={timesLate}
           tone={timesLate > 0 ? 'warning' : undefined}
-          detail={t('attendance.timesEarly', { count: timesEarly })}
+          detail={timesEarly > 0 ? t('attendance.timesEarly', { count: timesEarly }) : undefined}
         />
       </StatGrid>
     </Group>

@@ -19,22 +19,24 @@ const RETRIES_WITHIN = 2 * HOUR;
 /** A check-in this close to the attempt leaves nothing worth correcting. */
 const CLOSE_ENOUGH = MINUTE;
 
-const store = createAccountStore<{ missed: MissedPunch | null }>('missed-punch', { missed: null });
+const useStore = createAccountStore<{ missed: MissedPunch | null }>('missed-punch', {
+  missed: null,
+});
 
 export function rememberMissed(attempt: MissedPunch) {
-  const { missed } = store.getState();
+  const { missed } = useStore.getState();
   const isRetry =
     missed?.direction === attempt.direction && attempt.at - missed.at < RETRIES_WITHIN;
-  if (!isRetry) store.setState({ missed: attempt });
+  if (!isRetry) useStore.setState({ missed: attempt });
 }
 
 export function forgetMissed() {
-  store.setState({ missed: null });
+  useStore.setState({ missed: null });
 }
 
 /** Forgets the attempt once the server shows that it arrived after all, or was made good. */
 export function reconcileMissed(records: AttendanceStatus['records']) {
-  const { missed } = store.getState();
+  const { missed } = useStore.getState();
   const madeGood = records.some(({ id, checkInAt, checkOutAt }) =>
     missed?.direction === 'in'
       ? Math.abs(Date.parse(checkInAt) - missed.at) <= CLOSE_ENOUGH
@@ -44,7 +46,7 @@ export function reconcileMissed(records: AttendanceStatus['records']) {
 }
 
 export function useMissedPunch(): MissedPunch | null {
-  const missed = store((state) => state.missed);
+  const missed = useStore((state) => state.missed);
   const now = useNow();
   return missed && now - missed.at < KEPT_FOR ? missed : null;
 }
