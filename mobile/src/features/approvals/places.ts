@@ -1,5 +1,25 @@
+import Inbox from 'lucide-react-native/icons/inbox';
+
 import type { Place } from '@/features/shell';
+import { useApiQuery } from '@/platform/query';
+import { useCan } from '@/platform/session';
+import { t } from '@/text';
 
 export function useApprovalPlaces(): Place[] {
-  return [];
+  const counts = useApiQuery(
+    'GET /approvals/counts',
+    { query: { reach: 'mine' } },
+    { enabled: useCan('leadTeam') },
+  );
+  return [
+    {
+      section: 'work',
+      href: '/approvals',
+      label: t('approvals.title'),
+      icon: Inbox,
+      ability: 'leadTeam',
+      inRail: true,
+      badge: counts.data?.items.reduce((sum, { count }) => sum + count, 0),
+    },
+  ];
 }

@@ -1,2 +1,3 @@
-export { useShiftPlaces } from './places';
 export { useShiftBackground } from './background';
+export { useShiftPlaces } from './places';
+export { TodayShiftRow } from './today-shift-row';

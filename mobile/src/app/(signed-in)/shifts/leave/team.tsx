@@ -1,0 +1,1 @@
+export { TeamLeaveScreen as default } from '@/features/shifts/team-leave-screen';

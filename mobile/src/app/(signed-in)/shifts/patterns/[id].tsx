@@ -1,0 +1,1 @@
+export { PatternScreen as default } from '@/features/shifts/pattern-screen';

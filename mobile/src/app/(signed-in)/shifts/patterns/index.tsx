@@ -1,0 +1,1 @@
+export { PatternsScreen as default } from '@/features/shifts/patterns-screen';

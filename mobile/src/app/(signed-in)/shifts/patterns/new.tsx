@@ -1,0 +1,1 @@
+export { NewPatternScreen as default } from '@/features/shifts/new-pattern-screen';

@@ -1,0 +1,1 @@
+export { SlotScreen as default } from '@/features/shifts/slot-screen';

@@ -1,0 +1,63 @@
+import type { ShiftTemplate } from '@allone/domain/shifts';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+
+import { useApiQuery } from '@/platform/query';
+import { t } from '@/text';
+import { Group } from '@/ui/group';
+import { NoticeBar } from '@/ui/notice-bar';
+import { Row } from '@/ui/row';
+
+import { dotted } from '../wording';
+
+/** The templates by their start, each with its times and site in words. */
+export function useTemplates() {
+  const query = useApiQuery('GET /shifts/templates');
+  const sites = useApiQuery('GET /sites').data?.items;
+  const templates = [...(query.data?.items ?? [])].sort((first, second) =>
+    first.startTime.localeCompare(second.startTime),
+  );
+  const describe = ({ startTime, endTime, siteId }: ShiftTemplate) =>
+    dotted(`${startTime}–${endTime}`, sites?.find(({ id }) => id === siteId)?.name);
+  const nameOf = (id: string | null) => templates.find((template) => template.id === id)?.name;
+  return { query, templates, sites, describe, nameOf };
+}
+
+interface TemplateChecklistProps {
+  value: string[];
+  /** Gets the ids in the order of the day. */
+  onChange: (ids: string[]) => void;
+  help?: string;
+  error?: string;
+}
+
+export function TemplateChecklist({ value, onChange, help, error }: TemplateChecklistProps) {
+  const { templates, describe } = useTemplates();
+  const toggle = (pressed: string) =>
+    onChange(templates.map(({ id }) => id).filter((id) => value.includes(id) !== (id === pressed)));
+
+  return (
+    <>
+      <Group title={t('shifts.publish.shifts')} footer={help}>
+        {templates.map((template) => (
+          <Row
+            key={template.id}
+            title={template.name}
+            subtitle={describe(template)}
+            checked={value.includes(template.id)}
+            onPress={() => toggle(template.id)}
+          />
+        ))}
+        {templates.length === 0 && (
+          <Row
+            icon={Plus}
+            tone="brand"
+            title={t('shifts.templates.add')}
+            onPress={() => router.push('/shifts/templates')}
+          />
+        )}
+      </Group>
+      {error ? <NoticeBar tone="danger" message={error} /> : null}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { t } from '@/text';
+import { Pressable } from '@/ui/pressable';
+import { XStack, YStack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+
+import { useTemplates } from '../parts/template-checklist';
+
+interface DayGridProps {
+  days: { label: string; templateId: string | null }[];
+  onPress?: (index: number) => void;
+}
+
+/** Days in rows of seven, each with its shift's hours. */
+export function DayGrid({ days, onPress }: DayGridProps) {
+  const { templates } = useTemplates();
+  return (
+    <XStack flexWrap="wrap" padding="$sm" backgroundColor="$surface">
+      {days.map(({ label, templateId }, index) => {
+        const template = templates.find(({ id }) => id === templateId);
+        const name = `${label}: ${template?.name ?? t('shifts.dayOff')}`;
+        const look = {
+          minHeight: 60,
+          alignItems: 'center',
+          paddingVertical: '$xs',
+          borderRadius: '$sm',
+          backgroundColor: template ? '$brandSoft' : '$fill',
+        } as const;
+        const content = (
+          <>
+            <Text variant="caption" tone="secondary" numberOfLines={1}>
+              {label}
+            </Text>
+            <Text variant="caption" weight="medium" textAlign="center">
+              {template ? `${template.startTime}\n${template.endTime}` : t('shifts.patterns.off')}
+            </Text>
+          </>
+        );
+        return (
+          <YStack key={index} width="14.28%" padding={1}>
+            {onPress ? (
+              <Pressable {...look} label={name} onPress={() => onPress(index)}>
+                {content}
+              </Pressable>
+            ) : (
+              <YStack {...look}>{content}</YStack>
+            )}
+          </YStack>
+        );
+      })}
+    </XStack>
+  );
+}

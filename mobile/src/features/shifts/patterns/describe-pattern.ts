@@ -1,0 +1,15 @@
+import type { ShiftPattern } from '@allone/domain/shifts';
+
+import { t } from '@/text';
+
+import { dotted } from '../wording';
+
+export function describePattern({ days, crews, crewSizes }: ShiftPattern) {
+  return dotted(
+    days.length === 7
+      ? t('shifts.patterns.weekly')
+      : t('shifts.patterns.cycle', { count: days.length }),
+    crews > 1 && t('shifts.patterns.crewCount', { count: crews }),
+    t('shifts.patterns.people', { count: crewSizes.reduce((sum, size) => sum + size, 0) }),
+  );
+}

@@ -1,0 +1,162 @@
+import { weekOf } from '@allone/domain/calendar';
+import type { Person } from '@allone/domain/staff';
+import { router } from 'expo-router';
+import Copy from 'lucide-react-native/icons/copy';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+
+import { Requires } from '@/features/accounts';
+import { PeopleSheet, useDepartments } from '@/features/staff';
+import { useApiList } from '@/platform/query';
+import { useCan } from '@/platform/session';
+import { useCompanyTime } from '@/platform/time';
+import { t } from '@/text';
+import { Chip, ChipBar } from '@/ui/chip';
+import { Loaded } from '@/ui/loaded';
+import { confirm } from '@/ui/overlay/ask';
+import { toast } from '@/ui/overlay/toast';
+import { PeriodStepper } from '@/ui/period-stepper';
+import { Screen } from '@/ui/screen';
+import { useIsWide } from '@/ui/use-is-wide';
+
+import { FailuresSheet } from './parts/failures-sheet';
+import { FilterChip } from './parts/filter-chip';
+import { useShiftWrite } from './parts/use-shift-write';
+import { DaySheet } from './roster/day-sheet';
+import { periodOf, spans, type Span } from './roster/period';
+import { RosterTable } from './roster/roster-table';
+import { useGaps } from './roster/use-gaps';
+import { formatRange } from './wording';
+
+export function RosterScreen() {
+  return (
+    <Requires ability="leadTeam">
+      <Roster />
+    </Requires>
+  );
+}
+
+function Roster() {
+  const [date, setDate] = useState(useCompanyTime().today);
+  const [chosenSpan, setSpan] = useState<Span>();
+  const [departmentId, setDepartmentId] = useState<string>();
+  const [person, setPerson] = useState<Person>();
+  const [cell, setCell] = useState<{ userId: string; date: string }>();
+  const isWide = useIsWide();
+  const span = chosenSpan ?? (isWide ? 'week' : 'day');
+  const { from, to, label, before, after } = periodOf(span, date);
+
+  const roster = useApiList('GET /shifts/roster', {
+    query: { from, to, departmentId, userId: person?.id },
+  });
+  const gaps = useGaps({ from, to });
+  const departments = useDepartments().options;
+  const copy = useShiftWrite('POST /shifts/roster/copy');
+  const openRow = roster.data?.find((row) => row.person.id === cell?.userId);
+
+  async function askToCopy() {
+    const confirmed = await confirm({
+      title: t('shifts.roster.copyQuestion', { week: formatRange(weekOf(date), 'short') }),
+      message: t('shifts.roster.copyHelp'),
+      confirmLabel: t('shifts.roster.copyConfirm'),
+    });
+    if (!confirmed) return;
+    copy.mutate(
+      { body: { date, departmentId } },
+      {
+        onSuccess: ({ done, published }) =>
+          toast.success(t('shifts.roster.copied', { done, published })),
+      },
+    );
+  }
+
+  const copyWeek = {
+    label: t('shifts.roster.copy'),
+    icon: isWide ? undefined : Copy,
+    disabled: span === 'month' || copy.isPending,
+    onPress: askToCopy,
+  };
+  const publish = {
+    label: t('shifts.publish.title'),
+    icon: Plus,
+    onPress: () => router.push('/shifts/publish'),
+  };
+  return (
+    <Screen
+      title={t('shifts.roster.title')}
+      back="/more"
+      width="full"
+      scroll={false}
+      actions={useCan('administer') ? [copyWeek, publish] : [copyWeek]}
+      toolbar={
+        <>
+          <PeriodStepper
+            label={label}
+            onPrevious={() => setDate(before)}
+            onNext={() => setDate(after)}
+          />
+          <ChipBar>
+            {spans.map((one) => (
+              <Chip
+                key={one}
+                label={t(`shifts.roster.${one}`)}
+                selected={one === span}
+                onPress={() => setSpan(one)}
+              />
+            ))}
+            <FilterChip
+              title={t('shifts.department')}
+              allLabel={t('shifts.allDepartments')}
+              options={departments}
+              value={departmentId}
+              onChange={setDepartmentId}
+            />
+            <PersonChip person={person} onChange={setPerson} />
+          </ChipBar>
+        </>
+      }
+    >
+      <Loaded query={roster}>
+        {(rows) => (
+          <RosterTable
+            range={{ from, to }}
+            rows={rows}
+            gaps={gaps}
+            paging={roster}
+            onOpen={(row, day) => setCell({ userId: row.person.id, date: day })}
+          />
+        )}
+      </Loaded>
+      {cell && openRow && (
+        <DaySheet row={openRow} date={cell.date} gaps={gaps} onClose={() => setCell(undefined)} />
+      )}
+      <FailuresSheet write={copy} />
+    </Screen>
+  );
+}
+
+function PersonChip({
+  person,
+  onChange,
+}: {
+  person?: Person;
+  onChange: (person?: Person) => void;
+}) {
+  const [open, setOpen] = useState(false);
+  const teamOnly = !useCan('overseeCompany');
+  if (person) return <Chip selected icon={X} label={person.fullName} onPress={() => onChange()} />;
+  return (
+    <>
+      <Chip menu icon={Search} label={t('shifts.roster.everyone')} onPress={() => setOpen(true)} />
+      <PeopleSheet
+        open={open}
+        onClose={() => setOpen(false)}
+        title={t('shifts.roster.person')}
+        teamOnly={teamOnly}
+        onSelect={onChange}
+      />
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+
+import { useCan } from '@/platform/session';
+import { t } from '@/text';
+import { Screen } from '@/ui/screen';
+import { Segmented } from '@/ui/segmented';
+import { YStack } from '@/ui/stack';
+
+import { MyShifts } from './calendar/my-shifts';
+import { WeekCalendar } from './calendar/week-calendar';
+import { linkedDate } from './parts/linked-date';
+
+export function ShiftsScreen() {
+  const { view, date } = useLocalSearchParams<{ view?: string; date?: string }>();
+  const isMine = view === 'mine';
+  const publish = {
+    label: t('shifts.publish.title'),
+    icon: Plus,
+    onPress: () => router.push('/shifts/publish'),
+  };
+
+  return (
+    <Screen
+      title={t('shifts.title')}
+      back="/more"
+      actions={useCan('administer') ? [publish] : []}
+      scroll={false}
+      toolbar={
+        <YStack paddingHorizontal="$md">
+          <Segmented
+            label={t('shifts.calendar.view')}
+            options={[
+              { value: 'calendar', label: t('shifts.calendar.open') },
+              { value: 'mine', label: t('shifts.calendar.mine') },
+            ]}
+            value={isMine ? 'mine' : 'calendar'}
+            onChange={(chosen) => router.setParams({ view: chosen })}
+          />
+        </YStack>
+      }
+    >
+      {isMine ? <MyShifts /> : <WeekCalendar key={date} startDate={linkedDate(date)} />}
+    </Screen>
+  );
+}

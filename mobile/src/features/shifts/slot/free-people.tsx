@@ -1,0 +1,103 @@
+import type { FreePerson, ShiftSlot } from '@allone/domain/shifts';
+import { useState } from 'react';
+
+import { PersonRow } from '@/features/staff';
+import { useApiQuery } from '@/platform/query';
+import { formatDuration } from '@/platform/time';
+import { t } from '@/text';
+import { Button } from '@/ui/button';
+import { Group } from '@/ui/group';
+import { Loaded } from '@/ui/loaded';
+import { toast } from '@/ui/overlay/toast';
+import { Row } from '@/ui/row';
+import { YStack } from '@/ui/stack';
+import { Tag } from '@/ui/tag';
+
+import { useShiftWrite } from '../parts/use-shift-write';
+import { dotted } from '../wording';
+
+const SHOWN_AT_FIRST = 6;
+
+/** Who could fill a gap. Those in view who are rested start out ticked. */
+export function FreePeople({ slot }: { slot: ShiftSlot }) {
+  const free = useApiQuery(
+    'GET /shifts/slots/:id/free',
+    { params: { id: slot.id } },
+    { persist: false },
+  );
+  return <Loaded query={free}>{({ items }) => <Choice slot={slot} people={items} />}</Loaded>;
+}
+
+function Choice({ slot, people }: { slot: ShiftSlot; people: FreePerson[] }) {
+  const [ticks, setTicks] = useState<Record<string, boolean>>({});
+  const [showsAll, setShowsAll] = useState(false);
+  const ask = useShiftWrite('POST /shifts/slots/:id/cover');
+  const shown = showsAll ? people : people.slice(0, SHOWN_AT_FIRST);
+  const userIds = shown
+    .filter(
+      ({ person, shortRestMinutes }, index) =>
+        ticks[person.id] ?? (index < SHOWN_AT_FIRST && shortRestMinutes === null),
+    )
+    .map(({ person }) => person.id);
+
+  function askForCover() {
+    const body = { userIds, places: slot.capacity - slot.approvedCount };
+    ask.mutate(
+      { params: { id: slot.id }, body },
+      {
+        onSuccess({ askedCount }) {
+          toast.success(t('shifts.cover.asked', { count: askedCount }));
+          setTicks({ ...ticks, ...Object.fromEntries(userIds.map((id) => [id, false])) });
+        },
+      },
+    );
+  }
+
+  return (
+    <>
+      <Group
+        title={t('shifts.cover.free')}
+        footer={t(people.length > 0 ? 'shifts.cover.freeHelp' : 'shifts.cover.nobodyFree')}
+      >
+        {shown.map(({ person, shortRestMinutes: rest, weekMinutes, isRegular }) => (
+          <PersonRow
+            key={person.id}
+            person={person}
+            subtitle={dotted(
+              t('shifts.cover.weekHours', { hours: formatDuration(weekMinutes) }),
+              isRegular && t('shifts.cover.regular'),
+            )}
+            trailing={
+              rest === null ? (
+                <Tag tone="brand" label={t('shifts.cover.rested')} />
+              ) : (
+                <Tag
+                  tone="warning"
+                  label={t('shifts.cover.shortRest', { rest: formatDuration(rest) })}
+                />
+              )
+            }
+            checked={userIds.includes(person.id)}
+            onPress={() => setTicks({ ...ticks, [person.id]: !userIds.includes(person.id) })}
+          />
+        ))}
+        {shown.length < people.length && (
+          <Row
+            title={t('shifts.more', { count: people.length - shown.length })}
+            onPress={() => setShowsAll(true)}
+          />
+        )}
+      </Group>
+      {people.length > 0 && (
+        <YStack paddingHorizontal="$lg">
+          <Button
+            label={t('shifts.cover.ask', { count: userIds.length })}
+            disabled={userIds.length === 0}
+            busy={ask.isPending}
+            onPress={askForCover}
+          />
+        </YStack>
+      )}
+    </>
+  );
+}
