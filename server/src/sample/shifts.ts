@@ -41,26 +41,19 @@ async function setUpWorkplaces(change: Writing, { people, today }: Sample) {
   const inFactory = people.filter(({ department }) => department === 'Factory');
   const atDesks = people.filter(({ department }) => !['Factory', 'Shops'].includes(department));
   const managers = people.filter(({ role }) => role === 'manager');
-  const weekdays = (id: string) => [id, id, id, id, id];
 
   const days = [
-    ...weekdays(early),
-    early,
-    null,
-    ...weekdays(late),
-    null,
-    late,
-    ...weekdays(night),
-    null,
-    null,
-  ];
+    [early, early, early, early, early, early, null],
+    [late, late, late, late, null, night, night],
+    [night, night, night, night, night, null, null],
+  ].flat();
   const rotation = await createPattern(change, { body: { name: 'Three crews', crews: 3, days } });
   await assignPattern(change, {
     params: rotation,
     body: { departmentIds: departmentsOf(inFactory) },
   });
 
-  const week = [...weekdays(day), null, null];
+  const week = [day, day, day, day, day, null, null];
   const officeWeek = await createPattern(change, { body: { name: 'Office week', days: week } });
   const body = { departmentIds: departmentsOf(atDesks), userIds: managers.map(({ id }) => id) };
   await assignPattern(change, { params: officeWeek, body });

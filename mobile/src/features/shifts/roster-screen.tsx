@@ -3,8 +3,6 @@ import type { Person } from '@allone/domain/staff';
 import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 
 import { Requires } from '@/features/accounts';
@@ -14,6 +12,7 @@ import { useCan } from '@/platform/session';
 import { useCompanyTime } from '@/platform/time';
 import { t } from '@/text';
 import { Chip, ChipBar } from '@/ui/chip';
+import { FilterChip } from '@/ui/filter-chip';
 import { Loaded } from '@/ui/loaded';
 import { confirm } from '@/ui/overlay/ask';
 import { toast } from '@/ui/overlay/toast';
@@ -22,7 +21,7 @@ import { Screen } from '@/ui/screen';
 import { useIsWide } from '@/ui/use-is-wide';
 
 import { FailuresSheet } from './parts/failures-sheet';
-import { FilterChip } from './parts/filter-chip';
+import { OptionChip } from './parts/option-chip';
 import { useShiftWrite } from './parts/use-shift-write';
 import { DaySheet } from './roster/day-sheet';
 import { periodOf, spans, type Span } from './roster/period';
@@ -106,9 +105,8 @@ function Roster() {
                 onPress={() => setSpan(one)}
               />
             ))}
-            <FilterChip
+            <OptionChip
               title={t('shifts.department')}
-              allLabel={t('shifts.allDepartments')}
               options={departments}
               value={departmentId}
               onChange={setDepartmentId}
@@ -146,10 +144,14 @@ function PersonChip({
 }) {
   const [open, setOpen] = useState(false);
   const teamOnly = !useCan('overseeCompany');
-  if (person) return <Chip selected icon={X} label={person.fullName} onPress={() => onChange()} />;
   return (
     <>
-      <Chip menu icon={Search} label={t('shifts.roster.everyone')} onPress={() => setOpen(true)} />
+      <FilterChip
+        label={t('shifts.roster.person')}
+        value={person?.fullName}
+        onOpen={() => setOpen(true)}
+        onClear={() => onChange()}
+      />
       <PeopleSheet
         open={open}
         onClose={() => setOpen(false)}

@@ -21,7 +21,7 @@ import { Tag } from '@/ui/tag';
 import { DayHeading } from './calendar/day-heading';
 import { LeaveRow } from './leave/leave-row';
 import { LeaveSheet } from './leave/leave-sheet';
-import { FilterChip } from './parts/filter-chip';
+import { OptionChip } from './parts/option-chip';
 import { linkedDate } from './parts/linked-date';
 import { dotted } from './wording';
 
@@ -65,9 +65,8 @@ function TeamLeave() {
         header={
           <>
             <ChipBar>
-              <FilterChip
+              <OptionChip
                 title={t('shifts.department')}
-                allLabel={t('shifts.allDepartments')}
                 options={departments}
                 value={departmentId}
                 onChange={setDepartmentId}

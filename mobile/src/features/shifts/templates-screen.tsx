@@ -12,7 +12,7 @@ import { Loaded } from '@/ui/loaded';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 
-import { useTemplates } from './parts/template-checklist';
+import { useTemplates } from './parts/use-templates';
 import { TemplateSheet } from './templates/template-sheet';
 import { dotted } from './wording';
 

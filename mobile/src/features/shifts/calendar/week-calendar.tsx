@@ -18,7 +18,7 @@ import { Row } from '@/ui/row';
 import { XStack, YStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
-import { FilterChip } from '../parts/filter-chip';
+import { OptionChip } from '../parts/option-chip';
 import { Invitations } from '../parts/invitations';
 import { SlotButton } from '../parts/slot-button';
 import { StatusTag } from '../parts/status-tag';
@@ -52,9 +52,8 @@ export function WeekCalendar({ startDate }: { startDate?: string }) {
       <WeekStrip week={week} selected={day} onSelect={setDay} />
       {sites.length > 1 && (
         <ChipBar>
-          <FilterChip
+          <OptionChip
             title={t('shifts.site')}
-            allLabel={t('shifts.allSites')}
             options={sites.map(({ id, name }) => ({ value: id, label: name }))}
             value={siteId}
             onChange={setSiteId}

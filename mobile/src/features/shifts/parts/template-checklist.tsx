@@ -1,27 +1,12 @@
-import type { ShiftTemplate } from '@allone/domain/shifts';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 
-import { useApiQuery } from '@/platform/query';
 import { t } from '@/text';
 import { Group } from '@/ui/group';
 import { NoticeBar } from '@/ui/notice-bar';
 import { Row } from '@/ui/row';
 
-import { dotted } from '../wording';
-
-/** The templates by their start, each with its times and site in words. */
-export function useTemplates() {
-  const query = useApiQuery('GET /shifts/templates');
-  const sites = useApiQuery('GET /sites').data?.items;
-  const templates = [...(query.data?.items ?? [])].sort((first, second) =>
-    first.startTime.localeCompare(second.startTime),
-  );
-  const describe = ({ startTime, endTime, siteId }: ShiftTemplate) =>
-    dotted(`${startTime}–${endTime}`, sites?.find(({ id }) => id === siteId)?.name);
-  const nameOf = (id: string | null) => templates.find((template) => template.id === id)?.name;
-  return { query, templates, sites, describe, nameOf };
-}
+import { useTemplates } from './use-templates';
 
 interface TemplateChecklistProps {
   value: string[];

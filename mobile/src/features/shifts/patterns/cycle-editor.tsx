@@ -12,7 +12,8 @@ import { OptionSheet } from '@/ui/overlay/option-sheet';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
 
-import { TemplateChecklist, useTemplates } from '../parts/template-checklist';
+import { TemplateChecklist } from '../parts/template-checklist';
+import { useTemplates } from '../parts/use-templates';
 import { weekdayName } from '../wording';
 import { DayGrid } from './day-grid';
 

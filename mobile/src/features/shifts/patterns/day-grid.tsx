@@ -3,7 +3,7 @@ import { Pressable } from '@/ui/pressable';
 import { XStack, YStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
-import { useTemplates } from '../parts/template-checklist';
+import { useTemplates } from '../parts/use-templates';
 
 interface DayGridProps {
   days: { label: string; templateId: string | null }[];

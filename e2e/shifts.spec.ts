@@ -1,0 +1,179 @@
+import { addSlot, addTemplate, givePattern, giveShift } from '../server/src/testing/shifts';
+import { addOffice, expect, shot, test } from './support';
+
+const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+const item = (page, text) => page.getByRole('listitem').filter({ hasText: text });
+
+async function teamOfThree(company) {
+  const manager = await company.hire({ role: 'manager', fullName: 'Grace Tan' });
+  const hire = (fullName) => company.hire({ fullName, managerId: manager.id });
+  return {
+    manager,
+    anna: await hire('Anna Kowalska'),
+    ben: await hire('Ben Carter'),
+    chloe: await hire('Chloé Martin'),
+  };
+}
+
+test('people register, the manager decides in bulk, and a colleague covers', async ({
+  company,
+  signIn,
+}) => {
+  const { manager, anna, ben } = await teamOfThree(company);
+  const night = await addSlot(company, '2027-01-14', '22:00-06:00', { name: 'Night', capacity: 1 });
+  await addSlot(company, '2027-01-15', '05:00-13:00', { name: 'Dawn' });
+
+  const page = await signIn(anna, { path: '/shifts' });
+  await button(item(page, '22:00–06:00'), 'Register').click();
+  await expect(item(page, '22:00–06:00')).toContainText('Pending');
+  await expect(item(page, 'Dawn')).toContainText('Overlaps another shift: Night');
+  await expect(button(item(page, 'Dawn'), 'Register')).toBeDisabled();
+  await shot(page, 'calendar');
+  await ben.call('POST /shifts/slots/:id/register', { params: night });
+
+  const inbox = await signIn(manager, { path: '/approvals' });
+  await expect(item(inbox, 'Ben Carter')).toBeVisible();
+  await button(inbox, 'Select all').click();
+  await shot(inbox, 'approvals');
+  await button(inbox, 'Approve 2').click();
+  await expect(inbox.getByText('Ben Carter: Shift full')).toBeVisible();
+  await expect(item(inbox, 'Anna Kowalska')).toHaveCount(0);
+  await button(item(inbox, 'Ben Carter'), 'Reject').click();
+  await button(inbox.getByRole('alertdialog').or(inbox.getByRole('dialog')), 'Reject').click();
+  await expect(inbox.getByText('Nothing is waiting')).toBeVisible();
+
+  await expect(item(page, '22:00–06:00')).toContainText('Approved');
+  await page.getByRole('button', { name: /^Night/ }).click();
+  await button(page, 'Offer this shift to colleagues').click();
+  await button(page, 'Offer').click();
+  await expect(page.getByText('2 people have yet to answer')).toBeVisible();
+  await shot(page, 'slot-offered');
+
+  const colleague = await signIn(ben, { path: '/shifts?view=mine' });
+  await expect(colleague.getByText('Anna Kowalska offers this shift')).toBeVisible();
+  await shot(colleague, 'invitation');
+  await button(colleague, 'Accept').click();
+  await expect(item(colleague, 'Thursday 14 January')).toContainText('22:00–06:00');
+  await expect(page.getByText('Covered by a colleague')).toBeVisible();
+});
+
+test('leave is requested, approved, shown to the team and withdrawn', async ({
+  company,
+  signIn,
+}) => {
+  const { manager, anna } = await teamOfThree(company);
+  await givePattern(company, anna);
+
+  const page = await signIn(anna, { path: '/shifts/leave' });
+  await button(page, 'Request leave').click();
+  await page.getByLabel('From').fill('2027-01-15');
+  await expect(page.getByLabel('Until')).toHaveValue('2027-01-15');
+  await page.getByLabel('Until').fill('2027-01-18');
+  await expect(page.getByText('This covers 2 working days.')).toBeVisible();
+  await page.getByLabel('Reason').fill('A wedding');
+  await shot(page, 'leave-form');
+  await button(page, 'Request').click();
+  await expect(page.getByText('Pending')).toBeVisible();
+
+  const inbox = await signIn(manager, { path: '/approvals' });
+  await button(item(inbox, 'A wedding'), 'Approve').click();
+  await expect(page.getByText('Approved', { exact: true })).toBeVisible();
+  await shot(page, 'leave');
+  await inbox.goto('/shifts/leave/team?date=2027-01-15');
+  await expect(inbox.getByText('Anna Kowalska')).toBeVisible();
+  await shot(inbox, 'team-leave');
+
+  await button(page, 'Withdraw').click();
+  await button(page, 'Withdraw').last().click();
+  await expect(inbox.getByText('Nobody is away on this day')).toBeVisible();
+});
+
+test('HR makes a template, publishes it and arranges the roster', async ({ company, signIn }) => {
+  const { anna } = await teamOfThree(company);
+  await addOffice(company);
+  const page = await signIn(company.hr, { path: '/shifts', desktop: true });
+  await expect(page.getByText('No shifts published')).toBeVisible();
+  await giveShift(company, anna, '2027-01-13', '14:00-20:00', { name: 'Closing', capacity: 2 });
+
+  await page.goto('/shifts/templates');
+  await button(page, 'Add template').click();
+  await page.getByLabel('Name', { exact: true }).fill('Opening');
+  await page.getByLabel('Break starts').fill('12:00');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Say when the break ends')).toBeVisible();
+  await page.getByLabel('Break ends').fill('13:00');
+  await shot(page, 'template');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('button', { name: /^Opening/ })).toBeVisible();
+
+  await page.goto('/shifts/publish');
+  await page.getByRole('checkbox', { name: /^Opening/ }).click();
+  await page.getByRole('checkbox', { name: 'Sun' }).click();
+  await shot(page, 'publish');
+  await button(page, 'Publish').click();
+  await expect(page.getByText('6 shifts published')).toBeVisible();
+
+  await page.goto('/shifts/roster');
+  await button(page, 'Next').click();
+  await button(page, 'Copy last week').click();
+  await button(page, 'Copy').click();
+  await button(page, 'Anna Kowalska, Wed 20 Jan: 14:00–20:00').click();
+  await button(page, 'Remove or replace').click();
+  await page.getByLabel('Reason').fill('Training');
+  await page.getByRole('button', { name: /^Replace with/ }).click();
+  await page.getByRole('radio', { name: /Ben Carter/ }).click();
+  await button(page, 'Replace').click();
+  await expect(button(page, 'Ben Carter, Wed 20 Jan: 14:00–20:00')).toBeVisible();
+
+  await button(page, 'Chloé Martin, Mon 18 Jan: Day off').click();
+  await button(page, 'Assign').click();
+  await expect(page.getByRole('row', { name: /Chloé Martin/ })).toContainText('8 h');
+  await shot(page, 'roster');
+
+  await button(page, 'Closing 1/2').click();
+  await expect(page.getByText('Who is free')).toBeVisible();
+  await shot(page, 'slot');
+  await page.getByRole('button', { name: /^Ask \d people for cover/ }).click();
+  await expect(page.getByText('Waiting for cover')).toBeVisible();
+});
+
+test('400 people go on a three-crew rotation for a month', async ({ company, signIn }) => {
+  const { hr } = company;
+  const factory = await hr.call('POST /departments', { body: { name: 'Factory' } });
+  const hire = (number) =>
+    hr.call('POST /users', { body: { fullName: `Worker ${number}`, departmentId: factory.id } });
+  for (let start = 100; start < 500; start += 50) {
+    await Promise.all(Array.from({ length: 50 }, (_, index) => hire(start + index)));
+  }
+  const shifts = { Morning: '06:00-14:00', Afternoon: '14:00-22:00', Night: '22:00-06:00' };
+  for (const [name, hours] of Object.entries(shifts)) await addTemplate(company, hours, { name });
+
+  const page = await signIn(hr, { path: '/shifts/patterns/new', desktop: true });
+  await page.getByLabel('Name', { exact: true }).fill('Three crews');
+  for (const name of Object.keys(shifts)) await page.getByRole('checkbox', { name }).click();
+  await shot(page, 'new-pattern');
+  await button(page, 'Save').click();
+  await button(page, 'Assign people').click();
+  await page.getByRole('checkbox', { name: 'Factory' }).click();
+  await button(page, 'Assign').click();
+  await expect(page.getByText('Crew 1 · 134 people')).toBeVisible();
+  await expect(page.getByText('Crew 3 · 133 people')).toBeVisible();
+  await shot(page, 'pattern');
+
+  await button(page, 'See the roster').click();
+  await page.getByRole('checkbox', { name: 'Month' }).click();
+  await button(page, 'Next').click();
+  await expect(page.getByRole('row', { name: /Worker 100/ })).toContainText('160 h');
+  await expect(button(page, 'Worker 100, Mon 1 Feb: 06:00–14:00')).toBeVisible();
+  await expect(button(page, 'Worker 101, Mon 1 Feb: 14:00–22:00')).toBeVisible();
+  await expect(button(page, 'Worker 102, Mon 1 Feb: 22:00–06:00')).toBeVisible();
+
+  const query = { from: '2027-02-01', to: '2027-02-28', departmentId: factory.id, limit: 200 };
+  const first = await hr.call('GET /shifts/roster', { query });
+  const second = await hr.call('GET /shifts/roster', {
+    query: { ...query, cursor: first.nextCursor },
+  });
+  expect([...first.items, ...second.items].map(({ minutes }) => minutes)).toEqual(
+    Array(400).fill(160 * 60),
+  );
+});

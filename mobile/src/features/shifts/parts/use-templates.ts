@@ -1,0 +1,17 @@
+import type { ShiftTemplate } from '@allone/domain/shifts';
+
+import { useApiQuery } from '@/platform/query';
+
+import { dotted } from '../wording';
+
+/** The templates by their start, each with its times and site in words. */
+export function useTemplates() {
+  const query = useApiQuery('GET /shifts/templates');
+  const sites = useApiQuery('GET /sites').data?.items;
+  const templates = [...(query.data?.items ?? [])].sort((first, second) =>
+    first.startTime.localeCompare(second.startTime),
+  );
+  const describe = ({ startTime, endTime, siteId }: ShiftTemplate) =>
+    dotted(`${startTime}–${endTime}`, sites?.find(({ id }) => id === siteId)?.name);
+  return { query, templates, sites, describe };
+}
