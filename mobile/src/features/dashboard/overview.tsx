@@ -37,10 +37,22 @@ export function Overview(props: SectionProps) {
       style={{ gap: space.sm }}
       onLayout={({ nativeEvent }) => setPaired(nativeEvent.layout.width >= TWO_COLUMNS_FROM)}
     >
-      {pair(<><Attendance {...props} />{beforeDawn && lastNight}</>, <Attention {...props} />)}
       {pair(
-        <><Arrivals {...props} /><Tasks {...props} /></>,
-        <>{!beforeDawn && lastNight}<Comparison {...props} /></>,
+        <>
+          <Attendance {...props} />
+          {beforeDawn && lastNight}
+        </>,
+        <Attention {...props} />,
+      )}
+      {pair(
+        <>
+          <Arrivals {...props} />
+          <Tasks {...props} />
+        </>,
+        <>
+          {!beforeDawn && lastNight}
+          <Comparison {...props} />
+        </>,
       )}
       <Trends filter={props.view.filter} paired={paired} />
     </View>

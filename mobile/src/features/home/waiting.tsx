@@ -27,7 +27,8 @@ export function Waiting({ home: { tasks, documentsToSign, requestsToDecide } }: 
         />
         <StatTile
           label={t('home.unread')}
-          value={unread} detail={t('home.inChats')}
+          value={unread}
+          detail={t('home.inChats')}
           onPress={() => router.navigate('/chat')}
         />
         <StatTile

@@ -1,13 +1,10 @@
 import { toIso } from '@allone/domain/calendar';
 import type { DashboardFilter, WaitingRequest } from '@allone/domain/dashboard';
-import { requestKinds } from '#modules/approvals/index';
+import { ANY_ADMIN, requestKinds } from '#modules/approvals/index';
 import { countExceptions } from '#modules/attendance/index';
 import { presentPerson } from '#modules/staff/index';
 import { fetchPage, type PageRequest } from '#platform/database/index';
 import type { View } from './view';
-
-/** The approver of a request that goes to whoever is an HR admin. */
-const ANY_ADMIN = 'hr';
 
 const selectForHr = ({ db }: View) =>
   db.selectFrom('approvalRequests as request').where('request.approver', '=', ANY_ADMIN);

@@ -1,7 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import { Rect } from 'react-native-svg';
 
-
 import { formatCount } from '../formats';
 import { Chart } from './chart';
 import { middleOf, type Scales } from './plot';

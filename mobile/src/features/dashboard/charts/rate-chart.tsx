@@ -1,7 +1,6 @@
 import { line } from 'd3-shape';
 import { Circle, G, Path } from 'react-native-svg';
 
-
 import { formatPercent } from '../formats';
 import { Chart } from './chart';
 import { middleOf, type Scales } from './plot';

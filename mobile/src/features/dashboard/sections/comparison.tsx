@@ -45,7 +45,12 @@ export function Comparison({ figures, view }: SectionProps) {
         <Row
           key={one.id}
           title={one.name}
-          subtitle={t(turnoutOf(one) === null && one.notDue > 0 ? 'dashboard.notDueCount' : 'dashboard.turnout', one)}
+          subtitle={t(
+            turnoutOf(one) === null && one.notDue > 0
+              ? 'dashboard.notDueCount'
+              : 'dashboard.turnout',
+            one,
+          )}
           trailing={
             <Text weight="medium" minWidth={48} textAlign="right">
               {formatPercent(turnoutOf(one))}
