@@ -14,7 +14,10 @@ async function install(source) {
   const cwd = await temporaryFolder();
   await writeFile(path.join(cwd, 'package.json'), '{}');
   // Where no prebuilt SQLite driver can be fetched, JOBS has it compiled on all cores.
-  await runQuietly('npm', ['install', '--prefix', cwd, source], { cwd, env: { JOBS: 'max' } });
+  await runQuietly('npm', ['install', '--loglevel=error', '--prefix', cwd, source], {
+    cwd,
+    env: { JOBS: 'max' },
+  });
   return path.join(cwd, 'node_modules');
 }
 

@@ -17,7 +17,7 @@ export function createS3Store({ url, ...credentials }: Bucket): MediaStore {
   const bucket = url.replace(/\/$/, '');
 
   /** The body of the reply, or null if there is no such object. */
-  async function request(method: string, path: string, body?: Uint8Array) {
+  async function request(method: string, path: string, body?: Uint8Array<ArrayBuffer>) {
     const { response, bytes } = await client
       .fetch(`${bucket}${path}`, { method, body, signal: AbortSignal.timeout(TIMEOUT) })
       .then(async (response) => ({ response, bytes: Buffer.from(await response.arrayBuffer()) }))
@@ -35,7 +35,7 @@ export function createS3Store({ url, ...credentials }: Bucket): MediaStore {
 
   return {
     put: async (companyId, name, bytes) =>
-      void (await request('PUT', `/${companyId}/${name}`, bytes)),
+      void (await request('PUT', `/${companyId}/${name}`, bytes as Uint8Array<ArrayBuffer>)),
     get: (companyId, name) => request('GET', `/${companyId}/${name}`),
     remove: async (companyId, name) => void (await request('DELETE', `/${companyId}/${name}`)),
 
