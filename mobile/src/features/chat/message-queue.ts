@@ -39,6 +39,7 @@ export const messageQueue = defineQueue<Outgoing>('message', async (item, rememb
     const { key } = await uploadMedia(await openQueuedFile(files[0]), attachment.kind);
     attachment = { ...attachment, key };
     await remember({ ...payload, attachment });
+    if (!isStillQueued(item.id)) return;
   }
 
   const outcome = await deliver(line, toNewMessage(item.id, { ...payload, attachment }));
@@ -54,6 +55,11 @@ export const messageQueue = defineQueue<Outgoing>('message', async (item, rememb
   }
   throw errorOf(outcome);
 });
+
+/** It may be deleted during its upload. */
+function isStillQueued(id: string): boolean {
+  return messageQueue.items().some((item) => item.id === id);
+}
 
 function toNewMessage(tempId: string, outgoing: Outgoing): NewMessage {
   const { conversationId, text, mentions, replyTo, attachment, forwardOfId } = outgoing;

@@ -1,8 +1,7 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 
-import { onForegroundChange } from '@/platform/device/foreground';
+import { useHasAttention } from '@/platform/device/attention';
 
 export const THE_LIST = 'list';
 
@@ -11,9 +10,8 @@ export const onScreen = new Set<string>();
 
 /** Whether this screen is on top in an app that is in view. While it is, it raises no alerts. */
 export function useOnScreen(id: string): boolean {
-  const [isActive, setActive] = useState(isInForeground);
-  useEffect(() => onForegroundChange(setActive), []);
-  const isSeen = useIsFocused() && isActive;
+  const hasAttention = useHasAttention();
+  const isSeen = useIsFocused() && hasAttention;
 
   useEffect(() => {
     if (!isSeen) return;
@@ -22,5 +20,3 @@ export function useOnScreen(id: string): boolean {
   }, [id, isSeen]);
   return isSeen;
 }
-
-const isInForeground = () => AppState.currentState !== 'background';

@@ -29,14 +29,13 @@ const TYPING_TOLD_EVERY = 3 * SECOND;
 
 interface Props {
   conversation: Conversation;
-  isSeen: boolean;
   onSend: () => void;
 }
 
-export function Composer({ conversation: { id, type, memberCount }, isSeen, onSend }: Props) {
+export function Composer({ conversation: { id, type, memberCount }, onSend }: Props) {
   const draft = useDraft(id);
   const quote = useQuote(id, draft.replyTo?.seq);
-  const { images, setImages, pick } = useAttachments(id, isSeen, onSend);
+  const { images, setImages, pick } = useAttachments(id, onSend);
   const [showsPanel, setShowsPanel] = useState(false);
   const [mentionAt, setMentionAt] = useState<number | null>(null);
   const [error, setError] = useState<string | null>(null);

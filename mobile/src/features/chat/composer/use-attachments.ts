@@ -1,4 +1,5 @@
 import { sizeProblem } from '@allone/domain/media';
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 
 import {
@@ -22,7 +23,7 @@ const MAX_IMAGES = 4;
 export type Source = 'camera' | 'library' | 'file';
 
 /** Images wait in the composer until Send. A file leaves as soon as it is confirmed. */
-export function useAttachments(conversationId: string, isSeen: boolean, onSend: () => void) {
+export function useAttachments(conversationId: string, onSend: () => void) {
   const [images, setImages] = useState<PickedImage[]>([]);
   const limit = MAX_IMAGES - images.length;
   const addImages = (more: PickedImage[]) =>
@@ -48,7 +49,7 @@ export function useAttachments(conversationId: string, isSeen: boolean, onSend: 
     addImages(await prepareImages(files.filter(isImage), { limit }));
     for (const file of files) if (!isImage(file)) await sendFile({ file, size: file.size });
   }
-  useIncomingFiles(isSeen, (files) => void take(files).catch(showFailure));
+  useIncomingFiles(useIsFocused(), (files) => void take(files).catch(showFailure));
 
   return { images, setImages, pick: (source: Source) => void pick(source).catch(showFailure) };
 }

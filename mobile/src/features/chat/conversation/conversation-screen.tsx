@@ -104,7 +104,7 @@ function OpenConversation(props: { conversation: Conversation; opening: Opening 
           ) : editing ? (
             <EditComposer key={editing.id} message={editing} onDone={() => setEditing(null)} />
           ) : (
-            <Composer conversation={conversation} isSeen={isSeen} onSend={showLatest} />
+            <Composer conversation={conversation} onSend={showLatest} />
           )}
         </AboveKeyboard>
         <YStack height={insets.bottom} backgroundColor="$bar" />

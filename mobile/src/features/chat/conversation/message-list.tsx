@@ -59,9 +59,8 @@ export function MessageList({ timeline, unsent, position, isSeen, onShowLatest, 
 
   function load(more: 'loadOlder' | 'loadNewer') {
     setFailedLoad(null);
-    chat()
-      [more](id)
-      .catch(() => setFailedLoad(more));
+    const loading = chat()[more](id);
+    loading.catch(() => setFailedLoad(more));
   }
 
   if (entries.length === 0) {
