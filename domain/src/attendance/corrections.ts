@@ -6,19 +6,26 @@ export const LONGEST_CORRECTION = 48 * HOUR;
 export interface Times {
   checkInAt: Instant;
   checkOutAt: Instant | null;
+  isOpen: boolean;
 }
 
 export interface TimesProblem {
-  field: keyof Times;
+  field: 'checkInAt' | 'checkOutAt';
   message: string;
+}
+
+/** An open record runs on. Of one that closed with no check-out, only the beginning is known. */
+function endOf({ checkInAt, checkOutAt, isOpen }: Times) {
+  return checkOutAt ?? (isOpen ? Infinity : checkInAt + 1);
 }
 
 /** Why a record cannot have these times, beside the person's other records. */
 export function problemWithTimes(
-  { checkInAt, checkOutAt }: Times,
+  times: Times,
   others: WorkRecord[],
   now: Instant,
 ): TimesProblem | null {
+  const { checkInAt, checkOutAt } = times;
   const future = 'This lies in the future';
   if (checkInAt > now) return { field: 'checkInAt', message: future };
   if (checkOutAt !== null) {
@@ -31,11 +38,11 @@ export function problemWithTimes(
     }
   }
 
-  // With no check-out, all that is known of a closed record is the moment at which it began.
-  const end = checkOutAt ?? checkInAt + 1;
-  const endOf = (other: WorkRecord) =>
-    other.checkOutAt ?? (isOpenAt(other, now) ? Infinity : other.checkInAt + 1);
-  const other = others.find((record) => record.checkInAt < end && checkInAt < endOf(record));
+  const end = endOf(times);
+  const other = others.find(
+    (record) =>
+      record.checkInAt < end && checkInAt < endOf({ ...record, isOpen: isOpenAt(record, now) }),
+  );
   if (!other) return null;
   const field = checkOutAt !== null && other.checkInAt > checkInAt ? 'checkOutAt' : 'checkInAt';
   return { field, message: 'This overlaps another record' };

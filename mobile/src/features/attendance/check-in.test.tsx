@@ -55,3 +55,15 @@ test('a denied permission is explained, with a link to Settings', async () => {
   await press('Open Settings');
   expect(openSettings).toHaveBeenCalled();
 });
+
+test.each([
+  ['Location is switched off', { locationOn: false }],
+  [
+    'Precise location is needed',
+    { permission: { status: 'granted', granted: true, android: { accuracy: 'coarse' } } },
+  ],
+])('where the phone hides its Wi-Fi name, the screen says "%s"', async (advice, state) => {
+  await openCheckIn(() => Object.assign(phone, state, { wifi: { ssid: null } }));
+  await screen.findByText(advice);
+  expect(screen.getByRole('button', { name: 'Check in' })).toBeDisabled();
+});

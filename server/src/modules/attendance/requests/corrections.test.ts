@@ -53,7 +53,7 @@ test('impossible times are refused beside their field, and change nothing', asyn
   const { manager, worker, work, checkIn } = await office();
   const { id: recordId } = await work(worker, '11 08:00', '11 12:00');
   await work(worker, '11 13:00', '11 17:00');
-  await checkIn(worker, '12 08:00');
+  const open = await checkIn(worker, '12 08:00');
   const before = await dayOf(worker, 11);
 
   for (const [fields, problem] of [
@@ -77,6 +77,10 @@ test('impossible times are refused beside their field, and change nothing', asyn
     ],
     [{ checkInAt: at('08 08:00') }, { checkOutAt: 'Say when the work ended' }],
     [{ checkOutAt: at('08 17:00') }, { checkInAt: 'Say when the work began' }],
+    [
+      { recordId: open.id, checkInAt: at('11 12:30') },
+      { checkInAt: 'This overlaps another record' },
+    ],
     [{ recordId }, { checkInAt: expect.stringContaining('Change one of them') }],
     [{ recordId, checkInAt: at('11 07:00'), reason: ' ' }, { reason: 'Required' }],
   ]) {

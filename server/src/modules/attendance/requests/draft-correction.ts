@@ -46,7 +46,8 @@ export async function draftCorrection(scope: Scope, correction: Correction): Pro
     throw invalid('checkInAt', 'These are the times that the record has. Change one of them');
   }
   const others = timeline.records.filter(({ id }) => id !== before?.id);
-  const problem = problemWithTimes({ checkInAt, checkOutAt }, others, now);
+  const isOpen = before !== undefined && isOpenAt(before, now);
+  const problem = problemWithTimes({ checkInAt, checkOutAt, isOpen }, others, now);
   if (problem) throw invalid(problem.field, problem.message);
 
   const marks: RecordFlag[] = before ? ['corrected'] : [];
@@ -57,11 +58,12 @@ export async function draftCorrection(scope: Scope, correction: Correction): Pro
   if (checkOutAt !== null) return { before, after: { ...timed, ...plan, isOpen: false } };
 
   if (before) {
-    const closed = !isOpenAt(before, now) && { isOpen: false, closesAt: before.closesAt };
+    const closed = !isOpen && { isOpen: false, closesAt: before.closesAt };
     return { before, after: { ...timed, ...plan, ...closed } };
   }
   // A check-in alone starts a record that can still be checked out of, while its day lasts.
-  if (now >= plan.closesAt || (await findMarkedOpen(db, userId))) {
+  const isFollowed = others.some((other) => other.checkInAt > checkInAt);
+  if (isFollowed || now >= plan.closesAt || (await findMarkedOpen(db, userId))) {
     throw invalid('checkOutAt', 'Say when the work ended');
   }
   return { before, after: { ...timed, ...plan, isOpen: true } };
