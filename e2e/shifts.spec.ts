@@ -177,3 +177,36 @@ test('400 people go on a three-crew rotation for a month', async ({ company, sig
     Array(400).fill(160 * 60),
   );
 });
+
+test('HR adds a holiday, edits a pattern and takes somebody off it', async ({
+  company,
+  signIn,
+}) => {
+  const { anna } = await teamOfThree(company);
+  const pattern = await givePattern(company, anna);
+  const own = await signIn(anna, { path: '/shifts?view=mine' });
+  const page = await signIn(company.hr, { path: '/shifts/holidays', desktop: true });
+
+  await button(page, 'Add holiday').first().click();
+  await page.getByLabel('Name', { exact: true }).fill('Founding day');
+  await page.getByLabel('From').fill('2027-01-13');
+  await button(page, 'Save').click();
+  await expect(item(own, 'Wednesday 13 January')).toHaveText(/Founding day$/);
+
+  await page.goto(`/shifts/patterns/${pattern.id}`);
+  await button(page, 'Edit').click();
+  await button(page, 'Thu: Shift 08:00').click();
+  await page.getByRole('radio', { name: 'Day off' }).click();
+  await button(page, 'Save').click();
+  await expect(item(own, 'Thursday 14 January')).toHaveCount(0);
+
+  await button(page, 'See the roster').click();
+  await button(page, 'Anna Kowalska, Fri 15 Jan: 08:00–17:00').click();
+  await button(page, 'Remove or replace').click();
+  await page.getByLabel('Reason').fill('Training');
+  await button(page, 'Remove').click();
+  await expect(item(own, 'Friday 15 January')).toHaveCount(0);
+  await button(page, 'Anna Kowalska, Fri 15 Jan: Taken off').click();
+  await button(page, 'Put back').click();
+  await expect(item(own, 'Friday 15 January')).toContainText('08:00–17:00');
+});

@@ -99,7 +99,7 @@ function withAdded(day: ScheduleDay, added: Shift[], nightBefore: Shift | undefi
     own !== undefined &&
     ((nightBefore !== undefined && overlaps(own, nightBefore)) ||
       added.some((shift) => overlaps(own, shift)));
-  const today = added.filter((shift) => shift.date === day.date);
+  const today = added.filter((shift) => fallsOn(day, shift));
   if (!givesWay && today.length === 0) return day;
   return working(day, givesWay ? today : [...day.shifts, ...today]);
 }
@@ -133,8 +133,11 @@ export function leavePartOf({ leave }: ScheduleDay): LeavePart | null {
 
 /** The copy stands, unless a holiday was declared or a first shift was given after the approval. */
 function coveredOn(day: ScheduleDay, copy: Shift[]) {
-  const copied = copy.filter(
-    ({ date, source }) => date === day.date && (source === 'slot' || day.holiday === null),
-  );
+  const copied = copy.filter((shift) => fallsOn(day, shift));
   return copied.length > 0 ? copied : day.shifts;
+}
+
+/** A holiday removes a pattern's shifts, and leaves those of slots. */
+function fallsOn(day: ScheduleDay, { date, source }: Shift) {
+  return date === day.date && (source === 'slot' || day.holiday === null);
 }

@@ -23,11 +23,7 @@ import { dotted, useShiftTimes } from './wording';
 
 export function SlotScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const slot = useApiQuery(
-    'GET /shifts/slots/:id',
-    { params: { id } },
-    { alsoStaleOn: ['/shifts/covers'] },
-  );
+  const slot = useApiQuery('GET /shifts/slots/:id', { params: { id } });
   return (
     <Screen title={slot.data?.name ?? t('shifts.shift')} back="/shifts" onRefresh={slot.refetch}>
       <Loaded query={slot}>{(detail) => <Slot slot={detail} />}</Loaded>

@@ -23,6 +23,12 @@ async function routeOf(db: Db, userId: string) {
   return { approvers, approver: isLeader ? nearest : ANY_ADMIN };
 }
 
+/** Not every manager's: each app keeps its count loaded, and would fetch it for each request. */
+function markInboxesStale(change: Change, approvers: string[]) {
+  change.markStale(uniq(approvers), '/approvals');
+  change.markStale('overseeCompany', '/approvals');
+}
+
 const insertRequest = prepare((db, row: NewRequest & { approver: string; createdAt: number }) =>
   db
     .insertInto('approvalRequests')
@@ -44,17 +50,21 @@ export async function openRequest(change: Change, request: NewRequest) {
   if (added.length > 0 && !request.quiet) {
     await notify(change, approvers, { kind: 'approvals.requested', subjectId: request.id });
   }
-  change.markStale('leadTeam', '/approvals');
+  markInboxesStale(change, [approver]);
 }
 
 const deleteRequests = prepare((db, { ids }: { ids: string[] }) =>
-  db.deleteFrom('approvalRequests').where('id', 'in', ids).returning('id'),
+  db.deleteFrom('approvalRequests').where('id', 'in', ids).returning('approver'),
 );
 
 /** Takes requests out of the inbox, and says how many were in it. */
 export async function closeRequests(change: Change, ids: string[]) {
   const closed = ids.length > 0 ? await deleteRequests(change.db, { ids }) : [];
-  if (closed.length > 0) change.markStale('leadTeam', '/approvals');
+  if (closed.length > 0)
+    markInboxesStale(
+      change,
+      closed.map(({ approver }) => approver),
+    );
   return closed.length;
 }
 

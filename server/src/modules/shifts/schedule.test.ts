@@ -92,6 +92,8 @@ test("a holiday removes a pattern's shifts only, and a stand-in takes one over",
   expect(await hours(company, standIn, '2027-01-13', '2027-01-15')).toEqual([DAY, DAY, 'off']);
   await hr.call('POST /shifts/roster/restore', { body: shift });
   expect(await hours(company, worker, '2027-01-14')).toEqual([DAY]);
+  await addHoliday(company, '2027-01-14');
+  expect(await hours(company, standIn, '2027-01-14')).toEqual(['off']);
 });
 
 test('leave costs working days, halves a day at the break or midpoint, and frees places', async () => {

@@ -1,5 +1,6 @@
 import { formatDate, useCompanyTime } from '@/platform/time';
 import { t } from '@/text';
+import { YStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
 import { dotted } from '../wording';
@@ -7,15 +8,10 @@ import { dotted } from '../wording';
 export function DayHeading({ date }: { date: string }) {
   const { today } = useCompanyTime();
   return (
-    <Text
-      role="heading"
-      variant="detail"
-      tone="secondary"
-      paddingHorizontal="$lg"
-      paddingTop="$md"
-      paddingBottom="$xs"
-    >
-      {dotted(date === today && t('common.today'), formatDate(date, 'long'))}
-    </Text>
+    <YStack paddingHorizontal="$lg" paddingTop="$md" paddingBottom="$xs">
+      <Text role="heading" variant="detail" tone="secondary">
+        {dotted(date === today && t('common.today'), formatDate(date, 'long'))}
+      </Text>
+    </YStack>
   );
 }

@@ -8,7 +8,7 @@ import { newId } from '#platform/ids';
 import { arrangeableAmong } from '../authority';
 import { refuseOn } from '../obstacles';
 import { lockRegistration } from '../places/registration-queries';
-import { markShiftsStale } from '../schedule/changes';
+import { markShiftsStale, markSlotsStale } from '../schedule/changes';
 import { lockSlot, type SlotRow } from '../slots/slot-queries';
 import { openCoversOf, requireCover } from './cover-queries';
 import { freeAmong, freeForManager, isRested, regularsOf } from './free-people';
@@ -93,6 +93,5 @@ export async function withdrawCover(change: Writing, id: string) {
     .set({ placesWanted: 0 })
     .where('id', '=', id)
     .execute();
-  markShiftsStale(change, [cover.askedBy]);
-  change.markStale('everyone', '/shifts/covers');
+  await markSlotsStale(change, [cover.slotId]);
 }

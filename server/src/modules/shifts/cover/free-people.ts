@@ -80,6 +80,15 @@ export function isRested(person: Pick<FreePerson, 'shortRestMinutes'>) {
   return person.shortRestMinutes === null;
 }
 
+/** Those who gave the slot up or were taken off it are not suggested again. */
+function takenOff(db: Db, slot: SlotRow) {
+  return db
+    .selectFrom('shiftRegistrations')
+    .select('userId')
+    .where('slotId', '=', slot.id)
+    .where('status', '=', 'cancelled');
+}
+
 /** The free people in the actor's team, or for HR in the company. Regulars are looked at first. */
 export async function freeForManager(context: Reading, slot: SlotRow) {
   const { db, actor } = context;
@@ -92,6 +101,7 @@ export async function freeForManager(context: Reading, slot: SlotRow) {
     .where('status', '=', 'active')
     .where('id', '!=', actor.id)
     .where('role', '!=', 'leadership')
+    .where('id', 'not in', takenOff(db, slot))
     .$if(!can(actor, 'administer'), (all) => all.where('id', 'in', teamOf(db, actor.id)))
     .execute();
   const likeliest = sortBy(people, [

@@ -2,7 +2,7 @@ import { uniq } from 'es-toolkit';
 import { closeRequests } from '#modules/approvals/index';
 import { lockRows } from '#platform/database/index';
 import type { Change } from '#platform/features/index';
-import { announceSchedules, markShiftsStale } from '../schedule/changes';
+import { announceSchedules, markShiftsStale, markSlotsStale } from '../schedule/changes';
 import { datesSpanning } from './commitments';
 import { countPlaces } from './seat';
 
@@ -54,5 +54,5 @@ export async function releasePlaces(
     uniq(approved.map(({ userId }) => userId)),
     datesSpanning(approved),
   );
-  change.markStale('everyone', '/shifts/slots', '/shifts/covers');
+  await markSlotsStale(change, slotIds);
 }

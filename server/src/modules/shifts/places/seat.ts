@@ -6,7 +6,7 @@ import { notFound } from '#platform/errors';
 import type { Writing } from '#platform/features/index';
 import { newId } from '#platform/ids';
 import { refuseOn } from '../obstacles';
-import { announceSchedules } from '../schedule/changes';
+import { announceSchedules, markSlotsStale } from '../schedule/changes';
 import { publishedSlots, slotShift, type SlotRow } from '../slots/slot-queries';
 import { commitmentsOf, datesSpanning, holdsPlace } from './commitments';
 
@@ -96,7 +96,7 @@ async function savePlaces(
   await countPlaces(db, seated, +1);
   await closeRequests(change, [...wasPending]);
   await announceSchedules(change, uniq(rows.map(({ userId }) => userId)), datesSpanning(rows));
-  change.markStale('everyone', '/shifts/slots', '/shifts/covers');
+  await markSlotsStale(change, uniq(rows.map(({ slotId }) => slotId)));
 }
 
 /** Moves each slot's count by its number of places. The table refuses a count above capacity. */

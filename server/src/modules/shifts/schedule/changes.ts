@@ -20,5 +20,24 @@ export async function announceSchedules(change: Change, people: People, { from, 
 /** For these people, and for those who arrange shifts. */
 export function markShiftsStale(change: Change, people: People) {
   change.markStale(people, '/shifts');
-  if (people !== 'everyone') change.markStale('leadTeam', '/shifts', '/approvals');
+  change.markStale('leadTeam', '/shifts/roster', '/shifts/slots', '/shifts/leave');
+}
+
+/** Places changed. Every app keeps its invitations loaded, so only those who have one are told. */
+export async function markSlotsStale(change: Change, slotIds: string[]) {
+  const { db } = change;
+  const invited = await db
+    .selectFrom('coverInvitations')
+    .select('userId')
+    .where(
+      'coverId',
+      'in',
+      db.selectFrom('shiftCovers').select('id').where('slotId', 'in', slotIds),
+    )
+    .execute();
+  change.markStale(
+    invited.map(({ userId }) => userId),
+    '/shifts/covers',
+  );
+  change.markStale('everyone', '/shifts/slots');
 }

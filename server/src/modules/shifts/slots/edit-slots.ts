@@ -5,6 +5,7 @@ import type { Input, Writing } from '#platform/features/index';
 import { shiftLabel } from '../labels';
 import { LIVE, selectRegistrations } from '../places/registration-queries';
 import { releasePlaces } from '../places/release';
+import { markSlotsStale } from '../schedule/changes';
 import { lockSlot, presentSlot } from './slot-queries';
 
 export async function resizeSlot(
@@ -24,7 +25,7 @@ export async function resizeSlot(
     before: { capacity: slot.capacity },
     after: body,
   });
-  change.markStale('everyone', '/shifts/slots', '/shifts/covers', '/approvals');
+  await markSlotsStale(change, [slot.id]);
   return presentSlot({ ...slot, ...body });
 }
 
@@ -47,5 +48,5 @@ export async function callOffSlot(change: Writing, { params }: Input<'DELETE /sh
     action: 'shiftSlot.removed',
     subject: { id: slot.id, name: shiftLabel(slot) },
   });
-  change.markStale('everyone', '/shifts/slots', '/shifts/covers');
+  await markSlotsStale(change, [slot.id]);
 }
