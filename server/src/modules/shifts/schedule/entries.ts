@@ -1,4 +1,4 @@
-import type { CalendarDate, DateRange } from '@allone/domain/calendar';
+import type { DateRange } from '@allone/domain/calendar';
 import { expressionBuilder, sql, type ExpressionBuilder, type SqlBool } from 'kysely';
 import { prepare, type CompanyTables, type Db } from '#platform/database/index';
 
@@ -46,11 +46,8 @@ function selectEntries(db: Db, { from, to }: DateRange, userIds?: string[]) {
     .selectFrom('shiftRegistrations')
     .select([kind('slot'), 'userId', 'slotId as ref', noCrew, 'date as from', 'date as to'])
     .where('status', '=', 'approved')
-    .where((eb) =>
-      userIds
-        ? eb.and([ofThosePeople, eb.between('date', from, to)])
-        : eb('slotId', 'in', slotsBetween(db, from, to)),
-    );
+    .where(ofThosePeople)
+    .where((eb) => eb.between('date', from, to));
   const exceptions = db
     .selectFrom('patternExceptions')
     .select([kind('exception'), 'userId', 'id as ref', noCrew, 'date as from', 'date as to'])
@@ -69,13 +66,6 @@ function selectEntries(db: Db, { from, to }: DateRange, userIds?: string[]) {
     .where((eb) => eb.between('date', from, to));
 
   return patterns.unionAll(places).unionAll(exceptions).unionAll(leave).unionAll(holidays);
-}
-
-function slotsBetween(db: Db, from: CalendarDate, to: CalendarDate) {
-  return db
-    .selectFrom('shiftSlots')
-    .select('shiftSlots.id')
-    .where((eb) => eb.between('shiftSlots.date', from, to));
 }
 
 const ofPeople = prepare((db, asked: Asked) => selectEntries(db, asked, asked.userIds));

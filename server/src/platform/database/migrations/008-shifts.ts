@@ -69,6 +69,7 @@ create unique index one_live_registration on shift_registrations (company_id, us
   where status in ('pending', 'approved');
 create index registrations_by_slot on shift_registrations (company_id, slot_id, status, user_id);
 create index registrations_by_user on shift_registrations (company_id, user_id, date, status, slot_id);
+create index registrations_by_date on shift_registrations (company_id, date, status, user_id, slot_id);
 
 create table shift_covers (
   company_id string not null,
@@ -126,7 +127,6 @@ create table pattern_assignments (
   foreign key (company_id, user_id) references users (company_id, id),
   foreign key (company_id, pattern_id) references shift_patterns (company_id, id)
 ) without rowid;
-create index assignments_by_pattern on pattern_assignments (company_id, pattern_id, to_date, crew);
 
 create table department_patterns (
   company_id string not null,
