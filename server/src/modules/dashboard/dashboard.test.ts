@@ -199,3 +199,12 @@ test('only those entitled, and only while they watch, are sent figures', async (
     expect(JSON.stringify(socket.received)).not.toMatch(/dashboard:update|\/dashboard/);
   }
 });
+
+test('a watcher who loses the role loses the socket', async () => {
+  const { company, hr } = await setUp();
+  const director = await company.hire({ role: 'leadership' });
+  const socket = await director.connect();
+  await socket.send('dashboard:watch');
+  await hr.call('PATCH /users/:id', { params: { id: director.id }, body: { role: 'employee' } });
+  expect(await socket.closed).toMatch(/disconnect|close/);
+});

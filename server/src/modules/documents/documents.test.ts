@@ -159,6 +159,25 @@ test('when a signer leaves, HR is told and replaces them on the record', async (
   });
 });
 
+test("the hand-over gives all of a leaver's turns to the successor", async () => {
+  const { company, hr, first, second, read } = await withTwoSigners();
+  await addDocument(hr, { title: 'Receipt', signerIds: [second.id, first.id] });
+  const successor = await company.hire();
+  const params = { id: first.id };
+  await hr.call('PATCH /users/:id', { params, body: { status: 'disabled' } });
+  const held = async () => JSON.stringify(await hr.call('GET /users/:id/hand-over', { params }));
+  expect(await held()).toContain('Receipt');
+
+  const body = { kind: 'documents', successorId: successor.id };
+  await hr.call('POST /users/:id/hand-over', { params, body });
+  expect(await held()).not.toContain('Receipt');
+  expect((await read()).signatureRequests[0]).toMatchObject({
+    signerId: successor.id,
+    status: 'pending',
+  });
+  expect(await kindsFor(successor)).toEqual(['documents.toSign']);
+});
+
 test('a draft keeps its bytes and names, is sent once, and may be deleted unsigned', async () => {
   const { server, company, hr } = await setUp();
   const signer = await company.hire();
