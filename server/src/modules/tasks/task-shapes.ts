@@ -21,14 +21,18 @@ export interface Bounds {
 }
 
 // For a few people's tasks their own indexes are the short way, but the planner would rather walk
-// the company's tasks in order. No index fits these two expressions, so it cannot.
+// the company's tasks in order. It cannot: the index for that serves only queries that repeat
+// `anyStatus`, which is always true, and no index fits the other two expressions.
+const anyStatus = sql<SqlBool>`status <> ''`;
 const hasStatus = (status: TaskStatus) => sql<SqlBool>`status || '' = ${sql.lit(status)}`;
 const byPlace = sql`place + 0`;
 
 export function tasksOfShape(db: Db, { whose, status }: Shape, bounds: Bounds) {
   const { actorId, from, to, limit } = bounds;
   const inRange = db.selectFrom('tasks').where('place', '>=', from).where('place', '<', to);
-  if (whose === 'company') return status ? inRange.where('status', '=', status) : inRange;
+  if (whose === 'company') {
+    return status ? inRange.where('status', '=', status) : inRange.where(anyStatus);
+  }
 
   const tasks = status ? inRange.where(hasStatus(status)) : inRange;
   if (whose === 'mine') return tasks.where('assigneeId', '=', actorId);
