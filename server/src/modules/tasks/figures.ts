@@ -63,10 +63,8 @@ export function countFinishedPerDay({ db }: Scope, { from, to }: DateRange, depa
 }
 
 export async function countDuePerDay(context: Reading, { query }: Input<'GET /tasks/calendar'>) {
-  const { from, to } = rangeOfMonth(query.month);
-  const tasks = await filterTasks(context, query);
+  const tasks = await filterTasks(context, query, rangeOfMonth(query.month));
   const days = await tasks
-    .where((task) => task.between('dueDate', from, to))
     .select(({ fn }) => [
       'dueDate as date',
       fn.countAll<number>().as('count'),

@@ -1,4 +1,4 @@
-import { startOfDay } from '@allone/domain/calendar';
+import { startOfDay, type DateRange } from '@allone/domain/calendar';
 import { can } from '@allone/domain/permissions';
 import {
   FIRST_CLOSED_PLACE,
@@ -74,11 +74,14 @@ const details = [
 export const hasDetails = (filter: TaskFilter) => details.some((key) => filter[key] !== undefined);
 
 /** The one definition of a set of tasks, from which both its count and its list are made. */
-export async function filterTasks(context: Scope | Reading, filter: TaskFilter) {
+export async function filterTasks(context: Scope | Reading, filter: TaskFilter, due?: DateRange) {
   const { db } = context;
   const { shape, bounds } = await resolveFilter(context, filter);
-  let tasks = tasksOfShape(db, shape, bounds);
+  const { q, assigneeId, dueDate, finishedOn } = filter;
+  const isNarrowed = Boolean(q || assigneeId || dueDate || finishedOn || due);
+  let tasks = tasksOfShape(db, { ...shape, isNarrowed }, bounds);
 
+  if (due) tasks = tasks.where((task) => task.between('dueDate', due.from, due.to));
   for (const column of ['priority', 'assigneeId', 'dueDate', 'finishedOn', 'onTime'] as const) {
     const value = filter[column];
     if (value !== undefined) tasks = tasks.where(column, '=', value);

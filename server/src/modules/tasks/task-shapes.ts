@@ -6,6 +6,8 @@ import type { Db } from '#platform/database/index';
 export interface Shape {
   whose: 'company' | 'mine' | 'assigned' | 'people';
   status?: TaskStatus;
+  /** Further conditions pick out few tasks, and have an index of their own. */
+  isNarrowed?: boolean;
 }
 
 export interface Bounds {
@@ -27,14 +29,15 @@ const anyStatus = sql<SqlBool>`status <> ''`;
 const hasStatus = (status: TaskStatus) => sql<SqlBool>`status || '' = ${sql.lit(status)}`;
 const byPlace = sql`place + 0`;
 
-export function tasksOfShape(db: Db, { whose, status }: Shape, bounds: Bounds) {
+export function tasksOfShape(db: Db, { whose, status, isNarrowed }: Shape, bounds: Bounds) {
   const { actorId, from, to, limit } = bounds;
   const inRange = db.selectFrom('tasks').where('place', '>=', from).where('place', '<', to);
-  if (whose === 'company') {
+  if (whose === 'company' && !isNarrowed) {
     return status ? inRange.where('status', '=', status) : inRange.where(anyStatus);
   }
 
   const tasks = status ? inRange.where(hasStatus(status)) : inRange;
+  if (whose === 'company') return tasks;
   if (whose === 'mine') return tasks.where('assigneeId', '=', actorId);
   if (whose === 'assigned') {
     return tasks.where('creatorId', '=', actorId).where('assigneeId', '!=', actorId);

@@ -30,7 +30,7 @@ create table tasks (
   check (status <> 'done' or progress = 100)
 );
 create index tasks_in_order on tasks (company_id, place, id, status) where status <> '';
-create index tasks_by_status on tasks (company_id, status, place, id);
+create index tasks_by_status on tasks (company_id, status, place, id, assignee_id);
 create index tasks_by_assignee on tasks (company_id, assignee_id, place, id, status);
 create index tasks_by_creator on tasks (company_id, creator_id, place, id, status);
 create index tasks_by_due_date on tasks (company_id, due_date, place, id);
