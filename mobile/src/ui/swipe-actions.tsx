@@ -40,7 +40,7 @@ export function SwipeActions({ actions, children }: SwipeActionsProps) {
       <YStack width={width} opacity={width ? 1 : 0}>
         {children}
       </YStack>
-      <XStack aria-hidden opacity={width ? 1 : 0}>
+      <XStack aria-hidden flexGrow={1} opacity={width ? 1 : 0}>
         {actions.map((action) => (
           <Pressable
             key={action.label}

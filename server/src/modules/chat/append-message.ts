@@ -29,6 +29,7 @@ const takeNumber = prepare((db, { id, now }: { id: string; now: number }) =>
 
 type Encoded = Omit<MessageRow, 'mentions' | 'notice'> & {
   mentions: string | null;
+  mentionedIds: string | null;
   notice: string | null;
 };
 
@@ -46,11 +47,17 @@ const insertMessage = prepare((db, row: Encoded) =>
     replyToSeq: row.replyToSeq,
     isForwarded: row.isForwarded,
     mentions: row.mentions,
+    mentionedIds: row.mentionedIds,
     notice: row.notice,
   }),
 );
 
 export const jsonOrNull = (value: object | null) => value && JSON.stringify(value);
+
+export const mentionColumns = ({ mentions }: MessageRow) => ({
+  mentions: jsonOrNull(mentions),
+  mentionedIds: mentions && mentions.map(({ userId }) => userId).join(' '),
+});
 
 /** Stores a message of the actor's and tells the members. Nothing is written for each of them. */
 export async function appendMessage(
@@ -87,7 +94,7 @@ export async function appendMessage(
     recalledAt: null,
     reactions: null,
   };
-  const encoded = { ...row, mentions: jsonOrNull(row.mentions), notice: jsonOrNull(row.notice) };
+  const encoded = { ...row, ...mentionColumns(row), notice: jsonOrNull(row.notice) };
   await insertMessage(db, encoded);
 
   const message = await presentOne(db, row);

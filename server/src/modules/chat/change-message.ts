@@ -4,7 +4,7 @@ import { removeUnreferenced } from '#modules/media/index';
 import { conflict, forbidden } from '#platform/errors';
 import type { Input, Writing } from '#platform/features/index';
 import { reindex } from '#platform/search/index';
-import { announce, jsonOrNull } from './append-message';
+import { announce, jsonOrNull, mentionColumns } from './append-message';
 import { lockMembership, membersSince } from './membership';
 import { presentOne, requireReadable, type MessageRow } from './message-queries';
 import { indexEntryOf } from './search/index-entry';
@@ -37,7 +37,7 @@ async function save(change: Writing, { conversation, row }: Locked, changes: Par
       ...changes,
       changedSeq,
       notice: undefined,
-      mentions: jsonOrNull(after.mentions),
+      ...mentionColumns(after),
       reactions: jsonOrNull(after.reactions),
     })
     .where('conversationId', '=', conversationId)

@@ -1,9 +1,9 @@
 import { toIso } from '@allone/domain/calendar';
 import { conversationActionsOf, seenFrom, type Conversation } from '@allone/domain/chat';
-import { compact } from 'es-toolkit';
+import { compact, keyBy } from 'es-toolkit';
 import type { InferResult } from 'kysely';
 import { peopleByIds, presentPerson } from '#modules/staff/index';
-import { fetchPage, wholeList } from '#platform/database/index';
+import { fetchPage, prepare, wholeList } from '#platform/database/index';
 import { notFound } from '#platform/errors';
 import type { Input, Reading } from '#platform/features/index';
 import { firstMembersOf, requireMembership } from './membership';
@@ -18,17 +18,22 @@ const selectOwn = ({ db, actor }: Reading) =>
     .select((eb) => [unreadCount(eb), unreadMention(eb, actor.id)])
     .innerJoin('conversations', 'conversations.id', 'member.conversationId')
     .leftJoin('departments', 'departments.id', 'conversations.departmentId')
-    // In the same statement, so that the counts and the last message belong to one moment.
-    .leftJoin('messages as last', (join) =>
-      join
-        .onRef('last.conversationId', '=', 'conversations.id')
-        .onRef('last.seq', '=', 'conversations.lastMessageSeq')
-        .onRef('last.seq', '>=', 'member.joinedSeq'),
-    )
     .selectAll('conversations')
     .select(['joinedSeq', 'readSeq', 'pinned', 'muted'])
-    .select(['departments.name as department', 'last.id as lastMessageId'])
+    .select('departments.name as department')
     .where('member.userId', '=', actor.id);
+
+const findLastMessages = prepare((db, { ids }: { ids: string[] }) =>
+  db
+    .selectFrom('conversations')
+    .innerJoin('messages', (join) =>
+      join
+        .onRef('messages.conversationId', '=', 'conversations.id')
+        .onRef('messages.seq', '=', 'conversations.lastMessageSeq'),
+    )
+    .selectAll('messages')
+    .where('conversations.id', 'in', ids),
+);
 
 type ConversationRow = InferResult<ReturnType<typeof selectOwn>>[number];
 
@@ -75,15 +80,11 @@ async function present({ db, actor }: Reading, rows: ConversationRow[]): Promise
       .filter((id) => row.type === 'group' || id !== actor.id)
       .slice(0, MAX_FACES);
   const people = await peopleByIds(db, rows.flatMap(faceIdsOf));
-  const lastRows = await db
-    .selectFrom('messages')
-    .selectAll()
-    .where('id', 'in', compact(rows.map(({ lastMessageId }) => lastMessageId)))
-    .execute();
-  const lastMessages = new Map((await presentMessages(db, lastRows)).map((it) => [it.id, it]));
+  const lastRows = await findLastMessages(db, { ids: rows.map(({ id }) => id) });
+  const lastMessages = keyBy(await presentMessages(db, lastRows), (last) => last.conversationId);
 
   return rows.map((row) => {
-    const lastMessage = lastMessages.get(row.lastMessageId ?? '');
+    const last = lastMessages[row.id];
     return {
       id: row.id,
       companyId: row.companyId,
@@ -95,7 +96,7 @@ async function present({ db, actor }: Reading, rows: ConversationRow[]): Promise
       memberIds: firstMembersOf(row),
       memberCount: row.memberCount,
       faces: compact(faceIdsOf(row).map((id) => people.get(id))),
-      lastMessage: lastMessage ? seenFrom(row.joinedSeq, lastMessage) : null,
+      lastMessage: last && last.seq >= row.joinedSeq ? seenFrom(row.joinedSeq, last) : null,
       lastMessageAt: toIso(row.lastMessageAt),
       lastSeq: row.lastSeq,
       joinedSeq: row.joinedSeq,

@@ -9,7 +9,7 @@ import type { Db, Row } from '#platform/database/index';
 import { notFound } from '#platform/errors';
 import type { Reading } from '#platform/features/index';
 
-export type MessageRow = Omit<Row<'messages'>, 'companyId'>;
+export type MessageRow = Omit<Row<'messages'>, 'companyId' | 'mentionedIds'>;
 
 /** The messages that a person may read: those of their conversations, from when they joined. */
 export const selectReadable = (db: Db, userId: string) =>

@@ -31,11 +31,13 @@ export function unreadCount(eb: OfMember) {
 
 /** The number of an unread message that mentions the member, or null. */
 export function unreadMention(eb: OfMember, userId: string) {
-  const names = (id: string) =>
-    sql<boolean>`cast(${sql.ref('messages.mentions')} as text) like ${`%"userId":"${id}"%`}`;
   return selectUnread(eb)
-    .where('messages.mentions', 'is not', null)
-    .where(({ or }) => or([names(userId), names(EVERYONE.userId)]))
+    .where('messages.mentionedIds', 'is not', null)
+    .where((row) =>
+      row.or(
+        [userId, EVERYONE.userId].map((id) => row('messages.mentionedIds', 'like', `%${id}%`)),
+      ),
+    )
     .limit(sql.lit(1))
     .as('mentionSeq');
 }

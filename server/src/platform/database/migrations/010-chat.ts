@@ -32,7 +32,7 @@ create table conversation_members (
   primary key (company_id, conversation_id, user_id),
   foreign key (company_id, conversation_id) references conversations (company_id, id),
   foreign key (company_id, user_id) references users (company_id, id)
-) without rowid;
+);
 create index conversation_members_by_user on conversation_members (company_id, user_id);
 
 create table messages (
@@ -52,6 +52,7 @@ create table messages (
   file_key string,
   notice json,
   mentions json,
+  mentioned_ids string,
   reactions json,
   text string,
   primary key (company_id, conversation_id, seq),
@@ -62,8 +63,9 @@ create table messages (
 ) without rowid;
 create index messages_changed on messages (company_id, conversation_id, changed_seq)
   where changed_seq is not null;
-create index messages_mentioning on messages (company_id, conversation_id, seq)
-  where mentions is not null;
+create index messages_mentioning
+  on messages (company_id, conversation_id, seq, sender_id, mentioned_ids)
+  where mentioned_ids is not null;
 create index messages_by_image on messages (company_id, image_key) where image_key is not null;
 create index messages_by_file on messages (company_id, file_key) where file_key is not null;
 `;

@@ -49,6 +49,8 @@ export interface ChatTables {
     fileKey: string | null;
     notice: Json<Notice | null>;
     mentions: Json<Mention[] | null>;
+    /** The mentions' ids, joined by spaces, in a form that an index can hold. */
+    mentionedIds: string | null;
     reactions: Json<Reaction[] | null>;
     text: string | null;
   };
