@@ -2,14 +2,22 @@ import { addDays, DAY, datesIn, HOUR, instantAt, weekdayOf } from '@allone/domai
 import type { NewTask, TaskEdit } from '@allone/domain/tasks';
 import { addComment } from '#modules/comments/index';
 import { createTask, updateTask } from '#modules/tasks/index';
+import { Refusal } from '#platform/errors';
 import { chance, type Sample, type SamplePerson } from './sample';
 import { currentWork, openingChecklist, routineWork, type Story } from './tasks-stories';
 
 const DAYS_OF_HISTORY = 30;
 
 export async function addTasks(sample: Sample) {
-  if (await sample.db.selectFrom('tasks').select('id').limit(1).executeTakeFirst()) return;
-  await addHistory(sample);
+  const { count, last } = await sample.db
+    .selectFrom('tasks')
+    .select(({ fn }) => [
+      fn.countAll<number>().as('count'),
+      fn.max<string | null>('finishedOn').as('last'),
+    ])
+    .executeTakeFirstOrThrow();
+  await addHistory(sample, last ?? '');
+  if (count > 0) return;
   await Promise.all([...currentWork, openingChecklist].map((story) => tell(sample, story)));
 }
 
@@ -26,14 +34,14 @@ async function assign({ act }: Sample, creator: SamplePerson, at: number, body: 
 }
 
 /** A few routine jobs finished on each working day, most of them on time. */
-async function addHistory(sample: Sample) {
+async function addHistory(sample: Sample, after: string) {
   const { company, today, people } = sample;
   const days = datesIn({ from: addDays(today, -DAYS_OF_HISTORY), to: addDays(today, -1) });
 
   async function finish(date: string, [department, title]: readonly [string, string]) {
     const staff = people.filter((person) => person.department === department);
     const worker = staff[Math.floor(chance(date, title, 'who') * staff.length)];
-    if (!worker || weekdayOf(date) > 5 || chance(date, title) > 0.3) return;
+    if (!worker || date <= after || weekdayOf(date) > 5 || chance(date, title) > 0.3) return;
 
     const manager = managerOf(sample, worker);
     const doneAt = instantAt(company.zone, date, '16:00');
@@ -44,7 +52,14 @@ async function addHistory(sample: Sample) {
     await edit(worker, doneAt - HOUR, { status: 'review' });
     await edit(manager, doneAt, { status: 'done' });
   }
-  await Promise.all(days.flatMap((date) => routineWork.map((job) => finish(date, job))));
+
+  // A visitor may have changed somebody's role or manager since the last start.
+  const passRefusal = (error: unknown) => {
+    if (!(error instanceof Refusal)) throw error;
+  };
+  await Promise.all(
+    days.flatMap((date) => routineWork.map((job) => finish(date, job).catch(passRefusal))),
+  );
 }
 
 async function tell(sample: Sample, story: Story) {
