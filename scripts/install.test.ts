@@ -57,12 +57,14 @@ async function expectToServe(modules) {
       ...['--admin-email', 'hr@acme.example', '--json'],
     ),
   );
-  let session;
-  const { call } = createApiClient(
-    () => url,
-    () => session?.accessToken,
-  );
-  session = await call('POST /auth/login', { body: { companyCode: 'ACME', login, password } });
+  const clientWith = (token) =>
+    createApiClient(
+      () => url,
+      () => token,
+    );
+  const body = { companyCode: 'ACME', login, password };
+  const { accessToken } = await clientWith().call('POST /auth/login', { body });
+  const { call } = clientWith(accessToken);
   const newPassword = 'correct horse battery';
   await call('POST /auth/change-password', { body: { currentPassword: password, newPassword } });
 

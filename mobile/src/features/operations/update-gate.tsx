@@ -18,7 +18,11 @@ export function UpdateGate({ children }: PropsWithChildren) {
         icon={CircleArrowUp}
         title={t('operations.updateTitle')}
         message={t(updateApp ? 'operations.updateHere' : 'operations.updateElsewhere')}
-        action={updateApp ? { label: t('operations.update'), onPress: updateApp } : undefined}
+        action={
+          updateApp
+            ? { label: t('operations.update'), onPress: () => void updateApp?.() }
+            : undefined
+        }
       />
     </YStack>
   );
