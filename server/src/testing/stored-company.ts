@@ -34,8 +34,8 @@ export async function whatIsSeen(server: TestServer) {
   const hr = await signInToStored(server, signInsByRole['HR admin']);
   const answers: Record<string, unknown> = {};
   for (const [name, request] of Object.entries(questions)) {
-    const { items } = (await hr.call(name as RouteName, request)) as { items: unknown[] };
-    answers[name] = items;
+    const reply: unknown = await hr.call(name as RouteName, request);
+    answers[name] = (reply as { items: unknown[] }).items;
   }
   return answers;
 }
