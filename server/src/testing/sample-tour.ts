@@ -46,7 +46,7 @@ export async function prepareTour(server: TestServer) {
     if (after === undefined) return path;
     const [list, query] = listsByPath[before] ?? [];
     if (!list) throw new Error(`Say in sample-tour.ts where ${path} gets a record`);
-    const { items } = (await server.client(accessToken).call(list, { query })) as {
+    const { items } = (await server.client(accessToken).call(list, { query })) as unknown as {
       items: { id: string }[];
     };
     return `${before}/${items[0]?.id}${after}`;
