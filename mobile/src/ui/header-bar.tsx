@@ -32,6 +32,7 @@ export function HeaderBar({ title, leading, actions = [] }: HeaderBarProps) {
       </XStack>
       <Text
         role="heading"
+        aria-level={1}
         variant="heading"
         weight="medium"
         flexGrow={1}

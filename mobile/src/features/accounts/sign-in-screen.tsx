@@ -97,7 +97,7 @@ function Masthead() {
     <XStack alignItems="center" gap="$md" paddingTop={64} paddingBottom="$xl">
       <Logo size={56} />
       <YStack flex={1}>
-        <Text role="heading" variant="title" weight="bold">
+        <Text role="heading" aria-level={1} variant="title" weight="bold">
           {t('common.appName')}
         </Text>
         <Text variant="detail" tone="secondary">

@@ -32,7 +32,7 @@ export function Dialog({
     <Panel shape="dialog" label={title} onClose={onCancel} dismissible={false}>
       <ScrollView keyboardShouldPersistTaps="handled" style={{ flexGrow: 0 }}>
         <YStack gap="$md" padding="$xl">
-          <Text role="heading" weight="bold" textAlign="center">
+          <Text role="heading" aria-level={2} weight="bold" textAlign="center">
             {title}
           </Text>
           {message ? (
