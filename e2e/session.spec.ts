@@ -61,8 +61,10 @@ test('an expired session leads to sign-in, which says so', async ({ server, comp
   const page = await signIn(company.hr);
   await expect(page.getByText('Not checked in')).toBeVisible();
 
+  // Left open, the app could notice before the reload, which would then clear its message.
+  await page.goto('about:blank');
   server.clock.advance(400 * DAY);
-  await page.reload();
+  await page.goto('/');
 
   await expect(page.getByText('Your session has ended')).toBeVisible();
 });
