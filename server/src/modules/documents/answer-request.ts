@@ -2,7 +2,7 @@ import { hasAnswered } from '@allone/domain/documents';
 import { spendReverifyToken } from '#modules/accounts/index';
 import { audit } from '#platform/audit';
 import { conflict, forbidden } from '#platform/errors';
-import type { Input, Staging, Writing } from '#platform/features/index';
+import type { Input, Reading, Staging, Writing } from '#platform/features/index';
 import {
   lockDocument,
   requireDocument,
@@ -22,7 +22,8 @@ export async function signDocument(
   context: Staging,
   { params, body }: Input<'POST /documents/:id/sign'>,
 ) {
-  const { id, fileKey } = await requireDocument(context, params.id);
+  const { id, fileKey, requests } = await requireDocument(context, params.id);
+  requireSigner(context, requests);
   const signatureImage = await readSignature(body.signature);
   const hashNow = await storedHash(context, fileKey);
 
@@ -47,9 +48,14 @@ export async function declineDocument(
   return recordAnswer(change, document, requireTurn(change, document), answer);
 }
 
-function requireTurn({ actor }: Writing, { requests, status }: StoredDocument) {
+function requireSigner({ actor }: Reading, requests: RequestRow[]) {
   const own = requests.find(({ signerId }) => signerId === actor.id);
   if (!own) throw forbidden('You are not a signer of this document');
+  return own;
+}
+
+function requireTurn(change: Writing, { requests, status }: StoredDocument) {
+  const own = requireSigner(change, requests);
   if (hasAnswered(own)) throw conflict('already_answered', `You have already ${own.status} this`);
   if (status === 'declined') throw conflict('declined', 'Another signer has declined this');
   if (own.status === 'waiting') throw conflict('not_your_turn', 'It is not your turn to sign yet');

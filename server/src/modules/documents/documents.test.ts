@@ -40,6 +40,8 @@ test('signers sign in order, each told in turn, until it is completed', async ()
   ]);
   expect(await kindsFor(hr)).toEqual(['documents.completed']);
   expect((await hr.refusal('DELETE /documents/:id', { params })).status).toBe(409);
+  const renamed = await hr.refusal('PATCH /documents/:id', { params, body: { title: 'Other' } });
+  expect(renamed.fields).toHaveProperty('title');
 });
 
 test('out of turn, without the password or without a drawing, nothing changes', async () => {
@@ -55,7 +57,8 @@ test('out of turn, without the password or without a drawing, nothing changes', 
   const { reverifyToken: somebodyElses } = await signingBy(second);
   expect((await attempt(first, { ...right, reverifyToken: somebodyElses })).status).toBe(400);
   const empties = [await drawing(''), await drawing('M50 50h1'), 'data:image/png;base64,AAAA', ''];
-  for (const signature of empties) {
+  const svg = '<svg width="99" height="99"><path d="M0 0L90 90" stroke="black"/></svg>';
+  for (const signature of [...empties, `data:image/png;base64,${btoa(svg)}`]) {
     const { fields } = await attempt(first, { ...right, signature });
     expect(fields).toEqual({ signature: 'Draw your signature' });
   }

@@ -1,4 +1,4 @@
-import { actionsOnDocument } from '@allone/domain/documents';
+import { actionsOnDocument, hasAnswered } from '@allone/domain/documents';
 import { pick } from 'es-toolkit';
 import { claimMedia } from '#modules/media/index';
 import { withdrawNotifications } from '#modules/notifications/index';
@@ -62,6 +62,9 @@ export async function updateDocument(
   const reshared = body.audience !== undefined || body.departmentId !== undefined;
   const sharing = reshared ? await checkSharing(change.db, { ...before, ...body }) : {};
   const after = { ...before, ...body, ...sharing };
+  if (after.title !== before.title && before.requests.some(hasAnswered)) {
+    throw conflict('already_answered', 'The title stays once somebody has answered', 'title');
+  }
   await change.db.updateTable('documents').set(audited(after)).where('id', '=', after.id).execute();
 
   await audit(change, {

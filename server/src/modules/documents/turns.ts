@@ -1,5 +1,6 @@
 import { progressOf } from '@allone/domain/documents';
 import { notify } from '#modules/notifications/index';
+import { activeAdminIds } from '#modules/staff/index';
 import type { Change } from '#platform/features/index';
 import { markChanged, requestsOf, type DocumentRow } from './document-queries';
 
@@ -21,7 +22,9 @@ export async function passTurn(change: Change, document: DocumentRow) {
   if (status === 'completed' || status === 'declined') {
     const signers = requests.filter((row) => row.status === 'signed').map((row) => row.signerId);
     const notice = { kind: `documents.${status}`, subjectId: document.id } as const;
-    await notify(change, [document.createdBy, ...signers], notice);
+    const admins = await activeAdminIds(db);
+    const senders = admins.includes(document.createdBy) ? [document.createdBy] : admins;
+    await notify(change, [...senders, ...signers], notice);
   }
   markChanged(change, { ...document, requests });
 }
