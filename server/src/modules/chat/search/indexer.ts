@@ -1,4 +1,4 @@
-import { SECOND } from '@allone/domain/calendar';
+import { MINUTE, SECOND } from '@allone/domain/calendar';
 import type { CompanyFacts } from '#platform/companies';
 import type { Scope } from '#platform/features/index';
 import type { Services } from '#platform/services';
@@ -7,6 +7,8 @@ import { indexStep, MESSAGES_PER_STEP, selectBehind } from './index-messages';
 const GATHERING_TIME = SECOND;
 const SHORT_PAUSE = 5;
 const PAUSE_IN_A_RUSH = 250;
+/** Looking for what is behind reads every conversation, and seldom finds any. */
+const LOOK_EVERY = 10 * MINUTE;
 
 export type Indexer = ReturnType<typeof createIndexer>;
 
@@ -16,6 +18,7 @@ export type Indexer = ReturnType<typeof createIndexer>;
  */
 export function createIndexer(services: Services) {
   const waiting = new Map<string, { company: CompanyFacts; ids: Set<string> }>();
+  const lookedAt = new Map<string, number>();
   let arrivals = 0;
   let timer: NodeJS.Timeout | undefined;
   let running = Promise.resolve();
@@ -57,7 +60,9 @@ export function createIndexer(services: Services) {
       enlist(company, conversationId);
     },
 
-    async resumeIndexing({ db, company }: Scope) {
+    async resumeIndexing({ db, company, now }: Scope) {
+      if (now < (lookedAt.get(company.id) ?? -Infinity) + LOOK_EVERY) return;
+      lookedAt.set(company.id, now);
       for (const { id } of await selectBehind(db).execute()) enlist(company, id);
     },
 
