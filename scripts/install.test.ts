@@ -71,7 +71,9 @@ async function expectToServe(modules) {
   // These need the native libraries, the WebAssembly and the workers.
   await call('POST /media', { file: await imageFile() });
   await call('POST /media', { file: pdfFile(), query: { kind: 'pdf' } });
-  await call('POST /users/import', { file: { name: 'staff.csv', bytes: 'Full name\nAn Le\n' } });
+  await call('POST /users/import', {
+    file: { name: 'staff.csv', bytes: 'Employee code,Full name\n7,An Le\n' },
+  });
 
   await allone('backup', 'all.tar.gz');
   expect(await allone('restore', 'all.tar.gz', '--check')).toContain('It holds ACME');
