@@ -34,6 +34,32 @@ test('a photo is turned upright, loses its position and gets a thumbnail', async
   expect(await sharp(thumbnail.bytes).metadata()).toMatchObject({ width: 320, height: 640 });
 });
 
+test.each(['jpeg', 'png', 'webp', 'avif'])(
+  'a photo sent as a file (%s) loses its position and keeps its pixels',
+  async (format) => {
+    const { server, hr } = await setUp();
+    const bytes = await sharp((await imageFile()).bytes)
+      .withExif({
+        IFD0: { Make: 'TellTale' },
+        IFD3: { GPSLatitude: '77/1 77/1 77/1', GPSMapDatum: 'Hideout' },
+      })
+      .withXmp('<x:xmpmeta xmlns:x="adobe:ns:meta/"><a exif:GPSLongitude="106,41.5E"/></x:xmpmeta>')
+      .toFormat(format)
+      .toBuffer();
+    async function told(photo) {
+      const { exif, xmp } = await sharp(photo).metadata();
+      const metadata = Buffer.concat([exif, xmp].filter(Boolean));
+      return ['TellTale', 'M\0\0\0\x01', 'Hideout', '106,41'].map((it) => metadata.includes(it));
+    }
+    expect(await told(bytes)).toEqual([true, true, true, true]);
+
+    const key = await upload(hr, { name: 'original', bytes }, 'file');
+    const stored = (await download(server, hr, key)).bytes;
+    expect(await told(stored)).toEqual([format !== 'png', false, false, false]);
+    expect(await sharp(stored).raw().toBuffer()).toEqual(await sharp(bytes).raw().toBuffer());
+  },
+);
+
 test('markup is only ever a download, whatever it is called', async () => {
   const { server, hr } = await setUp();
   for (const markup of ['<html><script>1</script>', '<svg xmlns="http://www.w3.org/2000/svg"/>']) {
@@ -90,6 +116,15 @@ test('what cannot be used is refused with the reason, and nothing is stored', as
 
   const attached = await hr.call('POST /media', { query: { kind: 'file' }, file: lockedPdfFile() });
   expect(attached.kind).toBe('file');
+});
+
+test('a PDF over 50 MB is refused with the limit', async () => {
+  const { hr } = await setUp();
+  const file = { name: 'scan.pdf', bytes: Buffer.concat([pdfFile().bytes], 50 * MEGABYTE + 1) };
+  expect(await hr.refusal('POST /media', { query: { kind: 'pdf' }, file })).toMatchObject({
+    status: 413,
+    message: 'The file is larger than 50 MB',
+  });
 });
 
 test('a key grants nothing, and a link only its own file for five minutes', async () => {

@@ -4,6 +4,7 @@ import { tooLarge } from '#platform/errors';
 import type { UploadedFile } from '#platform/features/index';
 import { unusableFile } from '#platform/media/index';
 import { inspectPdf } from '#platform/pdf/index';
+import { blankLocation } from './blank-location';
 import { prepareImage } from './prepare-image';
 import type { PreparedMedia } from './store-media';
 
@@ -22,7 +23,8 @@ export async function prepareUpload(
   if (bytes.length === 0) throw unusableFile('empty_file', 'The file is empty');
 
   const found = await fileTypeFromBuffer(bytes.subarray(0, SIGNATURE_BYTES)).catch(() => null);
-  const actual = kindOf(found?.mime ?? UNKNOWN_TYPE);
+  const contentType = found?.mime ?? UNKNOWN_TYPE;
+  const actual = kindOf(contentType);
   const kind = expected ?? actual;
   const problem = sizeProblem(kind, bytes.length);
   if (problem) throw tooLarge(problem);
@@ -33,8 +35,10 @@ export async function prepareUpload(
       throw unusableFile('not_image', 'Choose a JPEG, PNG, WebP, GIF or AVIF image');
     case 'pdf':
       return { kind, name, bytes, contentType: 'application/pdf', ...(await inspectPdf(bytes)) };
-    case 'file':
-      return { kind, name, bytes, contentType: UNKNOWN_TYPE };
+    case 'file': {
+      const kept = contentType.startsWith('image/') ? blankLocation(bytes, contentType) : bytes;
+      return { kind, name, bytes: kept, contentType: UNKNOWN_TYPE };
+    }
   }
 }
 
