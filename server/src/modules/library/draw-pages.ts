@@ -49,7 +49,8 @@ async function drawSome(context: Unattended, ownerId: string, pdf: Pdf, numbers:
           `Page ${number} could not be drawn. Export the PDF again`,
         );
       });
-      const encoded = prepareBitmap(`page-${number}`, bitmap);
+      // Only the cover is ever shown small.
+      const encoded = prepareBitmap(`page-${number}`, bitmap, { thumbnail: number === 1 });
       const stored = encoded.then((image) => storeMedia(context, ownerId, image));
       storing.push(stored.then(({ key }) => ({ number, mediaKey: key })));
       // Its failure is reported below. Waiting here bounds the bitmaps in memory.

@@ -35,7 +35,8 @@ test('a PDF becomes pages in order, each the right way up, and is then let go', 
   expect(coverUrl).toBe(pageUrls[0]);
   const pages = [];
   for (const key of pageUrls.map(mediaKeyOf)) {
-    const { url } = await worker.call('GET /media/:key/url', { params: { key } });
+    const { url, thumbnailUrl } = await worker.call('GET /media/:key/url', { params: { key } });
+    expect(thumbnailUrl !== null).toBe(key === mediaKeyOf(coverUrl));
     pages.push(sharp(await (await fetch(server.url + url)).arrayBuffer()));
   }
   expect(await pages[0].metadata()).toMatchObject({ width: 1412, height: 2000 });

@@ -8,6 +8,7 @@ import type { PreparedMedia } from './store-media';
 const MAX_MEGAPIXELS = 64;
 const LONG_SIDE = 4096;
 const THUMBNAIL_SIDE = 640;
+const JPEG_QUALITY = 85;
 /** Half of Node's thread pool, which sign-ins and file reads share. */
 const AT_ONCE = 2;
 
@@ -34,15 +35,23 @@ export const prepareImage = limitAsync(async (name: string, bytes: Buffer) => {
   return encode(name, image.resize(within(LONG_SIDE)), output).catch(refuseDamaged);
 }, AT_ONCE);
 
-/** An image that the server drew itself. */
-export const prepareBitmap = limitAsync(async (name: string, { pixels, ...size }: Bitmap) => {
-  const sharp = await loadSharp();
-  return encode(name, sharp(pixels, { raw: { ...size, channels: 4 } }).removeAlpha(), 'jpeg');
-}, AT_ONCE);
+/** An image that the server drew itself. Without a thumbnail it is only kept, as a file is. */
+export const prepareBitmap = limitAsync(
+  async (name: string, bitmap: Bitmap, { thumbnail = true } = {}): Promise<PreparedMedia> => {
+    const sharp = await loadSharp();
+    const { pixels, ...size } = bitmap;
+    const image = sharp(pixels, { raw: { ...size, channels: 4 } }).removeAlpha();
+    if (thumbnail) return encode(name, image, 'jpeg');
+    // Optimised coding would double the work, to save a tenth of the bytes.
+    const bytes = await image.jpeg({ quality: JPEG_QUALITY, optimiseCoding: false }).toBuffer();
+    return { kind: 'file', name: `${name}.jpg`, contentType: 'image/jpeg', bytes, ...size };
+  },
+  AT_ONCE,
+);
 
 async function encode(name: string, image: Sharp, format: 'png' | 'jpeg'): Promise<PreparedMedia> {
   const sharp = await loadSharp();
-  const encoder = format === 'png' ? image.png() : image.jpeg({ quality: 85 });
+  const encoder = format === 'png' ? image.png() : image.jpeg({ quality: JPEG_QUALITY });
   const { data, info } = await encoder.toBuffer({ resolveWithObject: true });
   const thumbnail = await sharp(data).resize(within(THUMBNAIL_SIDE)).webp({ effort: 0 }).toBuffer();
   return {
