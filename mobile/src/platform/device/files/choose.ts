@@ -9,13 +9,16 @@ import {
 import type { Upload } from '../../api';
 import type { ImageOrigin, PickedFile } from './types';
 
+/** Android's picker throws when asked for more. A limit of 0 leaves it to the system. */
+const MOST_ASKED_FOR = 100;
+
 /** Opens the system's picker. Null means that the camera is not allowed. */
 export async function chooseImages(origin: ImageOrigin, limit: number): Promise<Upload[] | null> {
   if (origin === 'camera' && !(await requestCameraPermissionsAsync()).granted) return null;
   const launch = origin === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
   const { assets } = await launch({
     allowsMultipleSelection: limit > 1,
-    selectionLimit: limit,
+    selectionLimit: limit > MOST_ASKED_FOR ? 0 : limit,
     orderedSelection: true,
   });
   return (assets ?? []).map(({ uri, fileName, mimeType }) => ({

@@ -1,6 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { plainFileName } from './plain-file-name';
+
 // Downloaded media. The system empties the cache when space runs short; kept copies outlast that.
 const cached = () => new Directory(Paths.cache, 'media');
 const kept = () => new Directory(Paths.document, 'media');
@@ -51,7 +53,7 @@ export function removeAllCopies() {
 /** Hands a copy to the person, under its real name, to open or save with another app. */
 export async function offerCopy(uri: string, fileName: string) {
   shared().create({ idempotent: true });
-  const named = new File(shared(), fileName.replace(/^\.+|[/\\:*?"<>|#%]/g, '_'));
+  const named = new File(shared(), plainFileName(fileName));
   await new File(uri).copy(named, { overwrite: true });
   await shareAsync(named.uri);
 }

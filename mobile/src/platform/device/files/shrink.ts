@@ -7,9 +7,11 @@ import { JPEG_QUALITY, renamed, type PickedImage } from './types';
 /** Encodes an image again, within that many pixels a side. This is also what converts HEIC. */
 export async function shrink(source: Upload, longSide: number): Promise<PickedImage> {
   if (!('uri' in source)) throw new TypeError('A phone names its files by URI');
-  const original = await ImageManipulator.manipulate(source.uri).renderAsync();
+  const loading = ImageManipulator.manipulate(source.uri);
+  const original = await loading.renderAsync();
   const scale = Math.min(1, longSide / Math.max(original.width, original.height));
-  const smaller = await ImageManipulator.manipulate(original)
+  const resizing = ImageManipulator.manipulate(original);
+  const smaller = await resizing
     .resize({ width: Math.max(1, Math.round(original.width * scale)) })
     .renderAsync();
 
@@ -17,8 +19,7 @@ export async function shrink(source: Upload, longSide: number): Promise<PickedIm
   const format = png ? SaveFormat.PNG : SaveFormat.JPEG;
   const { uri, width, height } = await smaller.saveAsync({ format, compress: JPEG_QUALITY });
   // A photo takes 50 MB unpacked, which must not wait for the garbage collector.
-  original.release();
-  smaller.release();
+  for (const holder of [loading, original, resizing, smaller]) holder.release();
 
   const file = { uri, name: renamed(source.name, png ? 'png' : 'jpg'), type: `image/${format}` };
   return { file, uri, width, height, size: new File(uri).size };
