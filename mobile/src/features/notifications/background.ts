@@ -20,6 +20,9 @@ import { toast } from '@/ui/overlay/toast';
 
 import { wordsOf } from './wording';
 
+/** Starts the id of a message that is also in the inbox, unlike a chat message or a reminder. */
+const STORED = 'inbox/';
+
 onSignOut(clearAlerts);
 
 /** Passes new notifications to the gateway, and shows whatever comes out of it. */
@@ -33,7 +36,7 @@ export function useNotificationBackground() {
   }, [userId]);
 
   useEffect(() => pushGateway.onNotification((message) => void show(message)), []);
-  useEffect(() => onAlertPressed((path) => router.navigate(path)), []);
+  useEffect(() => onAlertPressed(open), []);
 
   useServerEvent('notification:new', ({ id }) => {
     void markStale(['/notifications']);
@@ -49,7 +52,14 @@ async function askOnce() {
 async function announce(id: string) {
   const notification = await api('GET /notifications/:id', { params: { id } });
   const { subject } = notification;
-  if (subject) pushLocally({ id, path: subject.path, ...wordsOf(notification) });
+  if (subject) pushLocally({ id: STORED + id, path: subject.path, ...wordsOf(notification) });
+}
+
+function open({ id, path }: Pick<PushMessage, 'id' | 'path'>) {
+  router.navigate(path);
+  if (!id.startsWith(STORED)) return;
+  // If this fails, it only stays unread.
+  api('POST /notifications/:id/read', { params: { id: id.slice(STORED.length) } }).catch(() => {});
 }
 
 async function show(message: PushMessage) {

@@ -1,7 +1,7 @@
 import { limitAsync } from 'es-toolkit';
 import * as Notifications from 'expo-notifications';
 
-import type { AlertPermission, PushMessage, Reminder } from './types';
+import type { AlertPermission, PressListener, PushMessage, Reminder } from './types';
 
 // Local notifications only: no push token is ever asked for.
 
@@ -69,12 +69,13 @@ export function clearAlerts() {
 }
 
 /** Also tells of the press that started the app. */
-export function onAlertPressed(open: (path: string) => void): () => void {
+export function onAlertPressed(open: PressListener): () => void {
   function follow(response: Notifications.NotificationResponse | null) {
-    const path = response?.notification.request.content.data?.path;
-    if (typeof path !== 'string') return;
+    const request = response?.notification.request;
+    const path = request?.content.data?.path;
+    if (!request || typeof path !== 'string') return;
     Notifications.clearLastNotificationResponse();
-    open(path);
+    open({ id: request.identifier, path });
   }
   follow(Notifications.getLastNotificationResponse());
   const subscription = Notifications.addNotificationResponseReceivedListener(follow);

@@ -3,12 +3,12 @@ import { attempt } from 'es-toolkit';
 
 import { createListeners } from '../listeners';
 import { pushLocally } from './push-gateway';
-import type { AlertPermission, PushMessage, Reminder } from './types';
+import type { AlertPermission, PressListener, PushMessage, Reminder } from './types';
 
 /** Timers overflow after 24 days. */
 const FURTHEST_REMINDER = 20 * DAY;
 
-const pressListeners = createListeners<(path: string) => void>();
+const pressListeners = createListeners<PressListener>();
 const shown = new Map<string, Notification>();
 const timers = new Map<string, ReturnType<typeof setTimeout>[]>();
 
@@ -33,7 +33,7 @@ export async function showAlert({ id, title, body, path }: PushMessage): Promise
   alert.onclick = () => {
     window.focus();
     alert.close();
-    for (const open of pressListeners.all()) open(path);
+    for (const open of pressListeners.all()) open({ id, path });
   };
   return true;
 }

@@ -10,6 +10,8 @@ export interface PushMessage {
   path: string;
 }
 
+export type PressListener = (message: Pick<PushMessage, 'id' | 'path'>) => void;
+
 export interface Reminder extends PushMessage {
   at: Instant;
 }
