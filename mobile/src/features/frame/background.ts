@@ -1,7 +1,6 @@
 import { useChatBackground } from '@/features/chat';
 import { useCommentBackground } from '@/features/comments';
 import { useLibraryBackground } from '@/features/library';
-import { useMediaBackground } from '@/features/media';
 import { useNotificationBackground } from '@/features/notifications';
 import { useShiftBackground } from '@/features/shifts';
 import { useTaskBackground } from '@/features/tasks';
@@ -13,7 +12,6 @@ export function Background() {
   useChatBackground();
   useCommentBackground();
   useLibraryBackground();
-  useMediaBackground();
   useNotificationBackground();
   useShiftBackground();
   useTaskBackground();

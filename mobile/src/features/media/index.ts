@@ -1,6 +1,5 @@
 // A `url` here is a record's `avatarUrl`, `imageUrl` or `Media['url']`, never a link.
 export type { PickedFile, PickedImage } from '@/platform/device/files/types';
-export { useMediaBackground } from './background';
 export { FileRow, formatFileSize } from './file-row';
 export { Gallery } from './gallery';
 export { linkTo } from './links';

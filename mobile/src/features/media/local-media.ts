@@ -7,10 +7,11 @@ import {
   findCopy,
   keepCopy,
   offerCopy,
+  removeAllCopies,
   removeCachedCopies,
   removeCopies,
 } from '@/platform/device/files/copies';
-import { currentAccount } from '@/platform/session';
+import { currentAccount, onSignOut } from '@/platform/session';
 import { t } from '@/text';
 import { toast } from '@/ui/overlay/toast';
 
@@ -18,6 +19,8 @@ import { linkTo, type MediaSize } from './links';
 
 // A key's bytes never change, so a copy on the device is good for ever and needs no link.
 const nameOf = (url: string, size: MediaSize) => `${mediaKeyOf(url)}-${size}`;
+
+onSignOut(removeAllCopies);
 
 const downloads = new Map<string, Promise<string>>();
 
