@@ -167,6 +167,9 @@ test('400 people go on a three-crew rotation for a month', async ({ company, sig
   await expect(button(page, 'Worker 100, Mon 1 Feb: 06:00–14:00')).toBeVisible();
   await expect(button(page, 'Worker 101, Mon 1 Feb: 14:00–22:00')).toBeVisible();
   await expect(button(page, 'Worker 102, Mon 1 Feb: 22:00–06:00')).toBeVisible();
+  await page.getByRole('button', { name: /^Worker 100, Sat 27 Feb/ }).scrollIntoViewIfNeeded();
+  await expect(page.getByRole('cell', { name: 'Worker 100', exact: true })).toBeInViewport();
+  await shot(page, 'roster-month');
 
   const query = { from: '2027-02-01', to: '2027-02-28', departmentId: factory.id, limit: 200 };
   const first = await hr.call('GET /shifts/roster', { query });
@@ -209,4 +212,46 @@ test('HR adds a holiday, edits a pattern and takes somebody off it', async ({
   await button(page, 'Anna Kowalska, Fri 15 Jan: Taken off').click();
   await button(page, 'Put back').click();
   await expect(item(own, 'Friday 15 January')).toContainText('08:00–17:00');
+});
+
+test('HR resizes and calls off a slot, records leave and ends a pattern', async ({
+  company,
+  signIn,
+}) => {
+  const { anna, ben } = await teamOfThree(company);
+  const pattern = await givePattern(company, anna);
+  const slot = await giveShift(company, [anna, ben], '2027-01-16', '10:00-14:00', { capacity: 2 });
+  const own = await signIn(anna, { path: '/shifts?view=mine' });
+  const page = await signIn(company.hr, { path: `/shifts/slots/${slot.id}` });
+  await expect(item(own, 'Saturday 16 January')).toContainText('10:00–14:00');
+
+  await page.getByRole('button', { name: /^Capacity/ }).click();
+  await page.getByRole('textbox', { name: 'Capacity' }).fill('1');
+  await button(page, 'Save').click();
+  await expect(page.getByText('2 people are approved. Remove somebody first')).toBeVisible();
+  await shot(page, 'capacity');
+  await page.getByRole('textbox', { name: 'Capacity' }).fill('3');
+  await button(page, 'Save').click();
+  await expect(page.getByText('2 of 3')).toBeVisible();
+
+  await button(page, 'Call off this shift').click();
+  await button(page, 'Call off').click();
+  await expect(page.getByText('No shifts published')).toBeVisible();
+  await expect(item(own, 'Saturday 16 January')).toHaveCount(0);
+
+  await page.goto('/shifts/leave/team?date=2027-01-14');
+  await button(page, 'Record leave').click();
+  await page.getByRole('button', { name: /^Person/ }).click();
+  await page.getByRole('radio', { name: /Anna Kowalska/ }).click();
+  await expect(page.getByText('This covers 1 working day.')).toBeVisible();
+  await shot(page, 'record-leave');
+  await button(page, 'Save').click();
+  await expect(item(own, 'Thursday 14 January')).toContainText('On leave');
+  await expect(page.getByText('Approved', { exact: true })).toBeVisible();
+
+  await page.goto(`/shifts/patterns/${pattern.id}`);
+  await button(page, 'End this pattern').click();
+  await button(page, 'End').click();
+  await expect(page.getByText('No patterns yet')).toBeVisible();
+  await expect(item(own, 'Friday 15 January')).toHaveCount(0);
 });

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Animated, Platform } from 'react-native';
 
 import { Hairline } from './hairline';
 import { List, type Paging } from './list';
@@ -14,6 +14,8 @@ export interface TableColumn<Item> {
   /** The least width. Spare room is shared out in the same proportions. */
   width: number;
   align?: 'left' | 'right';
+  /** For the first column: it stays in view while the others scroll under it. */
+  pinned?: boolean;
   render: (row: Item) => ReactNode;
 }
 
@@ -36,12 +38,13 @@ export function Table<Item>({
   empty,
   paging,
 }: TableProps<Item>) {
+  const [scrolled] = useState(() => new Animated.Value(0));
   if (rows.length === 0 && empty) return empty;
   const width = columns.reduce((sum, column) => sum + column.width, 0);
 
   const renderRow = (row: Item) => {
     const cells = columns.map((column) => (
-      <Cell key={column.key} column={column} content={column.render(row)} />
+      <Cell key={column.key} column={column} scrolled={scrolled} content={column.render(row)} />
     ));
     return onRowPress ? (
       <Pressable {...rowLayout} role="row" onPress={() => onRowPress(row)}>
@@ -55,11 +58,25 @@ export function Table<Item>({
   };
 
   return (
-    <ScrollView horizontal style={{ flex: 1 }} contentContainerStyle={{ flexGrow: 1 }}>
+    <Animated.ScrollView
+      horizontal
+      style={{ flex: 1 }}
+      contentContainerStyle={{ flexGrow: 1 }}
+      scrollEventThrottle={1}
+      onScroll={Animated.event([{ nativeEvent: { contentOffset: { x: scrolled } } }], {
+        useNativeDriver: Platform.OS !== 'web',
+      })}
+    >
       <YStack role="table" aria-label={label} width={width} flexGrow={1}>
         <XStack {...rowLayout} role="row" backgroundColor="$bar">
           {columns.map((column) => (
-            <Cell key={column.key} column={column} content={column.title} heading />
+            <Cell
+              key={column.key}
+              column={column}
+              scrolled={scrolled}
+              content={column.title}
+              heading
+            />
           ))}
         </XStack>
         <Hairline />
@@ -72,7 +89,7 @@ export function Table<Item>({
           rowHeight={TOUCH_TARGET}
         />
       </YStack>
-    </ScrollView>
+    </Animated.ScrollView>
   );
 }
 
@@ -86,16 +103,22 @@ interface CellProps<Item> {
   column: TableColumn<Item>;
   content: ReactNode;
   heading?: boolean;
+  /** How far the table has scrolled sideways. */
+  scrolled: Animated.Value;
 }
 
-function Cell<Item>({ column: { width, align }, content, heading }: CellProps<Item>) {
+function Cell<Item>({
+  column: { width, align, pinned },
+  content,
+  heading,
+  scrolled,
+}: CellProps<Item>) {
+  const share = { flexGrow: width, flexShrink: 1, flexBasis: width };
   const isText = typeof content === 'string' || typeof content === 'number';
-  return (
+  const cell = (
     <XStack
       role={heading ? 'columnheader' : 'cell'}
-      flexGrow={width}
-      flexShrink={1}
-      flexBasis={width}
+      {...(pinned ? { flexGrow: 1, backgroundColor: heading ? '$bar' : '$surface' } : share)}
       alignItems="center"
       justifyContent={align === 'right' ? 'flex-end' : 'flex-start'}
       gap="$sm"
@@ -115,5 +138,11 @@ function Cell<Item>({ column: { width, align }, content, heading }: CellProps<It
         content
       )}
     </XStack>
+  );
+  if (!pinned) return cell;
+  return (
+    <Animated.View style={{ ...share, zIndex: 1, transform: [{ translateX: scrolled }] }}>
+      {cell}
+    </Animated.View>
   );
 }

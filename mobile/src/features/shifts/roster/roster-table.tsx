@@ -34,6 +34,7 @@ export function RosterTable({ range, rows, gaps, paging, onOpen }: RosterTablePr
       key: 'person',
       title: t('shifts.roster.person'),
       width: 140,
+      pinned: true,
       render: (line) => (line === GAPS ? t('shifts.roster.gaps') : line.person.fullName),
     },
     {
