@@ -85,8 +85,9 @@ export function scheduleBuilder(calendar: CompanyCalendar, range: DateRange) {
 
   return (facts: PersonFacts): ScheduleDay[] => {
     const days = patternDays(facts);
+    const added = facts.added.filter((shift) => outlasts(calendar.holidays.get(shift.date), shift));
     return days.slice(1, -1).map((day, index) => {
-      const booked = withAdded(day, facts.added, days[index]?.shifts[0]);
+      const booked = withAdded(day, added, days[index]?.shifts[0]);
       return facts.leave.length > 0 ? withLeave(booked, facts.leave) : booked;
     });
   };
@@ -99,9 +100,17 @@ function withAdded(day: ScheduleDay, added: Shift[], nightBefore: Shift | undefi
     own !== undefined &&
     ((nightBefore !== undefined && overlaps(own, nightBefore)) ||
       added.some((shift) => overlaps(own, shift)));
-  const today = added.filter((shift) => fallsOn(day, shift));
+  const today = added.filter(
+    (shift) => shift.date === day.date && !added.some((other) => displaces(other, shift)),
+  );
   if (!givesWay && today.length === 0) return day;
   return working(day, givesWay ? today : [...day.shifts, ...today]);
+}
+
+/** A stand-in is free on a holiday, and may have taken something else before it is removed. */
+function displaces(other: Shift, shift: Shift) {
+  const comesFirst = other.source === 'slot' || other.startsAt < shift.startsAt;
+  return shift.source === 'pattern' && comesFirst && overlaps(shift, other);
 }
 
 function working(day: ScheduleDay, shifts: Shift[]): ScheduleDay {
@@ -131,13 +140,18 @@ export function leavePartOf({ leave }: ScheduleDay): LeavePart | null {
   return leave.length > 1 ? 'whole' : (leave[0]?.part ?? null);
 }
 
+/** The shifts that are still the person's. Only a whole day's leave frees them, not two halves. */
+export function heldOn({ leave, rostered }: ScheduleDay): Shift[] {
+  return leave.some(({ part }) => part === 'whole') ? [] : rostered;
+}
+
 /** The copy stands, unless a holiday was declared or a first shift was given after the approval. */
 function coveredOn(day: ScheduleDay, copy: Shift[]) {
-  const copied = copy.filter((shift) => fallsOn(day, shift));
+  const copied = copy.filter((shift) => shift.date === day.date && outlasts(day.holiday, shift));
   return copied.length > 0 ? copied : day.shifts;
 }
 
 /** A holiday removes a pattern's shifts, and leaves those of slots. */
-function fallsOn(day: ScheduleDay, { date, source }: Shift) {
-  return date === day.date && (source === 'slot' || day.holiday === null);
+function outlasts(holiday: string | null | undefined, { source }: Shift) {
+  return !holiday || source === 'slot';
 }

@@ -81,6 +81,11 @@ export function shortRestMinutes(shift: Interval, others: Interval[]): number | 
   return shortest < FULL_REST ? Math.floor(shortest / MINUTE) : null;
 }
 
+/** Who is asked for cover unless a manager chooses otherwise. */
+export function isRested(person: { shortRestMinutes: number | null }) {
+  return person.shortRestMinutes === null;
+}
+
 /** What is wrong with a template's times, for its form and the server alike. */
 export function timesProblem(times: ShiftTimes): [keyof ShiftTimes, string] | null {
   const { startTime, endTime, breakStart, breakEnd } = times;

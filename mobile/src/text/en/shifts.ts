@@ -263,6 +263,7 @@ export const shifts = {
     stoodDown: '{{actor}} took you off a shift',
     leaveApproved: '{{actor}} approved your leave',
     leaveRejected: '{{actor}} rejected your leave',
+    teamLeaveApproved: '{{actor}} approved leave in your team',
     leaveWithdrawn: '{{actor}} withdrew approved leave',
     holidayAdded: 'A holiday was added',
     holidayRemoved: 'A holiday was removed',

@@ -120,6 +120,53 @@ test('leave costs working days, halves a day at the break or midpoint, and frees
   expect((await hr.call('GET /shifts/slots/:id', { params: slot })).approvedCount).toBe(0);
 });
 
+test('a stand-in who booked the holiday is not booked twice when it is removed', async () => {
+  const { company, hr } = await setUp();
+  const [worker, standIn] = [await company.hire(), await company.hire()];
+  await givePattern(company, worker);
+  const shift = { userId: worker.id, date: '2027-01-14', startsAt: '2027-01-14T01:00:00.000Z' };
+  await hr.call('POST /shifts/roster/remove', {
+    body: { ...shift, reason: 'Course', replacementId: standIn.id },
+  });
+  const params = await addHoliday(company, '2027-01-14');
+  await giveShift(company, standIn, '2027-01-14', '10:00-14:00');
+
+  await hr.call('DELETE /shifts/holidays/:id', { params });
+  expect(await hours(company, standIn, '2027-01-14')).toEqual(['10:00-14:00']);
+});
+
+test('a place that two half days of leave cover is still held', async () => {
+  const { company } = await setUp();
+  const worker = await company.hire();
+  await giveShift(company, worker, '2027-01-13', '22:00-06:00');
+  await giveLeave(company, worker, '2027-01-13', { part: 'morning' });
+  await giveLeave(company, worker, '2027-01-13', { part: 'afternoon' });
+
+  await expect(giveShift(company, worker, '2027-01-14', '05:00-13:00')).rejects.toThrow('Overlaps');
+});
+
+test("a leave's cost and warning follow the schedule, as the timesheet does", async () => {
+  const { company, hr } = await setUp();
+  const clerk = await company.hire();
+  await givePattern(company, clerk);
+  const body = { type: 'paid', from: '2027-01-15', to: '2027-01-18' };
+  const params = await clerk.call('POST /shifts/leave', { body });
+  await giveShift(company, clerk, '2027-01-16', DAY, { name: 'Stocktake' });
+  expect((await hr.call('GET /approvals')).items).toMatchObject([
+    { detail: '3 working days', warning: 'Leaves a gap in Stocktake' },
+  ]);
+
+  await hr.call('POST /approvals/:id/approve', { params });
+  const cost = async () => (await clerk.call('GET /shifts/leave')).items[0].days;
+  expect(await cost()).toBe(3);
+  await addHoliday(company, '2027-01-18');
+  expect(await cost()).toBe(2);
+
+  const shift = { userId: clerk.id, date: '2027-01-15', startsAt: '2027-01-15T01:00:00.000Z' };
+  const removal = { body: { ...shift, reason: 'Away' } };
+  expect((await hr.refusal('POST /shifts/roster/remove', removal)).code).toBe('not_on_shift');
+});
+
 test("only the person, their leaders and HR see a leave's type and reason", async () => {
   const { company, hr } = await setUp();
   const [manager, stranger] = [

@@ -54,12 +54,26 @@ const exceptions: SubjectSource = {
 };
 
 const leave: SubjectSource = {
-  kinds: ['shifts.leaveApproved', 'shifts.leaveRejected', 'shifts.leaveWithdrawn'],
+  kinds: [
+    'shifts.leaveApproved',
+    'shifts.leaveRejected',
+    'shifts.teamLeaveApproved',
+    'shifts.leaveWithdrawn',
+  ],
   async describe({ db, actor }, ids) {
-    return byId(await selectLeave(db).where('id', 'in', ids).execute(), (row) => ({
-      title: rangeLabel(row),
-      path: row.userId === actor.id ? '/shifts/leave' : `/shifts/leave/team?date=${row.from}`,
-    }));
+    const rows = await selectLeave(db)
+      .innerJoin('users', 'users.id', 'leaveRequests.userId')
+      .select('fullName')
+      .where('leaveRequests.id', 'in', ids)
+      .execute();
+    return byId(rows, (row) =>
+      row.userId === actor.id
+        ? { title: rangeLabel(row), path: '/shifts/leave' }
+        : {
+            title: `${row.fullName}, ${rangeLabel(row)}`,
+            path: `/shifts/leave/team?date=${row.from}`,
+          },
+    );
   },
 };
 

@@ -1,4 +1,4 @@
-import type { FreePerson, ShiftSlot } from '@allone/domain/shifts';
+import { isRested, type FreePerson, type ShiftSlot } from '@allone/domain/shifts';
 import { useState } from 'react';
 
 import { PersonRow } from '@/features/staff';
@@ -34,10 +34,7 @@ function Choice({ slot, people }: { slot: ShiftSlot; people: FreePerson[] }) {
   const ask = useShiftWrite('POST /shifts/slots/:id/cover');
   const shown = showsAll ? people : people.slice(0, SHOWN_AT_FIRST);
   const userIds = shown
-    .filter(
-      ({ person, shortRestMinutes }, index) =>
-        ticks[person.id] ?? (index < SHOWN_AT_FIRST && shortRestMinutes === null),
-    )
+    .filter((one, index) => ticks[one.person.id] ?? (index < SHOWN_AT_FIRST && isRested(one)))
     .map(({ person }) => person.id);
 
   function askForCover() {

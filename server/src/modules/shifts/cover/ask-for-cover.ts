@@ -1,4 +1,4 @@
-import { fullObstacle, startedObstacle } from '@allone/domain/shifts';
+import { fullObstacle, isRested, startedObstacle } from '@allone/domain/shifts';
 import { requireDecider } from '#modules/approvals/index';
 import { notify } from '#modules/notifications/index';
 import { peopleByIds } from '#modules/staff/index';
@@ -11,7 +11,7 @@ import { lockRegistration } from '../places/registration-queries';
 import { markShiftsStale, markSlotsStale } from '../schedule/changes';
 import { lockSlot, type SlotRow } from '../slots/slot-queries';
 import { openCoversOf, requireCover } from './cover-queries';
-import { freeAmong, freeForManager, isRested, regularsOf } from './free-people';
+import { freeAmong, freeForManager, regularsOf } from './free-people';
 
 async function invite(
   change: Writing,

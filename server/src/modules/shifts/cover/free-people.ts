@@ -2,6 +2,7 @@ import { addDays, weekOf } from '@allone/domain/calendar';
 import { can } from '@allone/domain/permissions';
 import {
   busyObstacle,
+  isRested,
   MAX_ASKED,
   scheduledMinutes,
   shiftsBeside,
@@ -74,10 +75,6 @@ export async function freeAmong(
     'userId',
   ]);
   return ranked.slice(0, MAX_ASKED);
-}
-
-export function isRested(person: Pick<FreePerson, 'shortRestMinutes'>) {
-  return person.shortRestMinutes === null;
 }
 
 /** Those who gave the slot up or were taken off it are not suggested again. */

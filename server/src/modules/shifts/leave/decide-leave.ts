@@ -2,13 +2,19 @@ import { leaveCost, type LeavePart, type LeaveStatus, type LeaveType } from '@al
 import { uniq } from 'es-toolkit';
 import type { Decision, RequestKind, RequestSummary } from '#modules/approvals/index';
 import { notify } from '#modules/notifications/index';
-import { requireUser } from '#modules/staff/index';
+import { approversOf, requireUser } from '#modules/staff/index';
 import { audit } from '#platform/audit';
 import type { Reading, Writing } from '#platform/features/index';
 import { rangeLabel } from '../labels';
 import { freePlacesOf } from '../places/free-places';
 import { announceSchedules, markShiftsStale } from '../schedule/changes';
-import { requireLeave, selectLeave, shiftsDuring, type LeaveRow } from './leave-queries';
+import {
+  requireLeave,
+  selectLeave,
+  shiftsDuring,
+  withCurrentShifts,
+  type LeaveRow,
+} from './leave-queries';
 
 /** The audit log never tells the type or the reason. */
 export async function auditLeave(change: Writing, status: LeaveStatus, leave: LeaveRow) {
@@ -39,6 +45,12 @@ export async function decideLeave(
   else markShiftsStale(change, [userId]);
   const kind = approved ? 'shifts.leaveApproved' : 'shifts.leaveRejected';
   await notify(change, [userId], { kind, subjectId: id });
+  if (approved) {
+    const managers = await approversOf(db, userId);
+    // Where HR is the approver, one admin's decision is no news to the others.
+    if (!managers.includes(actor.id))
+      await notify(change, managers, { kind: 'shifts.teamLeaveApproved', subjectId: id });
+  }
   await auditLeave(change, status, leave);
 }
 
@@ -71,8 +83,9 @@ function summaryOf(leave: LeaveRow): RequestSummary {
   };
 }
 
-async function describe({ db }: Reading, ids: string[]) {
-  const rows = await selectLeave(db).where('id', 'in', ids).execute();
+async function describe(context: Reading, ids: string[]) {
+  const stored = await selectLeave(context.db).where('id', 'in', ids).execute();
+  const rows = await withCurrentShifts(context, stored);
   return new Map(rows.map((leave) => [leave.id, summaryOf(leave)]));
 }
 

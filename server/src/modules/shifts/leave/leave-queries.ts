@@ -1,11 +1,13 @@
 import { dateIn, toIso, type DateRange } from '@allone/domain/calendar';
 import { leaveCost, type LeaveRequest, type LeaveStatus } from '@allone/domain/shifts';
+import { memoize, uniq } from 'es-toolkit';
 import type { InferResult } from 'kysely';
 import { peopleByIds } from '#modules/staff/index';
 import type { Db } from '#platform/database/index';
 import { notFound } from '#platform/errors';
 import type { Reading, Scope } from '#platform/features/index';
 import { arrangeableAmong } from '../authority';
+import { datesSpanning } from '../places/commitments';
 import { schedulesOf } from '../schedule/schedules';
 
 export const STANDING: LeaveStatus[] = ['pending', 'approved'];
@@ -31,6 +33,24 @@ export async function shiftsDuring(scope: Scope, userId: string, { from, to }: D
   return schedules.daysOf(userId).flatMap(({ rostered }) => rostered);
 }
 
+/** The stored copy knows nothing of a later holiday, nor of a place given while it was pending. */
+export async function withCurrentShifts(scope: Scope, rows: LeaveRow[]): Promise<LeaveRow[]> {
+  const standing = rows.filter(({ status }) => STANDING.includes(status));
+  if (standing.length === 0) return rows;
+  const userIds = uniq(standing.map(({ userId }) => userId));
+  const span = datesSpanning(standing.flatMap(({ from, to }) => [{ date: from }, { date: to }]));
+  const schedules = await schedulesOf(scope, userIds, span);
+  const shiftsOf = memoize((id: string) =>
+    schedules.daysOf(id).flatMap(({ rostered }) => rostered),
+  );
+
+  return rows.map((row) => {
+    if (!STANDING.includes(row.status)) return row;
+    const shifts = shiftsOf(row.userId).filter(({ date }) => row.from <= date && date <= row.to);
+    return { ...row, shifts };
+  });
+}
+
 /** People withdraw their own leave until it begins, and whoever decides for them at any time. */
 export function mayWithdraw({ actor, company, now }: Reading, leave: LeaveRow, decides: boolean) {
   if (!STANDING.includes(leave.status)) return false;
@@ -48,7 +68,7 @@ export async function presentLeave(context: Reading, rows: LeaveRow[]): Promise<
     rows.map(({ userId }) => userId),
   );
 
-  return rows.map((row) => {
+  return (await withCurrentShifts(context, rows)).map((row) => {
     const decides = arrangeable.has(row.userId);
     const seesWhy = decides || row.userId === context.actor.id;
     return {

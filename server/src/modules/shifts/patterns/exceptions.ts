@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@allone/domain/calendar';
-import { busyObstacle, type Shift } from '@allone/domain/shifts';
+import { busyObstacle, heldOn, type Shift } from '@allone/domain/shifts';
 import { requireDecider } from '#modules/approvals/index';
 import { notify } from '#modules/notifications/index';
 import { requireActiveUser, requireUser } from '#modules/staff/index';
@@ -51,9 +51,9 @@ export async function removeFromPatternShift(
   for (const id of userIds) await requireDecider(change, id);
   await lockRows(db, 'users', userIds);
 
-  const [day] = (await schedulesOf(change, [userId], dayOf(date))).daysOf(userId);
+  const held = (await schedulesOf(change, [userId], dayOf(date))).daysOf(userId).flatMap(heldOn);
   const startsAt = Date.parse(body.startsAt);
-  const shift = day?.rostered.find((one) => one.source === 'pattern' && one.startsAt === startsAt);
+  const shift = held.find((one) => one.source === 'pattern' && one.startsAt === startsAt);
   if (!shift) throw conflict('not_on_shift', `${person.fullName} is no longer on this shift`);
 
   if (replacement) {

@@ -1,6 +1,6 @@
 import type { DateRange } from '@allone/domain/calendar';
 import {
-  leavePartOf,
+  heldOn,
   withNeighbours,
   type Commitments,
   type RegistrationStatus,
@@ -49,7 +49,7 @@ export async function commitmentsOf(scope: Scope, userIds: string[], dates: Date
     people.map(({ id, status, ...person }): [string, PersonCommitments] => {
       const days = schedules.daysOf(id);
       const wished = pending[id] ?? [];
-      const approved = days.flatMap((day) => (leavePartOf(day) === 'whole' ? [] : day.rostered));
+      const approved = days.flatMap(heldOn);
       return [
         id,
         {

@@ -1,6 +1,7 @@
 import { toIso } from '@allone/domain/calendar';
 import { can } from '@allone/domain/permissions';
 import {
+  heldOn,
   leavePartOf,
   scheduledMinutes,
   type RosterDay,
@@ -61,8 +62,7 @@ export async function listRoster(context: Reading, { query }: Input<'GET /shifts
     const schedule = schedules.daysOf(user.id);
     const { skipped } = schedules.factsOf(user.id);
     const days = schedule.map((day): RosterDay => {
-      const leave = leavePartOf(day);
-      const approved = (leave === 'whole' ? [] : day.rostered).map((shift) =>
+      const approved = heldOn(day).map((shift) =>
         cellOf(shift, 'approved', placeIds.get(`${user.id} ${shift.slotId}`)),
       );
       const wished = (pending[user.id] ?? [])
@@ -71,7 +71,7 @@ export async function listRoster(context: Reading, { query }: Input<'GET /shifts
       return {
         date: day.date,
         shifts: [...approved, ...wished],
-        leave,
+        leave: leavePartOf(day),
         skipped: skipped.includes(day.date),
       };
     });

@@ -1,5 +1,6 @@
 import { notify } from '#modules/notifications/index';
 import { audit } from '#platform/audit';
+import { lockRows } from '#platform/database/index';
 import { conflict } from '#platform/errors';
 import type { Input, Writing } from '#platform/features/index';
 import { shiftLabel } from '../labels';
@@ -31,14 +32,14 @@ export async function resizeSlot(
 
 export async function callOffSlot(change: Writing, { params }: Input<'DELETE /shifts/slots/:id'>) {
   const { db, actor, now } = change;
+  const live = selectRegistrations(db).where('slotId', '=', params.id).where('status', 'in', LIVE);
+  const peopleOnIt = (await live.execute()).map(({ userId }) => userId);
+  await lockRows(db, 'users', peopleOnIt);
   const slot = await lockSlot(db, params.id);
   if (slot.startsAt < now && slot.approvedCount > 0) {
     throw conflict('shift_started', 'This shift has already started, and people are on it');
   }
-  const registrations = await selectRegistrations(db)
-    .where('slotId', '=', slot.id)
-    .where('status', 'in', LIVE)
-    .execute();
+  const registrations = await live.execute();
   await releasePlaces(change, registrations, { status: 'cancelled', decidedBy: actor.id });
   await db.updateTable('shiftSlots').set({ removedAt: now }).where('id', '=', slot.id).execute();
 
