@@ -23,7 +23,7 @@ export async function createUser(change: Change, { body }: Pick<Input<'POST /use
     : defaultDepartment(db));
   const blank = blankRecord(id, department.id, now);
   const edit = { ...fields, employeeCode: fields.employeeCode || (await freeCode(db)) };
-  await checkEdit(db, blank, edit);
+  await checkEdit(change, blank, edit);
 
   const after = edited(blank, edit, dateIn(company.zone, now));
   const { slip, credential } = prepareSlip(change, after, department.name);

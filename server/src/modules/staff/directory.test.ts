@@ -76,6 +76,25 @@ test('people change their own phone and photo, and nothing else', async () => {
   });
 });
 
+test('a department is renamed, to any name but that of another', async () => {
+  const { company, hr } = await setUp();
+  const { id } = await hr.call('POST /departments', { body: { name: 'stores' } });
+  const ann = await company.hire({ departmentId: id });
+  const socket = await ann.connect();
+  const rename = (name) => ['PATCH /departments/:id', { params: { id }, body: { name } }];
+
+  expect((await ann.refusal(...rename('Mine'))).status).toBe(403);
+  expect((await hr.refusal(...rename(' GENERAL '))).code).toBe('name_taken');
+  await hr.call(...rename('Stores'));
+  await hr.call(...rename('Depot'));
+  await socket.next('stale', ({ paths }) => paths.includes('/departments'));
+  await hr.call('POST /departments', { body: { name: 'Stores' } });
+
+  expect((await ann.call('GET /departments/:id', { params: { id } })).name).toBe('Depot');
+  const { items } = await hr.call('GET /audit', { query: { subjectId: id } });
+  expect(items[0]).toMatchObject({ before: { name: 'Stores' }, after: { name: 'Depot' } });
+});
+
 test('a department is removed once nobody works in it', async () => {
   const { company, hr } = await setUp();
   const { id } = await hr.call('POST /departments', { body: { name: 'Stores' } });

@@ -51,6 +51,9 @@ test('an account lasts until its last day and that last shift have ended', async
   expect(await hr.call(...patch(day, { status: 'disabled' }))).toMatchObject({
     lastDay: '2027-01-20',
   });
+  for (const lastDay of [null, '2027-01-21']) {
+    expect((await hr.refusal(...patch(day, { lastDay }))).fields).toHaveProperty('lastDay');
+  }
 });
 
 test("a leaver's reports move to a successor, who may come from the team", async () => {

@@ -68,8 +68,13 @@ export function edited(record: StaffRecord, edit: StaffEdit, today: CalendarDate
 }
 
 /** Somebody who is disabled before they start keeps such dates, so only an edit is checked. */
-export function endsBeforeStart(record: StaffRecord, edit: StaffEdit) {
-  const { startDate = record.startDate, lastDay = record.lastDay } = edit;
-  if (startDate === record.startDate && lastDay === record.lastDay) return false;
-  return startDate !== null && lastDay !== null && lastDay < startDate;
+export function lastDayProblem(record: StaffRecord, edit: StaffEdit, today: CalendarDate) {
+  const { startDate = record.startDate, lastDay = record.lastDay, status = record.status } = edit;
+  const staysOn = edit.lastDay === null || (edit.lastDay ?? today) > today;
+  if (status === 'disabled' && staysOn) {
+    return 'Somebody who has left needs a last day, today or earlier';
+  }
+  const changed = startDate !== record.startDate || lastDay !== record.lastDay;
+  const endsBeforeStart = startDate !== null && lastDay !== null && lastDay < startDate;
+  return changed && endsBeforeStart ? 'The last day is before the start date' : undefined;
 }

@@ -13,7 +13,7 @@ export async function updateUser(
   await lockStaffList(change);
 
   const before = await requireUser(db, params.id);
-  await checkEdit(db, before, body);
+  await checkEdit(change, before, body);
   const after = edited(before, body, dateIn(company.zone, now));
   await saveStaff(change, [{ before, after }]);
   return presentUser({ ...before, ...after });

@@ -1,17 +1,17 @@
-import type { Db } from '#platform/database/index';
+import { dateIn } from '@allone/domain/calendar';
 import { conflict, invalid } from '#platform/errors';
+import type { Scope } from '#platform/features/index';
 import { requireDepartment } from './department-queries';
 import type { StaffRecord } from './extension-points';
 import { isAbove } from './reporting-lines';
-import { endsBeforeStart, type StaffEdit } from './staff-record';
+import { lastDayProblem, type StaffEdit } from './staff-record';
 import { findUserByLogin, requireActiveUser } from './user-queries';
 
 /** The rules for one person's edit that need the rest of the staff list. */
-export async function checkEdit(db: Db, person: StaffRecord, edit: StaffEdit) {
+export async function checkEdit({ db, company, now }: Scope, person: StaffRecord, edit: StaffEdit) {
   if (edit.employeeCode === '') throw invalid('employeeCode', 'Required');
-  if (endsBeforeStart(person, edit)) {
-    throw invalid('lastDay', 'The last day is before the start date');
-  }
+  const problem = lastDayProblem(person, edit, dateIn(company.zone, now));
+  if (problem) throw invalid('lastDay', problem);
   if (edit.departmentId) await requireDepartment(db, edit.departmentId);
 
   if (edit.managerId && edit.managerId !== person.managerId) {

@@ -46,7 +46,7 @@ export function spellings<Meaning extends string>(lists: Record<Meaning, string>
   return (text: string) => meanings.get(plain(text));
 }
 
-export const columnHeaded = spellings<Column>({
+const columnSpelled = spellings<Column>({
   employeeCode:
     'code, id, user id, employee id, employee no, employee number, emp code, emp id, emp no, staff code, staff id, staff no, staff number, personnel number, payroll number, mã nhân viên, mã nv',
   fullName: 'name, employee name, staff name, display name, họ và tên, họ tên',
@@ -67,3 +67,14 @@ export const columnHeaded = spellings<Column>({
   attendanceExempt: 'exempt, exempt from attendance, attendance exemption',
   status: 'account status',
 });
+
+/** "Phone (emergency contact)" must not end up in the directory. */
+const NOT_FOR_COLLEAGUES =
+  /\([^()]*\b(emergency|kin|spouse|home|personal|private|manager|supervisor|khan cap|ca nhan)\b/;
+
+export function columnHeaded(heading: string) {
+  const column = columnSpelled(heading) ?? columnSpelled(heading.replace('#', 'no'));
+  return column !== 'manager' && column !== 'role' && NOT_FOR_COLLEAGUES.test(fold(heading))
+    ? undefined
+    : column;
+}

@@ -1,6 +1,6 @@
 import { maxBy } from 'es-toolkit';
 import { columnHeaded, nameParts, type Column } from './columns';
-import { unreadable, type Row, type Sheet } from './sheet';
+import { unreadable, type Merge, type Row, type Sheet } from './sheet';
 
 /** How many title rows may stand above the headings. */
 export const HEADER_SEARCH_ROWS = 30;
@@ -15,11 +15,14 @@ export function findHeader(rows: Row[]) {
   return best && best.known >= 2 ? best : null;
 }
 
+const identifies = (column?: Column) => column === 'employeeCode' || column === 'email';
+
 export interface Table {
   header: Row;
   /** Where each known column is. */
   positions: Partial<Record<Column, number>>;
   rows: Row[];
+  separator?: string;
 }
 
 /** Finds the staff table among a file's sheets, and what each of its columns holds. */
@@ -35,9 +38,7 @@ export function findTable(sheets: Sheet[]): Table {
     );
   }
 
-  const [table, another] = headed.filter(
-    ({ columns }) => columns.includes('employeeCode') || columns.includes('email'),
-  );
+  const [table, another] = headed.filter(({ columns }) => columns.some(identifies));
   if (!table) {
     throw unreadable(
       'People are matched by code or e-mail. Head a column "Employee code" or "E-mail"',
@@ -50,14 +51,39 @@ export function findTable(sheets: Sheet[]): Table {
   }
 
   const header = table.row;
-  // A long list may repeat its headings on each printed page.
-  const isHeader = ({ cells }: Row) => header.cells.every((cell, at) => cell === (cells[at] ?? ''));
   // A note in a column that is left out is not a person.
   const saysSomething = ({ cells }: Row) => cells.some((cell, at) => cell && table.columns[at]);
   const rows = table.sheet.rows.filter(
-    (row) => row.number > header.number && saysSomething(row) && !isHeader(row),
+    (row) =>
+      row.number > header.number && saysSomething(row) && !repeatsHeadings(row, table.columns),
   );
-  return { header, positions: positionsOf(header, table.columns), rows };
+  fillMergedCells(rows, table.sheet.merges ?? []);
+  const { separator } = table.sheet;
+  return { header, positions: positionsOf(header, table.columns), rows, separator };
+}
+
+/** A list may repeat its headings on each printed page, or in a second language. */
+function repeatsHeadings({ number, cells }: Row, columns: (Column | undefined)[]) {
+  // A department may be called "Mail", but no code or address is a heading.
+  const looksHeaded = cells.some((cell, at) => identifies(columns[at]) && columnHeaded(cell));
+  if (!looksHeaded) return false;
+  const own = cells.map((cell) => columnHeaded(cell));
+  if (own.filter(Boolean).length < 2) return false;
+  if (own.every((column, at) => !column || column === columns[at])) return true;
+  throw unreadable(`Row ${number} starts another table with other columns. Keep one table`);
+}
+
+/** A department is often written once, in a cell that spans all its people. */
+function fillMergedCells(rows: Row[], merges: Merge[]) {
+  const indexes = new Map(rows.map(({ number }, index) => [number, index]));
+  for (const { position, top, bottom } of merges) {
+    const first = indexes.get(top);
+    if (first === undefined) continue;
+    const text = rows[first]?.cells[position] ?? '';
+    for (const row of rows.slice(first, first + bottom - top + 1)) {
+      if (row.number <= bottom) row.cells[position] = text;
+    }
+  }
 }
 
 function positionsOf(header: Row, columns: (Column | undefined)[]) {

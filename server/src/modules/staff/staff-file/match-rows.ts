@@ -1,10 +1,13 @@
-import { fold } from '@allone/domain/search';
 import type { StaffRecord } from '../extension-points';
 import { isGeneratedCode, loginKey } from '../staff-record';
 import type { StaffRow } from './read-staff-file';
 
 /** What is left of 00417 once a spreadsheet has taken it for a number. */
 export const withoutZeros = (codeKey: string) => codeKey.replace(/^0+(?=.)/, '');
+
+/** Accents count, since Ánh and Anh are two people. */
+const namesAnother = ({ values: { fullName } }: StaffRow, person: StaffRecord) =>
+  fullName !== undefined && loginKey(fullName) !== loginKey(person.fullName);
 
 /**
  * Makes the function that finds who a row is about: by code, else by e-mail, or null for somebody
@@ -38,7 +41,7 @@ export function rowMatcher(people: StaffRecord[]) {
 
   return (row: StaffRow): StaffRecord | null => {
     const { values, problems } = row;
-    const { employeeCode, email, fullName } = values;
+    const { employeeCode, email } = values;
     if (!employeeCode && !email) {
       if (!problems.email) problems.employeeCode ??= 'Give a code or an e-mail address to match on';
       return null;
@@ -51,10 +54,14 @@ export function rowMatcher(people: StaffRecord[]) {
 
     const emailHolder = email ? byEmail.get(email) : undefined;
     let person = employeeCode ? byCode.get(loginKey(employeeCode)) : emailHolder;
-    // With another code and another name, it is somebody new who has inherited a mailbox.
-    if (!person && emailHolder) {
-      const sameName = !fullName || fold(fullName) === emailHolder.sortName;
-      if (sameName || isGeneratedCode(emailHolder.employeeCode)) person = emailHolder;
+    // With another code, it may be somebody new who has inherited a mailbox.
+    if (!person && emailHolder?.status === 'active') {
+      const isRenumbered =
+        !namesAnother(row, emailHolder) || isGeneratedCode(emailHolder.employeeCode);
+      if (isRenumbered) person = emailHolder;
+    }
+    if (person?.status === 'disabled' && namesAnother(row, person)) {
+      problems.fullName = `This row is about ${person.fullName}, who has left. Give somebody new a code and an e-mail address of their own`;
     }
     if (emailHolder && emailHolder !== person) {
       problems.email ??= `${emailHolder.fullName} (${emailHolder.employeeCode}) already has ${email}`;

@@ -16,8 +16,13 @@ const list = {
   people: [
     person('001', { fullName: 'Hana', email: 'hana@x.example', role: 'hr_admin' }),
     person('002', { fullName: 'Ivo', email: 'ivo@x.example', phone: '0911', managerId: '001' }),
-    person('003', { fullName: 'Jo', status: 'disabled' }),
-    person('AO-123456', { fullName: 'Kim', email: 'kim@x.example', jobTitle: 'Cook' }),
+    person('003', { fullName: 'Jo', email: 'jo@x.example', status: 'disabled' }),
+    person('AO-123456', {
+      fullName: 'Kim',
+      email: 'kim@x.example',
+      jobTitle: 'Cook',
+      managerId: '003',
+    }),
   ],
 };
 
@@ -39,7 +44,7 @@ test('rows match on code, else on e-mail, and an empty cell changes nothing', as
     { column: 'ID', before: 'AO-123456', after: '77' },
     { column: 'Name', before: 'Kim', after: 'Kim Ray' },
     { column: 'Dept', before: 'General', after: 'Stores' },
-    { column: 'Reports to', before: null, after: 'New One' },
+    { column: 'Reports to', before: 'Jo', after: 'New One' },
   ]);
 });
 
@@ -60,11 +65,21 @@ test.for([
   ['001,,,manager,,,,', 'Role', 'without an HR admin'],
   ['001,,,,,Left,,', 'Status', 'without an HR admin'],
   ['003,,,,,Active,,', 'Status', 'Re-enable them under Users'],
+  ['9,Ivô,ivo@x.example,,,,,', 'Mail', 'Ivo (002) already has'],
+  ['9,Jo,jo@x.example,,,,,', 'Mail', 'Jo (003) already has'],
+  ['003,Lu,,,,,,', 'Name', 'about Jo, who has left'],
+  [',Lu,jo@x.example,,,,,', 'Name', 'about Jo, who has left'],
+  ['002,,,,,Left,,2027-03-31', 'Last day', 'today or earlier'],
   ['9,Lu,,,,,2027-02-01,2027-01-31', 'Last day', 'before the start date'],
 ])('%j is refused', async ([rows, column, message]) => {
   const { problems } = await preview(`Code,Name,Mail,Role,Manager,Status,Start,Last day\n${rows}`);
   const row = rows.split('\n').length + 1;
   expect(problems).toEqual([{ row, column, message: expect.stringContaining(message) }]);
+});
+
+test('a manager who has left is not taken for their namesake', async () => {
+  const { counts } = await preview('Code,Name,Manager\nAO-123456,,Jo\n9,Jo,');
+  expect(counts).toEqual({ created: 1, changed: 0, unchanged: 1, refused: 0 });
 });
 
 test('the last admin may step down in the file that names the next', async () => {

@@ -7,8 +7,8 @@ import { mapInSteps } from '../map-in-steps';
 import {
   blankRecord,
   edited,
-  endsBeforeStart,
   generateCode,
+  lastDayProblem,
   loginKey,
   staffFields,
 } from '../staff-record';
@@ -113,8 +113,8 @@ function rowPlanner(list: StaffList, { now, today }: { now: Instant; today: Cale
     if (record.status === 'disabled' && edit.status === 'active') {
       row.problems.status = `${record.fullName} has left. Re-enable them under Users, or write Left`;
     }
-    if (endsBeforeStart(record, edit))
-      row.problems.lastDay ??= 'The last day is before the start date';
+    const dateProblem = lastDayProblem(record, edit, today);
+    if (dateProblem) row.problems.lastDay ??= dateProblem;
     // A spreadsheet that took the number for an amount has dropped its 0 or +.
     if (record.phone && withoutZeros(record.phone.replace(/^\+/, '')) === edit.phone)
       delete edit.phone;

@@ -6,6 +6,7 @@ import type { PlannedRow } from './plan-import';
 
 /** Makes the function that sets a row's manager, among everyone as they will be afterwards. */
 export function managerSetter(everyone: StaffRecord[]) {
+  const byId = new Map(everyone.map((person) => [person.id, person]));
   const byLogin = new Map<string | null, StaffRecord>();
   const byBareCode = new Map<string, StaffRecord>();
   const byName = new Map<string, StaffRecord | 'several'>();
@@ -18,7 +19,10 @@ export function managerSetter(everyone: StaffRecord[]) {
   }
 
   function problemWith(named: string, { after }: PlannedRow) {
-    const manager = byLogin.get(loginKey(named)) ?? byName.get(fold(named));
+    // The name of the present manager means them, whoever else bears it.
+    const present = byId.get(after.managerId ?? '');
+    const isPresent = present && loginKey(present.fullName) === loginKey(named);
+    const manager = byLogin.get(loginKey(named)) ?? (isPresent ? present : byName.get(fold(named)));
     if (manager === 'several') return `Several people are called ${named}. Give the manager's code`;
     if (!manager) {
       const lookalike = byBareCode.get(withoutZeros(loginKey(named)));

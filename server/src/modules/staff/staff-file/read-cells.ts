@@ -4,6 +4,7 @@ import { departmentFields, userFields } from '@allone/domain/staff/contract';
 import type { z } from 'zod';
 import { roleNames, spellings, type Field } from './columns';
 import { dateReader } from './read-dates';
+import { isDateCell } from './sheet';
 
 /** What a row says. An empty cell says nothing. */
 export interface Values {
@@ -102,6 +103,12 @@ export function cellReader(allDates: string[]) {
     if (text.length > LONGEST_CELL) return { problem: 'This text is too long' };
     if (SPREADSHEET_ERROR.test(text))
       return { problem: `The spreadsheet shows the error ${text} here` };
+    if (isDateCell(text) && field !== 'startDate' && field !== 'lastDay') {
+      return {
+        problem:
+          'The spreadsheet took this for a date. Format the column as text and type it again',
+      };
+    }
     // U+FFFD is what remains of a letter after a file was opened in the wrong encoding.
     if (/[\ufffd\p{Control}]/u.test(text))
       return { problem: 'This holds damaged characters. Type it again' };

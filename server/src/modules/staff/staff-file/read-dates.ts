@@ -1,5 +1,6 @@
 import { addDays, type CalendarDate } from '@allone/domain/calendar';
 import { date } from '@allone/domain/wire';
+import { isDateCell } from './sheet';
 
 const MONTHS =
   'january february march april may june july august september october november december'.split(
@@ -27,9 +28,15 @@ export function dateReader(allDates: string[]) {
   const all = [...meanings.values()];
   const someDayFirst = all.some(({ dayFirst, monthFirst }) => dayFirst && !monthFirst);
   const someMonthFirst = all.some(({ dayFirst, monthFirst }) => monthFirst && !dayFirst);
+  const swapSuspected = maySwapDayAndMonth(allDates.filter(isDateCell));
 
   return (text: string): { value: CalendarDate } | { problem: string } => {
     const { dayFirst, monthFirst } = meanings.get(text) ?? {};
+    if (swapSuspected && Boolean(dayFirst) !== Boolean(monthFirst)) {
+      return {
+        problem: `${text} is text among date cells, so the spreadsheet may have swapped day and month in those. Check them, then write this as ${dayFirst ?? monthFirst}`,
+      };
+    }
     if (dayFirst && monthFirst && dayFirst !== monthFirst) {
       if (someDayFirst !== someMonthFirst) return { value: someDayFirst ? dayFirst : monthFirst };
       return {
@@ -39,6 +46,12 @@ export function dateReader(allDates: string[]) {
     const value = dayFirst ?? monthFirst;
     return value ? { value } : { problem: `"${text}" is not a date. Write it like 2027-01-31` };
   };
+}
+
+/** A spreadsheet that expects the other order converts 03/04 wrongly, and leaves 27/10 as text. */
+function maySwapDayAndMonth(dateCells: string[]) {
+  const parts = dateCells.map((text) => ({ month: text.slice(5, 7), day: text.slice(8, 10) }));
+  return parts.every(({ day }) => day <= '12') && parts.some(({ day, month }) => day !== month);
 }
 
 function meaningsOf(written: string): Meanings {

@@ -18,10 +18,10 @@ export async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
       'This file is neither .xlsx nor UTF-8 text. Save it as "Excel Workbook (.xlsx)" without a password, or as "CSV UTF-8"',
     );
   }
-  return [{ rows: readText(text) }];
+  return [readText(text)];
 }
 
-function readText(text: string) {
+function readText(text: string): Sheet {
   // The right separator is the one that brings the most known headings to light.
   const separator = maxBy(SEPARATORS, (candidate) => {
     const top: Row[] = [];
@@ -41,7 +41,7 @@ function readText(text: string) {
       `A quotation mark in row ${row} is never closed. Remove it, or save the file as .xlsx`,
     );
   }
-  return rows;
+  return { rows, separator };
 }
 
 function eachRow(text: string, delimiter: string, most: number, take: (row: Row) => void) {

@@ -1,6 +1,6 @@
 import { addDays } from '@allone/domain/calendar';
 import fc from 'fast-check';
-import { zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import writeXlsx from 'write-excel-file/node';
 import { dateReader } from './read-dates';
@@ -80,6 +80,74 @@ test('a workbook gives what its cells show, from whichever sheet holds the table
   });
 });
 
+test('formats, formulas and merged cells give what they show', async () => {
+  const code = (value) => ({ value, format: '"NV-"0000' });
+  const files = unzipSync(
+    await writeXlsx([
+      ['Code', 'Name', 'Phone', 'Department'],
+      [
+        code(31),
+        'Ann',
+        { value: 911222333, format: '0000\\ 000\\ 000' },
+        { value: 'Sales', rowSpan: 2 },
+      ],
+      [code(32), 'Bo', { value: 84911222333, format: '+0' }, null],
+      [code(12345), 'Cy', null, null],
+    ]).toBuffer(),
+  );
+  const path = 'xl/worksheets/sheet1.xml';
+  files[path] = strToU8(strFromU8(files[path]).replace('<v>32</v>', '<f>A2+1</f>$&'));
+
+  expect(await valuesIn(zipSync(files))).toEqual([
+    { employeeCode: 'NV-0031', fullName: 'Ann', phone: '0911 222 333', department: 'Sales' },
+    { employeeCode: 'NV-0032', fullName: 'Bo', phone: '+84911222333', department: 'Sales' },
+    { employeeCode: 'NV-12345', fullName: 'Cy' },
+  ]);
+});
+
+test('what a spreadsheet has wrongly taken for a date is refused', async () => {
+  const date = (text) => ({ value: new Date(text), format: 'mm/dd/yyyy' });
+  async function problemsIn(...rows) {
+    const file = await read(await writeXlsx([['Code', 'Start date'], ...rows]).toBuffer());
+    return file.rows.map(({ problems }) => problems);
+  }
+
+  expect(await problemsIn([date('2027-03-01'), null])).toEqual([
+    { employeeCode: expect.stringContaining('Format the column as text') },
+  ]);
+  // An American Excel opened 03/04/2026 and 27/10/2025, and could only convert the first.
+  const halfConverted = [
+    ['1', date('2026-03-04')],
+    ['2', '27/10/2025'],
+  ];
+  expect(await problemsIn(...halfConverted)).toEqual([
+    {},
+    { startDate: expect.stringContaining('swapped day and month') },
+  ]);
+  expect(await problemsIn(...halfConverted, ['3', date('2026-03-20')])).toEqual([{}, {}, {}]);
+});
+
+test('a second row of headings is nobody', async () => {
+  expect(await valuesIn('Code,Name\nMã NV,Họ tên\n1,Ann\nCODE,NAME')).toEqual([
+    { employeeCode: '1', fullName: 'Ann' },
+  ]);
+});
+
+test('a comma that shifts cells is noticed, also when the last cell is empty', async () => {
+  const { rows } = await read('Code,Name,Job title,Department\n1,Ann,Cook,\n2,Lee, Bo,Cook,');
+  expect(rows.map(({ problems }) => problems)).toEqual([
+    {},
+    { row: expect.stringContaining('more cells than headings') },
+  ]);
+  expect(await valuesIn('Code,Name\n1,Ann,\n2,Bo,')).toHaveLength(2);
+});
+
+test("a note in a heading's brackets may say that the column is about somebody else", async () => {
+  const file = await read('Employee #,Name (required),Phone (emergency contact)\n1,Ann,0911');
+  expect(file.ignoredColumns).toEqual(['Phone (emergency contact)']);
+  expect(file.rows[0].values).toEqual({ employeeCode: '1', fullName: 'Ann' });
+});
+
 test('a cell that cannot be trusted is named, with its cure', async () => {
   const { rows } = await read(`Code,Name,Phone,Role,Department,Start date\n
 1,"Ann\nLee",8.49E+10,HR,#N/A,31/02/2027
@@ -118,6 +186,7 @@ test('a file that cannot be read says why', async () => {
     ['1,Ann\n2,Bo', 400, 'No row of headings'],
     ['Name,Department\nAnn,Sales', 400, 'matched by code or e-mail'],
     ['ID,Employee code,Name\n1,7,Ann', 400, '"ID" and "Employee code" mean the same'],
+    ['Code,Name\n1,Ann\nName,Code\nBo,B2', 400, 'Row 3 starts another table'],
     ['ID,Name,Surname\n1,Ann,Lee', 400, 'Rename the column "Name"'],
     ['Code,Name\n1,Ann\n2,"Bo\n3,Cy', 400, 'quotation mark in row 3'],
     [await writeXlsx([sheet('2026'), sheet('2027')]).toBuffer(), 400, '"2026" and "2027"'],

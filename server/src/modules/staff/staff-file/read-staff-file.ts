@@ -41,6 +41,7 @@ export async function readStaffFile(bytes: Uint8Array): Promise<StaffFile> {
   const read = cellReader(
     rows.flatMap((row) => [textOf(row, 'startDate'), textOf(row, 'lastDay')]),
   );
+  const isShifted = shiftFinder(table);
   function readRow(row: Row): StaffRow {
     const values: Values = {};
     const problems: StaffRow['problems'] = {};
@@ -51,9 +52,9 @@ export async function readStaffFile(bytes: Uint8Array): Promise<StaffFile> {
       if ('value' in outcome) Object.assign(values, { [field]: outcome.value });
       else problems[field] = outcome.problem;
     }
-    if (row.cells.slice(header.cells.length).some(Boolean)) {
+    if (isShifted(row)) {
       problems.row =
-        'There are more cells than headings. Put text that holds the separator in quotation marks';
+        'There are more cells than headings. Put text that holds the separator in quotation marks, or remove the extra separator';
     }
     return { number: row.number, values, problems };
   }
@@ -62,6 +63,13 @@ export async function readStaffFile(bytes: Uint8Array): Promise<StaffFile> {
   for (const field of fields)
     ownHeadings[field] = header.cells[positions[field] ?? -1] ?? headings[field];
   return { rows: rows.map(readRow), headings: ownHeadings, ignoredColumns: ignoredColumns(table) };
+}
+
+/** A comma in a name pushes the later cells along, and the one that falls off may be empty. */
+function shiftFinder({ header, rows, separator }: Table) {
+  const width = header.cells.length;
+  const isStrict = separator === ',' && rows.some(({ cells }) => cells.length === width);
+  return ({ cells }: Row) => (isStrict ? cells.length > width : cells.slice(width).some(Boolean));
 }
 
 function ignoredColumns({ header, positions, rows }: Table) {

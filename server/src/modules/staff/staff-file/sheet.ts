@@ -12,10 +12,23 @@ export const unreadable = (message: string) => new Refusal(400, 'unreadable_file
 export const tooManyRows = () =>
   tooLarge(`The file has more than ${IMPORT_LIMITS.rows.toLocaleString('en')} rows. Split it up`);
 
+/** Cells of one column that are merged, from row to row. */
+export interface Merge {
+  position: number;
+  top: number;
+  bottom: number;
+}
+
+/** How a workbook's date cell is written, which tells it from a date that was typed as text. */
+export const isDateCell = (text: string) => /^\d{4}-\d\d-\d\dT[\d:.]+Z$/.test(text);
+
 export interface Sheet {
   name?: string;
   /** Only those that hold something. */
   rows: Row[];
+  merges?: Merge[];
+  /** Of a text file. */
+  separator?: string;
 }
 
 /** Null for a row that holds nothing. */
