@@ -1,6 +1,6 @@
 import { movesOf } from '@allone/domain/tasks';
 import { expect, test } from 'vitest';
-import { bringTo, editTask, taskTeam } from '#testing/task-team';
+import { bringTo, editTask, taskRelations, taskTeam } from '#testing/task-team';
 import { setUp } from '#testing/vitest';
 
 const statuses = ['todo', 'in_progress', 'review', 'done', 'cancelled'];
@@ -48,28 +48,17 @@ async function expectMoves(creator, assignee, viewers) {
 }
 
 test('every pair of states, for every role and relation to the task', async () => {
-  const { company, hr } = await setUp();
-  const hire = (role, manager?) => company.hire({ role, managerId: manager?.id });
-  const director = await hire('leadership');
-  const adminAbove = await hire('hr_admin', director);
-  const lead = await hire('manager', adminAbove);
-  const senior = await hire('employee', lead);
-  const assignee = await hire('employee', senior);
-  const creatorsManager = await hire('manager');
-  const creator = await hire('leadership', creatorsManager);
+  const { company } = await setUp();
+  const { creator, assignee, above, overseers, strangers } = await taskRelations(company);
+  const each = (viewers, allowed) => Object.entries(viewers).map((named) => [...named, allowed]);
+  const creatorsManager = above['a manager above the creator'];
 
   await expectMoves(creator, assignee, [
     ['the assignee', assignee, work],
     ['the creator', creator, everyMove],
-    ['a manager above the assignee', lead, everyMove],
-    ['HR above the assignee', adminAbove, everyMove],
-    ['leadership above the assignee', director, everyMove],
-    ['a manager above the creator', creatorsManager, everyMove],
-    ['other HR', hr, []],
-    ['other leadership', await hire('leadership'), []],
-    ['another manager', await hire('manager'), null],
-    ['an employee above the assignee', senior, null],
-    ['a colleague', await hire('employee', lead), null],
+    ...each(above, everyMove),
+    ...each(overseers, []),
+    ...each(strangers, null),
   ]);
   await expectMoves(assignee, assignee, [['the assignee who created it', assignee, everyMove]]);
   await expectMoves(creator, creatorsManager, [
