@@ -60,10 +60,12 @@ export async function presentTasks(
   rows: TaskRow[],
 ): Promise<Task[]> {
   const circle = await circleOf(db, rows);
-  return rows.flatMap((row) => {
+  const tasks: Task[] = [];
+  for (const row of rows) {
     const actions = circle.actionsOf(actor, row);
-    return actions ? presentTask(recordOf(row, company.id), circle, actions) : [];
-  });
+    if (actions) tasks.push(presentTask(recordOf(row, company.id), circle, actions));
+  }
+  return tasks;
 }
 
 export async function visibleTasks(context: Reading, ids: string[]) {
