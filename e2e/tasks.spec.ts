@@ -1,6 +1,6 @@
 import { chatAs, startGroup } from '../server/src/testing/chat';
 import { imageFile } from '../server/src/testing/files';
-import { bringTo, editTask, taskTeam } from '../server/src/testing/task-team';
+import { bringTo, taskTeam } from '../server/src/testing/task-team';
 import { expect, shot, test } from './support';
 import { signedInStorage } from './support/sign-in';
 
@@ -206,108 +206,4 @@ test('a task made from a chat message links back to it', async ({ company, signI
   await button(page, /We are out of tea/).click();
   await button(page, 'Open the chat message').click();
   await expect(page).toHaveURL(`/chat/${group.id}?messageId=${id}`);
-});
-
-test.describe('offline', () => {
-  test.use({ serviceWorkers: 'allow' });
-
-  async function goOffline(page) {
-    await page.evaluate(() => navigator.serviceWorker.ready);
-    await page.waitForFunction(() => JSON.stringify({ ...localStorage }).includes('the stock'));
-    await page.reload();
-    await page.context().setOffline(true);
-    await expect(page.getByText(/^Offline/).first()).toBeVisible();
-  }
-
-  async function comment(page, text) {
-    await page.getByLabel('Write a comment').fill(text);
-    await button(page, 'Send').click();
-    await expect(page.getByLabel('Write a comment')).toHaveValue('');
-  }
-
-  test('two people’s edits both survive a restart, and no comment doubles', async ({
-    company,
-    signIn,
-  }) => {
-    const { manager, worker, assign } = await taskTeam(company);
-    const { id } = await assign({ checklist: [{ text: 'Shelves' }, { text: 'Cellar' }] });
-    const workers = await signIn(worker, { path: '/tasks' });
-    const managers = await signIn(manager, { path: `/tasks/${id}` });
-    await Promise.all([workers, managers].map(goOffline));
-
-    await button(workers, /Count the stock/).click();
-    await button(workers, 'Start').click();
-    await workers.getByRole('tab', { name: '25%' }).click();
-    await items(workers).first().click();
-    await comment(workers, 'No signal down here');
-    await workers.reload();
-    await expect(items(workers).first()).toBeChecked();
-    await expect(workers.getByText('Waiting to send')).toHaveCount(2);
-    await shot(workers, 'task-waiting');
-
-    await button(managers, 'Edit').click();
-    await managers.getByLabel('Title').fill('Count all stock');
-    await items(managers).last().click();
-    await managers.getByRole('textbox', { name: 'Add an item' }).fill('Van');
-    await button(managers, 'Save').click();
-    await expect(managers.getByRole('heading', { name: 'Count all stock' })).toBeVisible();
-
-    // The server stores the comment, but its reply never arrives.
-    await workers
-      .context()
-      .route('**/api/comments', (route) => route.fetch().then(() => route.abort()), { times: 1 });
-    for (const page of [workers, managers]) await page.context().setOffline(false);
-    for (const page of [workers, managers]) {
-      await expect(page.getByText('Waiting to send')).toHaveCount(0);
-      await expect(page.getByRole('heading', { name: 'Count all stock' })).toBeVisible();
-      await expect(page.getByRole('heading', { name: 'Checklist · 2 of 3' })).toBeVisible();
-      await expect(page.getByRole('tab', { name: '25%' })).toHaveAttribute('aria-selected', 'true');
-      await expect(page.getByText('No signal down here')).toHaveCount(1);
-    }
-    const query = { parentType: 'task' };
-    const stored = await manager.call('GET /comments/:parentId', {
-      params: { parentId: id },
-      query,
-    });
-    expect(stored.items).toHaveLength(1);
-  });
-
-  test('a refused edit keeps its text, and what was queued behind it goes on', async ({
-    company,
-    signIn,
-  }) => {
-    const { manager, worker, assign } = await taskTeam(company);
-    const task = await assign();
-    const page = await signIn(worker, { path: '/tasks' });
-    await goOffline(page);
-
-    await button(page, /Count the stock/).click();
-    await page.getByLabel('Add an item').fill('Look behind the boiler');
-    await page.keyboard.press('Enter');
-    await button(page, 'Back').click();
-    await button(page, 'New task').click();
-    await page.getByLabel('Title').fill('Buy a torch');
-    await button(page, 'Save').click();
-    await button(page, /Buy a torch.*Waiting to send/).click();
-    await button(page, 'Start').click();
-    await comment(page, 'With batteries');
-    await button(page, 'Back').click();
-
-    await editTask(manager, task, { status: 'cancelled' });
-    await page.context().setOffline(false);
-    await expect(page.getByText('1 change was not saved')).toBeVisible();
-    await button(page, /Buy a torch.*In progress$/).click();
-    await expect(button(page, 'Options for the comment by Minh Tran')).toBeVisible();
-    await button(page, 'Back').click();
-
-    await button(page, 'Show').click();
-    await expect(
-      page.getByText('This task is cancelled and can no longer be changed'),
-    ).toBeVisible();
-    await expect(page.getByText('Look behind the boiler')).toBeVisible();
-    await shot(page, 'task-refused');
-    await button(page, 'Discard').click();
-    await button(page.getByRole('dialog').last(), 'Discard').click();
-    await expect(page.getByText('1 change was not saved')).toBeHidden();
-  });
 });

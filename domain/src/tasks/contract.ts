@@ -118,6 +118,11 @@ const taskEdit = taskFields.partial().extend({
     .array(checklistEdit)
     .max(3 * taskLimits.checklistItems)
     .optional(),
+  /**
+   * Refuses the edit unless the task still repeats. Once its next one has appeared, a late stop
+   * would do nothing, and a late change of `repeat` would start a second series.
+   */
+  ifRepeating: z.boolean().optional(),
   /** Added as a comment. A move from review back to in_progress needs one. */
   comment: commentText.optional(),
 });

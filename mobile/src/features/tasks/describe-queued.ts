@@ -19,6 +19,7 @@ export function describeQueued({ payload, files }: QueuedItem, zone: Zone) {
     ...checklist.map(({ text }) => text),
     ...checklistEdits.map((one) => textOfItem(one, payload.task)),
   ];
+  const repeatText = repeat ? t(`tasks.repeats.${repeat}`) : t('tasks.noRepeat');
 
   return compact([
     labelled(t('tasks.title'), edit.title),
@@ -28,7 +29,7 @@ export function describeQueued({ payload, files }: QueuedItem, zone: Zone) {
     labelled(t('tasks.priority'), priority && t(`tasks.priorities.${priority}`)),
     labelled(t('tasks.progress'), progress !== undefined && t('tasks.percent', { progress })),
     labelled(t('tasks.due'), dueAt !== undefined && describeDue(dueFrom(zone, dueAt))),
-    labelled(t('tasks.repeat'), repeat ? t(`tasks.repeats.${repeat}`) : false),
+    labelled(t('tasks.repeat'), repeat !== undefined && repeatText),
     labelled(t('tasks.checklist.title'), compact(items).join('\n')),
     edit.comment,
   ]).join('\n');

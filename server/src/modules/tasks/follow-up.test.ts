@@ -91,6 +91,23 @@ test('a repeating task comes back unticked, once, until it is stopped', async ()
   expect(await seriesOn(22)).toHaveLength(3);
 });
 
+test('a change of a series that arrives after its next task is refused, and forks nothing', async () => {
+  const { server, company, clock } = await setUp();
+  const { manager, assign } = await taskTeam(company);
+  const task = await assign({ dueAt: '2027-01-12', repeat: 'weekdays' });
+  await editTask(manager, task, { repeat: 'daily', ifRepeating: true });
+  clock.set('2027-01-13T00:00:00+07:00');
+  await server.sweep();
+
+  for (const repeat of [null, 'weekly']) {
+    const request = { params: { id: task.id }, body: { repeat, ifRepeating: true } };
+    expect((await manager.refusal('PATCH /tasks/:id', request)).code).toBe('series_moved_on');
+  }
+  await server.sweep();
+  const { items } = await manager.call('GET /tasks');
+  expect(items.map(({ repeat }) => repeat)).toEqual([null, 'daily']);
+});
+
 test('a leaver’s open tasks are handed over, and their finished ones stay theirs', async () => {
   const { company, hr } = await setUp();
   const { manager, worker, assign } = await taskTeam(company);

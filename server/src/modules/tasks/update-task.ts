@@ -9,7 +9,7 @@ import {
 import { addComment, storeComment } from '#modules/comments/index';
 import { notify } from '#modules/notifications/index';
 import { approversOf } from '#modules/staff/index';
-import { invalid } from '#platform/errors';
+import { conflict, invalid } from '#platform/errors';
 import type { Input, Writing } from '#platform/features/index';
 import { circleOf } from './circle';
 import { markTasksStale, saveTask } from './store-task';
@@ -18,9 +18,13 @@ import { checkAssignee, refuseIf } from './task-rules';
 
 type Request = Pick<Input<'PATCH /tasks/:id'>, 'params' | 'body'>;
 
+const SERIES_MOVED_ON =
+  'This task no longer repeats. If the next one has appeared, change the series there';
+
 export async function updateTask(change: Writing, { params, body }: Request) {
   const { db, actor, company, now } = change;
   const { row, circle, task: before } = await lockTask(change, params.id);
+  if (body.ifRepeating && !before.repeat) throw conflict('series_moved_on', SERIES_MOVED_ON);
   const after = applyEdit(before, body, { zone: company.zone, now });
 
   // Only what differs needs a right, so a client may send back fields that it did not touch.

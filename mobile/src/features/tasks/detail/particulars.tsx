@@ -21,7 +21,7 @@ export function Particulars({ task }: { task: TaskDetail }) {
   async function stopRepeating() {
     const title = t('tasks.stopRepeatingQuestion');
     if (await confirm({ title, confirmLabel: t('tasks.stopRepeating') })) {
-      await editTask(task, { repeat: null });
+      await editTask(task, { repeat: null, ifRepeating: true });
     }
   }
 

@@ -83,6 +83,7 @@ export function editBetween(opened: FormValues, saved: FormValues, zone: Zone): 
   const checklistEdits = checklistEditsBetween(oldItems, newItems);
   return {
     ...pickBy(after, (value, field) => value !== before[field]),
+    ...(before.repeat && after.repeat !== before.repeat && { ifRepeating: true }),
     ...(checklistEdits.length > 0 && { checklistEdits }),
   };
 }

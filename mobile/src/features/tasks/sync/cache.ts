@@ -3,7 +3,7 @@ import type { Task, TaskFilter } from '@allone/domain/tasks';
 import type { InfiniteData } from '@tanstack/react-query';
 import { uniqBy } from 'es-toolkit';
 
-import { patchCached, queryClient, setCached } from '@/platform/query';
+import { getCached, patchCached, queryClient, setCached } from '@/platform/query';
 import { currentAccount } from '@/platform/session';
 import { serverNow } from '@/platform/time';
 
@@ -24,6 +24,10 @@ export function findInLists(id: string): Task | undefined {
 /** Puts a saved task where it belongs, so that nothing jumps back before the next fetch. */
 export function cacheTask(task: Task, { isNew = false } = {}) {
   const one = { params: { id: task.id } };
+  // A resent edit gets its first reply again, which may be older than what was fetched since.
+  const known = [getCached('GET /tasks/:id', one), findInLists(task.id)];
+  if (known.some((copy) => copy && copy.updatedAt > task.updatedAt)) return;
+
   if (isNew) setCached('GET /tasks/:id', one, { ...task, attachments: [], source: null });
   else patchCached('GET /tasks/:id', one, (detail) => ({ ...detail, ...task }));
 

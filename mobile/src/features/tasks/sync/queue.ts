@@ -3,7 +3,7 @@ import type { NewTask, Task, TaskEdit } from '@allone/domain/tasks';
 
 import { onCommentSent, withNewest, WORK_LANE } from '@/features/comments';
 import { uploadMedia } from '@/features/media';
-import { api, isTemporary, type Upload } from '@/platform/api';
+import { api, hasCode, isTemporary, type Upload } from '@/platform/api';
 import { defineQueue, openQueuedFile, type OutboxItem } from '@/platform/outbox';
 import { markStale, patchCachedList } from '@/platform/query';
 import { isLive } from '@/platform/socket';
@@ -38,8 +38,14 @@ async function send(item: QueuedItem, remember: (payload: QueuedChange) => Promi
   if (payload.op === 'attach') {
     const key = payload.uploadedKey ?? (await uploadFileOf(item));
     await remember({ ...payload, uploadedKey: key });
-    const file = await api('POST /tasks/:id/attachments', { params, body: { key } }, once);
-    cacheAttachments(params.id, file);
+    try {
+      const file = await api('POST /tasks/:id/attachments', { params, body: { key } }, once);
+      cacheAttachments(params.id, file);
+    } catch (error) {
+      // The server removes uploads that stay unused, so a retry starts from the file.
+      if (hasCode(error, 'not_found')) await remember({ ...payload, uploadedKey: undefined });
+      throw error;
+    }
   } else if (payload.op === 'create') {
     cacheTask(await api('POST /tasks', { body: payload.fields }, once), { isNew: true });
   } else {
