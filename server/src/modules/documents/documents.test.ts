@@ -130,6 +130,8 @@ test('a document and its file open only for signers, HR and those it is shared w
   const share = (body) => hr.call('PATCH /documents/:id', { params, body });
 
   expect(await access()).toEqual(['open', 'none', 'none', 'title']);
+  const halfAsked = { params, body: { departmentId: sales.id } };
+  expect((await hr.refusal('PATCH /documents/:id', halfAsked)).fields).toHaveProperty('audience');
   await share({ audience: 'department', departmentId: sales.id });
   expect(await access()).toEqual(['open', 'open', 'none', 'title']);
   await share({ audience: 'everyone' });

@@ -18,8 +18,11 @@ type NewDocument = Input<'POST /documents'>['body'];
 
 const audited = (row: DocumentRow) => pick(row, ['title', 'folder', 'audience', 'departmentId']);
 
-async function checkSharing(db: Db, asked: Partial<Sharing>): Promise<Sharing> {
-  const { audience = 'signers', departmentId } = asked;
+async function checkSharing(db: Db, asked: Partial<Sharing>, before?: Sharing): Promise<Sharing> {
+  const { audience = 'signers', departmentId } = { ...before, ...asked };
+  if (asked.departmentId && !asked.audience && audience !== 'department') {
+    throw invalid('audience', 'To share it with a department, choose that as the audience');
+  }
   if (audience !== 'department') return { audience, departmentId: null };
   if (!departmentId) throw invalid('departmentId', 'Choose a department');
   await requireDepartment(db, departmentId);
@@ -60,7 +63,7 @@ export async function updateDocument(
 ) {
   const before = await lockDocument(change, params.id);
   const reshared = body.audience !== undefined || body.departmentId !== undefined;
-  const sharing = reshared ? await checkSharing(change.db, { ...before, ...body }) : {};
+  const sharing = reshared ? await checkSharing(change.db, body, before) : {};
   const after = { ...before, ...body, ...sharing };
   if (after.title !== before.title && before.requests.some(hasAnswered)) {
     throw conflict('already_answered', 'The title stays once somebody has answered', 'title');
