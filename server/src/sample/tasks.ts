@@ -1,12 +1,16 @@
 import { addDays, DAY, datesIn, HOUR, instantAt, weekdayOf } from '@allone/domain/calendar';
-import type { NewTask, TaskEdit } from '@allone/domain/tasks';
+import type { NewTask, TaskEdit, TaskStatus } from '@allone/domain/tasks';
 import { addComment } from '#modules/comments/index';
 import { createTask, updateTask } from '#modules/tasks/index';
+import type { Row } from '#platform/database/index';
 import { Refusal } from '#platform/errors';
 import { chance, type Sample, type SamplePerson } from './sample';
 import { currentWork, openingChecklist, routineWork, type Story } from './tasks-stories';
 
 const DAYS_OF_HISTORY = 30;
+/** How long a story that begins overdue stays so. */
+const DAYS_TOLD_OVERDUE = 5;
+const OPEN_STEPS: TaskStatus[] = ['todo', 'in_progress', 'review'];
 
 export async function addTasks(sample: Sample) {
   const { count, last } = await sample.db
@@ -17,8 +21,50 @@ export async function addTasks(sample: Sample) {
     ])
     .executeTakeFirstOrThrow();
   await addHistory(sample, last ?? '');
-  if (count > 0) return;
+  if (count > 0) return catchUp(sample);
   await Promise.all([...currentWork, openingChecklist].map((story) => tell(sample, story)));
+}
+
+/** A visitor may have changed somebody's role or manager since the last start. */
+function passRefusal(error: unknown) {
+  if (!(error instanceof Refusal)) throw error;
+}
+
+/** The stories' tasks that have had their time are finished and set again, so none pile up. */
+async function catchUp(sample: Sample) {
+  for (const story of [...currentWork, openingChecklist]) {
+    const { title, dueIn = 0, repeat } = story;
+    const daysLeftOverdue = dueIn < 0 ? DAYS_TOLD_OVERDUE - dueIn : 0;
+    const tasks = await sample.db
+      .selectFrom('tasks')
+      .select(['id', 'creatorId', 'status', 'checklist', 'dueAt'])
+      .where('title', '=', title)
+      .where('status', 'in', OPEN_STEPS)
+      .where('dueDate', '<', addDays(sample.today, -daysLeftOverdue))
+      .execute();
+    try {
+      for (const task of tasks) await finishOld(sample, task, daysLeftOverdue);
+      if (tasks.length > 0 && !repeat) await tell(sample, story);
+    } catch (error) {
+      passRefusal(error);
+    }
+  }
+}
+
+type OldTask = Pick<Row<'tasks'>, 'id' | 'creatorId' | 'status' | 'checklist' | 'dueAt'>;
+
+async function finishOld({ people, director, now, act }: Sample, task: OldTask, daysLate: number) {
+  const creator = people.find(({ id }) => id === task.creatorId) ?? director;
+  const at = (task.dueAt ?? now) + daysLate * DAY - 8 * HOUR;
+  const edit = (body: TaskEdit) =>
+    act(creator, at, (change) => updateTask(change, { params: { id: task.id }, body }));
+
+  await edit({
+    checklistEdits: task.checklist.map(({ id }) => ({ op: 'change', id, done: true })),
+  });
+  for (const status of OPEN_STEPS.slice(OPEN_STEPS.indexOf(task.status) + 1))
+    await edit({ status });
+  await edit({ status: 'done' });
 }
 
 function managerOf({ people, director }: Sample, person: SamplePerson) {
@@ -53,10 +99,6 @@ async function addHistory(sample: Sample, after: string) {
     await edit(manager, doneAt, { status: 'done' });
   }
 
-  // A visitor may have changed somebody's role or manager since the last start.
-  const passRefusal = (error: unknown) => {
-    if (!(error instanceof Refusal)) throw error;
-  };
   await Promise.all(
     days.flatMap((date) => routineWork.map((job) => finish(date, job).catch(passRefusal))),
   );
