@@ -126,6 +126,53 @@ test('the clock alone is pushed: absent at 14:05:01, overdue after dueAt, all at
   await socket.next('stale', ({ paths }) => paths.includes('/dashboard/lists'));
 });
 
+test('a forgotten check-out waits for HR from the midnight after its shift, before any sweep', async () => {
+  const { company, hr, clock } = await setUp({ now: '2027-01-12T21:00:00+07:00' });
+  const site = await addOffice(company);
+  const guard = await company.hire();
+  const night = {
+    name: 'Night',
+    startTime: '22:00',
+    endTime: '06:00',
+    siteId: site.id,
+    capacity: 1,
+  };
+  const { id: templateId } = await hr.call('POST /shifts/templates', { body: night });
+  const { id } = await hr.call('POST /shifts/slots', { body: { templateId, date: '2027-01-12' } });
+  await hr.call('POST /shifts/slots/:id/assign', { params: { id }, body: { userIds: [guard.id] } });
+  clock.set('2027-01-12T22:00:00+07:00');
+  await checkIn(guard);
+
+  clock.set('2027-01-13T23:59:59+07:00');
+  expect((await hr.call('GET /dashboard')).waitingForHr.exceptions).toBe(0);
+  clock.set('2027-01-14T00:00:00+07:00');
+  expect((await hr.call('GET /attendance/exceptions')).items).toHaveLength(1);
+  expect((await hr.call('GET /dashboard')).waitingForHr.exceptions).toBe(1);
+});
+
+test('leadership learns who is on leave, but neither its type nor its reason', async () => {
+  const { company, hr } = await setUp();
+  const director = await company.hire({ role: 'leadership' });
+  const [away, asking] = [await company.hire(), await company.hire()];
+  const date = '2027-01-12';
+  const body = { type: 'sick', reason: 'Migraine', from: date, to: date };
+  await hr.call('POST /shifts/leave', { body: { ...body, userId: away.id } });
+  await asking.call('POST /shifts/leave', { body });
+
+  const asked = [
+    ['GET /dashboard', {}],
+    ['GET /dashboard/trends', {}],
+    ['GET /dashboard/lists/people', { figure: 'onLeave' }],
+    ['GET /dashboard/lists/requests', {}],
+    ['GET /attendance/day', { userId: away.id, date }],
+    ['GET /approvals', {}],
+    ['GET /home', {}],
+  ];
+  const seen = await Promise.all(asked.map(([route, query]) => director.call(route, { query })));
+  expect(seen[0]).toMatchObject({ attendance: { onLeave: 1 }, waitingForHr: { requests: 1 } });
+  expect(JSON.stringify(seen)).not.toMatch(/"sick|sick":[1-9]|sick leave|migraine/i);
+});
+
 test('2 of 2, 1 of 4 and 0 of 4 fill 30%, and only a signature whose turn it is counts', async () => {
   const { company, hr } = await setUp();
   const site = await addOffice(company);

@@ -34,7 +34,7 @@ type Row = ReturnType<typeof rowsOf>[number];
 const marksIn = (rows: Row[]) => rows.map(({ mark }) => mark);
 
 export function turnoutOf(view: View, members: Member[], roll: Roll, part: Part) {
-  return roll.derive(`turnout ${part} ${keyOf({ ...view.filter, date: undefined })}`, () =>
+  return roll.derive(members, `turnout ${part} ${keyOf({ ...view.filter, date: undefined })}`, () =>
     pick(countPeople(marksIn(rowsOf(view, members, roll, part))), ['present', 'late', 'absent']),
   );
 }
@@ -47,7 +47,8 @@ async function readDayAndEve(view: View) {
 
 export async function attendanceFigures(view: View) {
   const { eve, day, members } = await readDayAndEve(view);
-  const { counts, arrivals, bySite, byDepartment } = day.derive(`day ${keyOf(view.filter)}`, () => {
+  const key = `day ${keyOf(view.filter)}`;
+  const { counts, arrivals, bySite, byDepartment } = day.derive(members, key, () => {
     const rows = rowsOf(view, members, day, 'day');
     const countBy = (idOf: (row: Row) => string) =>
       new Map(

@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setTimeout as pause } from 'node:timers/promises';
 import type { CalendarDate } from '@allone/domain/calendar';
 import { Mutex } from 'es-toolkit';
 import type { Scope } from '#platform/features/index';
@@ -10,7 +10,9 @@ import { createRoll, type Roll } from './roll';
 /** A month of trends, and some other dates that are being looked at. */
 const MOST_ROLLS = 45;
 /** What one step computes, which bounds how long a check-in waits for the processor. */
-const DAYS_PER_STEP = 1000;
+const DAYS_PER_STEP = 500;
+/** A check-in needs several turns of the event loop, and gets them all in the pause after a step. */
+const PAUSE_MS = 2;
 const ALL_DATES = { from: '0000-01-01', to: '9999-12-31' };
 
 export type Register = ReturnType<typeof createRegister>;
@@ -19,12 +21,16 @@ export type Register = ReturnType<typeof createRegister>;
 export function createRegister() {
   /** The least recently used comes first. */
   const rolls = new Map<CalendarDate, Roll>();
+  /** The dates of the reads under way, whose rolls must not be dropped half done. */
+  const beingRead = new Set<{ dates: CalendarDate[] }>();
   const oneStepAtATime = new Mutex();
   /** News is applied between steps, so that a read which it overtook cannot hide it. */
   const unheeded: DayNews[] = [];
   let members = new Map<string, Member>();
+  let membersByName: Member[] = [];
   let staffChangesHeard = 1;
   let staffChangesRead = 0;
+  let lastStepComputed = false;
 
   async function heedNews({ db }: Scope) {
     if (staffChangesRead < staffChangesHeard) {
@@ -32,7 +38,7 @@ export function createRegister() {
       const latest = await readMembers(db);
       const people = [...latest.values()].filter((one) => !countsAlike(one, members.get(one.id)));
       unheeded.push({ people: people.map(({ id }) => id), ...ALL_DATES });
-      [members, staffChangesRead] = [latest, heard];
+      [members, membersByName, staffChangesRead] = [latest, [...latest.values()], heard];
     }
     for (const { people, from, to } of unheeded.splice(0)) {
       for (const roll of rolls.values()) {
@@ -46,12 +52,20 @@ export function createRegister() {
     const roll = rolls.get(date) ?? createRoll(date, [...members.keys()]);
     rolls.delete(date);
     rolls.set(date, roll);
-    for (const oldest of [...rolls.keys()].slice(0, -MOST_ROLLS)) rolls.delete(oldest);
     return roll;
+  }
+
+  function dropOldestRolls() {
+    const needed = new Set([...beingRead].flatMap(({ dates }) => dates));
+    for (const date of [...rolls.keys()].slice(0, -MOST_ROLLS)) {
+      if (!needed.has(date)) rolls.delete(date);
+    }
   }
 
   /** Recomputes some of what is outdated. Returns the rolls once none of it is left. */
   async function step(scope: Scope, dates: CalendarDate[]) {
+    // Readers queue for their steps, and would otherwise run them back to back.
+    if (lastStepComputed) await pause(PAUSE_MS);
     await heedNews(scope);
     const now = scope.services.clock.now();
     const wanted = dates.map(rollOn);
@@ -59,6 +73,7 @@ export function createRegister() {
 
     const behind = wanted.filter(({ outdated }) => outdated.size > 0);
     const [first, last] = [behind[0], behind.at(-1)];
+    lastStepComputed = behind.length > 0;
     if (!first || !last) return wanted;
 
     const span = wanted.slice(wanted.indexOf(first), wanted.indexOf(last) + 1);
@@ -83,11 +98,17 @@ export function createRegister() {
 
     /** The rolls of these consecutive dates, holding every change that was made before the call. */
     async read(scope: Scope, dates: CalendarDate[]) {
-      for (;;) {
-        await oneStepAtATime.acquire();
-        const current = await step(scope, dates).finally(() => oneStepAtATime.release());
-        if (current) return { rolls: current, members: [...members.values()] };
-        await nextTurn();
+      const reading = { dates };
+      beingRead.add(reading);
+      try {
+        for (;;) {
+          await oneStepAtATime.acquire();
+          const current = await step(scope, dates).finally(() => oneStepAtATime.release());
+          if (current) return { rolls: current, members: membersByName };
+        }
+      } finally {
+        beingRead.delete(reading);
+        dropOldestRolls();
       }
     },
   };

@@ -1,6 +1,7 @@
 import type { CalendarDate, Instant } from '@allone/domain/calendar';
 import type { Mark } from '@allone/domain/dashboard';
 import { withNeighbours } from '@allone/domain/shifts';
+import type { Member } from './members';
 
 export interface Entry {
   /** Null for somebody who was not on the staff that day. */
@@ -17,6 +18,7 @@ export function createRoll(date: CalendarDate, userIds: string[]) {
   const entries = new Map<string, Entry>();
   const outdated = new Set(userIds);
   const derived = new Map<string, unknown>();
+  let derivedFor: Member[] = [];
   let changesAt = Infinity;
 
   return {
@@ -26,8 +28,8 @@ export function createRoll(date: CalendarDate, userIds: string[]) {
     outdated,
     entryOf: (userId: string) => entries.get(userId),
 
-    /** No entry changes by the clock alone before this. */
-    changesAt: () => changesAt,
+    /** No entry changes by the clock alone before this, unless it is known to be outdated. */
+    changesAt: () => (outdated.size > 0 ? -Infinity : changesAt),
 
     put(userId: string, entry: Entry) {
       entries.set(userId, entry);
@@ -47,8 +49,10 @@ export function createRoll(date: CalendarDate, userIds: string[]) {
       }
     },
 
-    /** Works something out from the entries, and keeps it until one of them changes. */
-    derive<Value>(key: string, compute: () => Value): Value {
+    /** Works something out from the entries and the members, and keeps it until either changes. */
+    derive<Value>(members: Member[], key: string, compute: () => Value): Value {
+      if (members !== derivedFor) derived.clear();
+      derivedFor = members;
       if (!derived.has(key)) derived.set(key, compute());
       return derived.get(key) as Value;
     },
