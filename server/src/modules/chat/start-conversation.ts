@@ -1,6 +1,6 @@
 import type { Conversation } from '@allone/domain/chat';
 import { uniq } from 'es-toolkit';
-import { invalid } from '#platform/errors';
+import { conflict, invalid } from '#platform/errors';
 import type { Input, Writing } from '#platform/features/index';
 import { newId } from '#platform/ids';
 import { requireConversation } from './conversation-queries';
@@ -23,6 +23,10 @@ export async function startConversation(
   // A chat with somebody who has since left can still be opened.
   const existing = pair && (await findPair());
   if (existing) return requireConversation(change, existing.id);
+
+  // A department's group has the department's id, and begins only with its first person.
+  const department = db.selectFrom('departments').select('id').where('id', '=', id);
+  if (await department.executeTakeFirst()) throw conflict('already_exists', 'This already exists');
 
   await requireNewcomers(db, memberIds, 0);
   const ofGroup = type === 'group' && { ownerId: actor.id, title: body.title || null };

@@ -39,7 +39,8 @@ export async function followStaff(change: Change, changes: StaffChange[]) {
     const leaverIds = leaving[group.id]?.map(({ userId }) => userId);
     const newcomerIds = arriving[group.id]?.map(({ id }) => id);
     if (leaverIds) await dismiss(change, group, leaverIds);
-    if (newcomerIds) await admit(change, group, newcomerIds);
+    // A caller chooses a department's id, and may have chosen that of a private chat.
+    if (newcomerIds && group.departmentId) await admit(change, group, newcomerIds);
     // The rest of a department need not all fetch it again for each new colleague.
     if (!group.departmentId) await tellMembers(change, group.id);
   }
@@ -54,17 +55,15 @@ async function tellMembers(change: Change, conversationId: string) {
 }
 
 async function departuresOf({ db }: Change, moves: StaffChange[]) {
-  const leaverIds = moves.flatMap(({ after }) => (after.status === 'active' ? [] : after.id));
-  const ofLeavers = await db
+  const statuses = new Map(moves.map(({ after }) => [after.id, after.status]));
+  const memberships = await db
     .selectFrom('conversationMembers')
     .innerJoin('conversations', 'conversations.id', 'conversationMembers.conversationId')
-    .select(['conversationId', 'userId'])
-    .where('userId', 'in', leaverIds)
+    .select(['conversationId', 'userId', 'departmentId'])
+    .where('userId', 'in', [...statuses.keys()])
     .where('type', '=', 'group')
     .execute();
-  const ofMovers = moves.flatMap(({ before, after }) => {
-    const conversationId = departmentOf(before);
-    return conversationId && departmentOf(after) ? { conversationId, userId: after.id } : [];
-  });
-  return [...ofLeavers, ...ofMovers];
+  return memberships.filter(
+    ({ userId, departmentId }) => departmentId !== null || statuses.get(userId) !== 'active',
+  );
 }

@@ -64,6 +64,26 @@ test('neither HR nor leadership can enter a conversation', async () => {
   await expectShutOut(await company.hire({ role: 'leadership' }), group, id, imageKey);
 });
 
+test("a department that is given a chat's id opens no way into that chat", async () => {
+  const { company, hr, ana, ben, anas, group, params } = await withGroup();
+  await hr.call('POST /departments', { body: { id: group.id, name: 'Sales' } });
+  const newcomer = await company.hire({ departmentId: group.id });
+  for (const departmentId of [group.id, ben.departmentId]) {
+    await hr.call('PATCH /users/:id', { params: { id: ben.id }, body: { departmentId } });
+  }
+  const imageKey = await upload(ana);
+  const { id } = await anas.say(group, { text: 'The plan', imageKey });
+  await expectShutOut(newcomer, group, id, imageKey);
+  expect((await ben.call('GET /conversations/:id', { params })).memberCount).toBe(2);
+});
+
+test("nobody can take the place of a department's group", async () => {
+  const { hr, ana, ben } = await withGroup();
+  const { id } = await hr.call('POST /departments', { body: { name: 'Board' } });
+  const body = { id, type: 'group', title: 'Board', memberIds: [ben.id] };
+  expect((await ana.refusal('POST /conversations', { body })).status).toBe(409);
+});
+
 test.for([0, 25])("a removed member's open socket gets nothing more (%i others)", async (more) => {
   const { company, ana, ben, cleo, anas, group, add, removal } = await withGroup();
   await add(ana, cleo, ...(await Promise.all(range(more).map(() => company.hire()))));
