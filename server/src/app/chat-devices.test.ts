@@ -26,7 +26,7 @@ function createDevice(url, person) {
 
   async function api(route, input) {
     const response = await person.send(route, input);
-    if (!response.ok) throw Object.assign(new Error(route), { status: response.status });
+    if (!response.ok) throw Object.assign(new Error(route), await response.json());
     return response.status === 204 ? undefined : response.json();
   }
 
@@ -115,6 +115,30 @@ async function wholeHistory(person, id) {
 }
 
 const withoutReaders = (messages) => messages?.map(({ readBy, ...message }) => message);
+
+test("only the server's own refusal makes a device drop a chat and what is unsent", async () => {
+  const { company } = await setUp();
+  const ana = await company.hire();
+  const { id } = await startDirect(ana, await company.hire());
+  const left = [];
+  let failure = null;
+  const sync = createChatSync({
+    userId: ana.id,
+    store: createChatStore(),
+    api: (route, input) => (failure ? Promise.reject(failure) : ana.call(route, input)),
+    emit: () => true,
+    heldIds: () => [id],
+    onLeft: (leftId) => left.push(leftId),
+  });
+  await sync.open(id);
+
+  failure = Object.assign(new Error("A proxy's page"), { status: 404 });
+  await expect(sync.refresh(id)).rejects.toBe(failure);
+  expect(left).toEqual([]);
+  failure.code = 'not_found';
+  await sync.refresh(id);
+  expect(left).toEqual([id]);
+});
 
 test.for([1, 2])('devices agree after drops, lost acks and restarts (seed %i)', async (seed) => {
   const generator = xoroshiro128plus(seed);

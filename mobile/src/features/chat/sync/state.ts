@@ -40,8 +40,9 @@ export interface Device {
   onLeft: (conversationId: string) => void;
 }
 
+/** By the code, since a proxy may answer 404 while the server is away. */
 export function isNotFound(error: unknown) {
-  return error instanceof Error && 'status' in error && error.status === 404;
+  return error instanceof Error && 'code' in error && error.code === 'not_found';
 }
 
 /** Pinned first, and then the latest. */
