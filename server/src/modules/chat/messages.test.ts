@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { chatAs, startDirect, startGroup } from '#testing/chat';
 import { companyRows } from '#testing/company-rows';
-import { upload } from '#testing/files';
+import { imageFile, upload } from '#testing/files';
 import { setUp } from '#testing/vitest';
 import { countUnread } from './index';
 
@@ -85,6 +85,19 @@ test('bad input gets a failed ack that says why, and stores nothing', async () =
   }
   expect(await history(ben)).toMatchObject({ items: [], lastSeq: 0 });
   await anas.say(chat, 'x'.repeat(4000));
+});
+
+test('an image over 10 MB is refused, also when it was uploaded as a file', async () => {
+  const { ana, ben, chat, anas, history } = await twoPeople();
+  const photo = await imageFile();
+  const file = { ...photo, bytes: Buffer.concat([photo.bytes, Buffer.alloc(10 * 1024 * 1024)]) };
+  expect(await ana.refusal('POST /media', { file, query: { kind: 'image' } })).toMatchObject({
+    status: 413,
+    message: 'The image is larger than 10 MB',
+  });
+  const imageKey = await upload(ana, file, 'file');
+  expect(await anas.attempt(chat, { imageKey })).toMatchObject({ state: 'failed' });
+  expect((await history(ben)).items).toEqual([]);
 });
 
 test('a flood is refused until the next minute', async () => {
