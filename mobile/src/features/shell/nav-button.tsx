@@ -1,5 +1,6 @@
 import { router, usePathname } from 'expo-router';
 
+import { tellTabPressedAgain } from '@/platform/tab-press';
 import { Badged, labelWithCount } from '@/ui/badge';
 import { Icon } from '@/ui/icon';
 import { Pressable, type PressableProps } from '@/ui/pressable';
@@ -18,6 +19,7 @@ export function NavButton({ item, active, ...layout }: NavButtonProps) {
   const open = () => {
     // Singular, or each trip along the rail would leave one more copy of a screen mounted.
     if (pathname !== item.href) router.navigate(item.href, { dangerouslySingular: true });
+    else tellTabPressedAgain(pathname);
   };
 
   return (

@@ -24,11 +24,13 @@ import { useChat, useUnreadCount } from '../store';
 import { inListOrder } from '../sync/state';
 import { ChatRow } from './chat-row';
 import { useNewChat } from './use-new-chat';
+import { useScrollToUnread } from './use-scroll-to-unread';
 
 export function ChatList() {
   useOnScreen(THE_LIST);
   const catchUp = useCatchUp();
   const conversations = useListed();
+  const list = useScrollToUnread(conversations);
   const unread = useUnreadCount();
   const newChat = useNewChat();
   const start = { label: t('chat.start'), onPress: newChat.start };
@@ -43,6 +45,7 @@ export function ChatList() {
       <Loaded query={{ ...catchUp, data: conversations }}>
         {(items) => (
           <List
+            ref={list}
             items={items}
             keyOf={(conversation) => conversation.id}
             renderItem={(conversation) => <ChatRow conversation={conversation} />}
