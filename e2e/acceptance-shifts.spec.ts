@@ -7,7 +7,7 @@ test('7. Full shift', async ({ company, signIn }) => {
 
   const page = await signIn(await company.hire(), { path: '/shifts' });
 
-  const slot = page.getByRole('listitem').filter({ hasText: 'Counter' });
+  const slot = page.getByRole('group').filter({ hasText: 'Counter' });
   await expect(slot.getByRole('button', { name: 'Register' })).toBeDisabled();
   await expect(slot).toContainText('Shift full');
   await shot(page, 'shift-full');

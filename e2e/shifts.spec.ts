@@ -2,7 +2,7 @@ import { addSlot, addTemplate, givePattern, giveShift } from '../server/src/test
 import { addOffice, expect, shot, test } from './support';
 
 const button = (scope, name) => scope.getByRole('button', { name, exact: true });
-const item = (page, text) => page.getByRole('listitem').filter({ hasText: text });
+const item = (page, text) => page.getByRole('group').filter({ hasText: text });
 
 async function teamOfThree(company) {
   const manager = await company.hire({ role: 'manager', fullName: 'Grace Tan' });

@@ -52,7 +52,7 @@ export function RequestRow({
   );
 
   return (
-    <YStack role="listitem" backgroundColor="$surface">
+    <YStack role="group" backgroundColor="$surface">
       <PersonRow person={person} checked={checked} onPress={onToggle} control={isWide && buttons}>
         <Text variant="detail">{[title, dates, times].filter(Boolean).join(' · ')}</Text>
         <Text variant="detail" tone="secondary">

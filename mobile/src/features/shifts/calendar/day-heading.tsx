@@ -9,7 +9,7 @@ export function DayHeading({ date }: { date: string }) {
   const { today } = useCompanyTime();
   return (
     <YStack paddingHorizontal="$lg" paddingTop="$md" paddingBottom="$xs">
-      <Text role="heading" variant="detail" tone="secondary">
+      <Text role="heading" aria-level={2} variant="detail" tone="secondary">
         {dotted(date === today && t('common.today'), formatDate(date, 'long'))}
       </Text>
     </YStack>

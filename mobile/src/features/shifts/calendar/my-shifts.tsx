@@ -56,7 +56,7 @@ export function MyShifts() {
 
 function Day({ date, shifts, leave, holiday }: MyDay) {
   return (
-    <YStack role="listitem">
+    <YStack role="group">
       <DayHeading date={date} />
       <Group inset={68}>
         {holiday !== null && <Row icon={CalendarOff} tone="info" title={holiday} />}

@@ -87,7 +87,7 @@ function SlotRow({ slot, startsDay }: { slot: CalendarSlot; startsDay: boolean }
   const left = slot.capacity - slot.approvedCount;
 
   return (
-    <YStack role="listitem">
+    <YStack role="group">
       {startsDay && <DayHeading date={slot.date} />}
       <YStack backgroundColor="$surface">
         {!startsDay && <Hairline inset={16} />}
