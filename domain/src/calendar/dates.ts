@@ -1,4 +1,4 @@
-import { DAY, toIso } from './units';
+import { DAY, toIsoDate } from './units';
 
 /** `YYYY-MM-DD`. A date belongs to no zone, and dates sort as text. */
 export type CalendarDate = string;
@@ -13,7 +13,7 @@ export interface DateRange {
 }
 
 export function addDays(date: CalendarDate, days: number): CalendarDate {
-  return toIso(Date.parse(date) + days * DAY).slice(0, 10);
+  return toIsoDate(Date.parse(date) + days * DAY);
 }
 
 export function daysBetween(from: CalendarDate, to: CalendarDate): number {
@@ -41,7 +41,7 @@ export function monthOf(date: CalendarDate): CalendarMonth {
 
 export function addMonths(month: CalendarMonth, months: number): CalendarMonth {
   const first = new Date(`${month}-01`);
-  return monthOf(toIso(first.setUTCMonth(first.getUTCMonth() + months)));
+  return monthOf(toIsoDate(first.setUTCMonth(first.getUTCMonth() + months)));
 }
 
 export function rangeOfMonth(month: CalendarMonth): DateRange {

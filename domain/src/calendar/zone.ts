@@ -1,5 +1,5 @@
 import { addDays, type CalendarDate } from './dates';
-import { DAY, MINUTE, toIso, type Instant } from './units';
+import { DAY, MINUTE, toIso, toIsoDate, type Instant } from './units';
 
 /** A time zone: how many minutes its clocks are ahead of UTC at an instant. */
 export type Zone = (instant: Instant) => number;
@@ -24,7 +24,7 @@ export function wallClockIn(zone: Zone, instant: Instant): string {
 }
 
 export function dateIn(zone: Zone, instant: Instant): CalendarDate {
-  return wallClockIn(zone, instant).slice(0, 10);
+  return toIsoDate(instant + zone(instant) * MINUTE);
 }
 
 /** `HH:mm`. */
