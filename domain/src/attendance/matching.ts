@@ -26,17 +26,23 @@ const byStart = (first: Interval, second: Interval) => first.startsAt - second.s
 export function shiftsAttendedBy(record: WorkRecord, schedule: ScheduleDay[], now: Instant) {
   const reach = reachOf(record, now);
   return record.shifts
-    .flatMap((copy) => withoutLeave(copy, schedule))
+    .flatMap((copy) => followingLeave(copy, schedule))
     .filter(
       ({ startsAt }, index) =>
         reach > startsAt || (index === 0 && record.checkInAt >= startsAt - CHECK_IN_LEAD),
     );
 }
 
-/** Leave may be approved after the check-in, and is the one thing that overrules a copy. */
-function withoutLeave(copy: ShiftCopy, schedule: ScheduleDay[]): ShiftCopy[] {
+/** Leave may be approved or withdrawn after the check-in. Nothing else overrules a copy. */
+function followingLeave(copy: ShiftCopy, schedule: ScheduleDay[]): ShiftCopy[] {
   const day = schedule.find(({ date }) => date === copy.date);
-  return day?.leave.length ? day.shifts.filter((shift) => overlaps(shift, copy)) : [copy];
+  if (!day || (day.leave.length === 0 && !copy.besideLeave)) return [copy];
+  const current = expectedOn(day).filter((shift) => overlaps(shift, copy));
+  return current.length > 0 || day.leave.length > 0 ? current : [copy];
+}
+
+function expectedOn({ shifts, leave }: ScheduleDay): ShiftCopy[] {
+  return leave.length > 0 ? shifts.map((shift) => ({ ...shift, besideLeave: true })) : shifts;
 }
 
 /** Attended shifts as their records keep them, and the others as they are scheduled now. */
@@ -44,7 +50,7 @@ export function mergeShifts(attended: ShiftCopy[], scheduled: ShiftCopy[]): Know
   const known: KnownShift[] = [];
   const add = (shift: ShiftCopy, isAttended: boolean) => {
     if (known.some((other) => overlaps(other, shift))) return;
-    const { date, name, siteId, startsAt, endsAt, breakStartsAt, breakEndsAt } = shift;
+    const { date, name, siteId, startsAt, endsAt, breakStartsAt, breakEndsAt, besideLeave } = shift;
     known.push({
       date,
       name,
@@ -53,6 +59,7 @@ export function mergeShifts(attended: ShiftCopy[], scheduled: ShiftCopy[]): Know
       endsAt,
       breakStartsAt,
       breakEndsAt,
+      ...(besideLeave && { besideLeave }),
       attended: isAttended,
     });
   };
@@ -64,7 +71,7 @@ export function mergeShifts(attended: ShiftCopy[], scheduled: ShiftCopy[]): Know
 export function knownShifts({ schedule, records }: WorkFacts, now: Instant): KnownShift[] {
   return mergeShifts(
     records.flatMap((record) => shiftsAttendedBy(record, schedule, now)),
-    schedule.flatMap((day) => day.shifts),
+    schedule.flatMap(expectedOn),
   );
 }
 

@@ -26,7 +26,10 @@ export type ExceptionFlag = (typeof exceptionFlags)[number];
 
 /** What attendance needs of a shift. A record keeps this much, so later edits change no history. */
 export type ShiftCopy = Interval &
-  Pick<Shift, 'date' | 'name' | 'siteId' | 'breakStartsAt' | 'breakEndsAt'>;
+  Pick<Shift, 'date' | 'name' | 'siteId' | 'breakStartsAt' | 'breakEndsAt'> & {
+    /** Copied on a day with leave, so it may be only the half that the leave left. */
+    besideLeave?: true;
+  };
 
 /** A stretch of work. Its times are those that count: the punches', or an approved correction's. */
 export interface WorkRecord {

@@ -16,7 +16,7 @@ import { timelinesOf, type Timeline } from './read-days';
 import { updateRecord } from './records';
 import { PEOPLE_PER_READ, settle } from './settle';
 
-/** A schedule that changes after the fact reaches open and Unscheduled records, and no others. */
+/** A schedule that changes after the fact may add shifts to a record, and takes no attended one. */
 export async function followSchedule(change: Change, { people, from, to }: ScheduleChange) {
   // A check-in late today can be for a shift of tomorrow, but for none after that.
   const tomorrow = addDays(dateIn(change.company.zone, change.now), 1);
@@ -35,7 +35,8 @@ export async function followSchedule(change: Change, { people, from, to }: Sched
           continue;
         if (!mayTakeShift(timeline, record, change.now)) continue;
         const replanned = { ...record, ...planFor(change, timeline, record) };
-        if (isEqual(replanned, record)) continue;
+        if (isEqual(replanned, record) || losesShift(timeline, record, replanned, change.now))
+          continue;
         await updateRecord(change, replanned);
         timeline.put(replanned);
       }
@@ -67,9 +68,19 @@ async function peopleToSettle(
 
 function mayTakeShift({ schedule }: Timeline, record: WorkRecord, now: Instant) {
   if (isOpenAt(record, now)) return true;
-  if (shiftsAttendedBy(record, schedule, now).length > 0) return false;
+  const attended = shiftsAttendedBy(record, schedule, now);
+  // With no check-out, nothing says that the person stayed on for another shift.
+  if (attended.length > 0 && record.checkOutAt === null) return false;
   const worked = { startsAt: record.checkInAt, endsAt: reachOf(record, now) };
-  return schedule.some(({ shifts }) => shifts.some((shift) => overlaps(shift, worked)));
+  return schedule
+    .flatMap(({ shifts }) => shifts)
+    .some((shift) => overlaps(shift, worked) && !attended.some((own) => overlaps(own, shift)));
+}
+
+function losesShift({ schedule }: Timeline, before: WorkRecord, after: WorkRecord, now: Instant) {
+  return shiftsAttendedBy(before, schedule, now).some(
+    (attended) => !after.shifts.some((shift) => overlaps(shift, attended)),
+  );
 }
 
 function planFor({ company, now }: Change, timeline: Timeline, record: WorkRecord) {

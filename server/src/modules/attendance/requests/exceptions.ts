@@ -1,6 +1,11 @@
-import { exceptionsOf, type AttendanceException, type WorkRecord } from '@allone/domain/attendance';
+import {
+  exceptionsOf,
+  shiftsAttendedBy,
+  type AttendanceException,
+} from '@allone/domain/attendance';
 import { toIso, type Instant } from '@allone/domain/calendar';
 import { uniq } from 'es-toolkit';
+import { schedulesOf } from '#modules/shifts/index';
 import { mayDecideFor, peopleByIds, requireUser } from '#modules/staff/index';
 import { audit } from '#platform/audit';
 import { fetchPage, lockRows, type Db } from '#platform/database/index';
@@ -27,15 +32,20 @@ export async function countExceptions({ db, now }: Scope) {
   return count;
 }
 
-function shiftEndOf({ checkOutAt, checkInAt, shifts }: WorkRecord): Instant | null {
-  const end = shifts.at(-1)?.endsAt ?? 0;
-  return checkOutAt === null && end > checkInAt ? end : null;
+/** What a missing check-out can be set to. Leave that was approved since may have moved it. */
+async function shiftEndOf(scope: Scope, record: FullRecord): Promise<Instant | null> {
+  const { userId, checkInAt, checkOutAt, shifts } = record;
+  if (checkOutAt !== null || shifts.length === 0) return null;
+  const schedule = (await schedulesOf(scope, [userId], datesOf(record))).daysOf(userId);
+  const end = shiftsAttendedBy(record, schedule, scope.now).at(-1)?.endsAt ?? 0;
+  return end > checkInAt ? end : null;
 }
 
 export async function listExceptions(
-  { db, now }: Reading,
+  context: Reading,
   { query }: Input<'GET /attendance/exceptions'>,
 ) {
+  const { db, now } = context;
   const records = selectFullRecords(db).where('records.id', 'in', exceptionIds(db, now));
   const { rows, nextCursor } = await fetchPage(records, query, {
     by: [
@@ -49,19 +59,20 @@ export async function listExceptions(
     db,
     rows.map(({ userId }) => userId),
   );
-  const items = rows.flatMap((record): AttendanceException | [] => {
+  const items: AttendanceException[] = [];
+  for (const record of rows) {
     const person = people.get(record.userId);
-    if (!person) return [];
-    return {
+    if (!person) continue;
+    items.push({
       id: record.id,
       person,
       date: record.date,
       checkInAt: toIso(record.checkInAt),
       checkOutAt: toIso(record.checkOutAt),
       flags: exceptionsOf(record, now),
-      shiftEndsAt: toIso(shiftEndOf(record)),
-    };
-  });
+      shiftEndsAt: toIso(await shiftEndOf(context, record)),
+    });
+  }
   return { items, nextCursor };
 }
 
@@ -103,7 +114,7 @@ export async function clearException(
 }
 
 async function checkOutAtShiftEnd(change: Writing, record: FullRecord, note: string | null) {
-  const checkOutAt = shiftEndOf(record);
+  const checkOutAt = await shiftEndOf(change, record);
   if (checkOutAt === null) {
     throw conflict('no_shift_end', 'Only a missing check-out from a shift can be set to its end');
   }
