@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 
 import { openApp, press, signInThroughForm, withServer } from '@/testing/app';
@@ -36,13 +36,19 @@ test('acceptance 4: on a listed Wi-Fi with no GPS fix, check-in succeeds by Wi-F
   expect(stored).not.toContain(worker.credentials.password);
 });
 
-test('a mock location blocks check-in, even on the listed Wi-Fi', async () => {
-  const { records } = await openCheckIn(({ lat, lng, wifiNames: [ssid] }) => {
+test('a mock location blocks check-in, even on the listed Wi-Fi, and the attempt is kept', async () => {
+  const { worker, records } = await openCheckIn(({ lat, lng, wifiNames: [ssid] }) => {
     phone.fix = { lat, lng, accuracyM: 5, mocked: true };
     phone.wifi = { ssid };
   });
   await screen.findByText('Mock location detected');
   expect(screen.getByRole('button', { name: 'Check in' })).toBeDisabled();
+
+  const { date } = await server.call(worker.id, 'GET /attendance/status');
+  await waitFor(async () => {
+    const { punches } = await server.call(worker.id, 'GET /attendance/day', { query: { date } });
+    expect(punches).toMatchObject([{ direction: 'in', refusal: 'mock' }]);
+  });
   expect(await records()).toEqual([]);
 });
 

@@ -16,6 +16,7 @@ import { Evidence } from './punch/evidence';
 import { MissedNotice } from './punch/missed-notice';
 import { useOpenRecord } from './punch/use-open-record';
 import { usePunch, type Direction } from './punch/use-punch';
+import { useReportMock } from './punch/use-report-mock';
 import { useShiftAhead } from './punch/use-shift-ahead';
 import { useWhereabouts } from './punch/use-whereabouts';
 
@@ -57,6 +58,7 @@ function Punch({ direction, sites, status }: PunchProps) {
   const rostered = direction === 'in' ? ahead.shift : record;
   const whereabouts = useWhereabouts(sites, rostered?.siteId ?? null);
   const { send, busy, failure } = usePunch(direction, whereabouts, record);
+  useReportMock(direction, whereabouts);
   const title = t(`attendance.${direction}.action`);
   const needless = !busy && (direction === 'in' ? !mayCheckIn : record === null);
 
