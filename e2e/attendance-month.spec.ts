@@ -138,8 +138,15 @@ test('a month of three kinds of work ends in a locked timesheet and its export',
     await expect(page.getByRole('button', { name: /Nam Night/ })).toContainText('1 shift missed');
     await shot(page, 'team-month');
     await page.getByRole('button', { name: /Olga Office/ }).click();
-    await page.getByRole('button', { name: /^Tue 12 Jan/ }).click();
-    await press(page, 'Approve');
+    await expect(page.getByRole('button', { name: /^Tue 12 Jan/ })).toBeVisible();
+
+    await page.goto('/approvals');
+    const correction = page.getByRole('listitem').filter({ hasText: 'I forgot as I left' });
+    await expect(correction).toContainText('Out at 17:00');
+    await shot(page, 'inbox');
+    await press(correction, 'Approve');
+    await expect(correction).toBeHidden();
+    await page.goto(`/attendance/day?userId=${olga.id}&date=2027-01-12`);
     await expect(page.getByText(/^Approved by Mai Tran/)).toBeVisible();
     await shot(page, 'day-corrected');
 
@@ -174,6 +181,27 @@ test('a month of three kinds of work ends in a locked timesheet and its export',
     await expect(page.getByText(/^January 2027 was locked by Hana Reyes/)).toBeVisible();
     await expect(page.getByRole('row', { name: /Olga Office/ })).toContainText('143:40');
     await shot(page, 'timesheet');
+  });
+
+  await test.step('she reads it by department, and for a pay period', async () => {
+    const byDepartment = page.getByRole('checkbox', { name: 'By department' });
+    await byDepartment.click();
+    // 8620 + 3600 + 1170 payable minutes.
+    await expect(page.getByRole('row', { name: /223:10/ })).toBeVisible();
+    await shot(page, 'timesheet-departments');
+    await byDepartment.click();
+
+    const endOn = async (date) => {
+      await press(page, 'Pay period');
+      await page.getByLabel('Last day', { exact: true }).fill(date);
+      await shot(page, 'pay-period');
+      await press(page, 'Done');
+    };
+    await endOn('2027-01-05');
+    // The 1st, the 4th, and the 5th less 20 minutes.
+    await expect(page.getByRole('row', { name: /Olga Office/ })).toContainText('23:40');
+    await endOn('2027-01-31');
+    await expect(page.getByRole('row', { name: /Olga Office/ })).toContainText('143:40');
   });
 
   await press(page, 'Export');
