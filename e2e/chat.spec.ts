@@ -2,16 +2,18 @@ import { range } from 'es-toolkit';
 import { chatAs, startDirect, startGroup } from '../server/src/testing/chat';
 import { imageFile } from '../server/src/testing/files';
 import { expect, shot, test } from './support';
-import { actOn, attach, bubble, chatRow, composerOf, savedOnDevice, write } from './support/chat';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const inDialog = (page, name) => button(page.getByRole('dialog').last(), name);
-
-const hireThree = async (company) => [
-  await company.hire({ fullName: 'Ana Silva' }),
-  await company.hire({ fullName: 'Ben Carter' }),
-  await company.hire({ fullName: 'Cleo Park' }),
-];
+import {
+  actOn,
+  attach,
+  bubble,
+  button,
+  chatRow,
+  composerOf,
+  hireThree,
+  inDialog,
+  savedOnDevice,
+  write,
+} from './support/chat';
 
 test('two people talk: drafts, replies, reactions, edits, recalls and files', async ({
   company,

@@ -1,0 +1,74 @@
+import { range } from 'es-toolkit';
+import { chatAs, startDirect, startGroup } from '../server/src/testing/chat';
+import { expect, shot, test } from './support';
+import { actOn, bubble, button, chatRow, composerOf, hireThree, inDialog } from './support/chat';
+
+test('a group is renamed, added to and handed over, with a dropped file and a copied text', async ({
+  company,
+  signIn,
+}) => {
+  const [ana, ben] = await hireThree(company);
+  const group = await startGroup(ana, [ben]);
+  await (await chatAs(ben)).say(group, 'Gate code 4711');
+  const page = await signIn(ana, { path: `/chat/${group.id}`, desktop: true });
+
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await actOn(page, 'Gate code', 'Copy');
+  await expect(page.getByText('Copied')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('Gate code 4711');
+
+  const dataTransfer = await page.evaluateHandle(() => {
+    const dragged = new DataTransfer();
+    dragged.items.add(new File(['Monday'], 'rota.txt', { type: 'text/plain' }));
+    return dragged;
+  });
+  await composerOf(page).dispatchEvent('drop', { dataTransfer });
+  await inDialog(page, 'Send').click();
+  await expect(bubble(page, 'rota.txt')).toBeVisible();
+  await expect(page.getByText('Sent', { exact: true })).toBeVisible();
+
+  await button(page, 'Details').click();
+  await page.getByRole('button', { name: /^Group name/ }).click();
+  await page.getByRole('textbox', { name: 'Group name' }).fill('Opening');
+  await button(page, 'Save').click();
+  await expect(chatRow(page, 'Opening')).toBeVisible();
+  await button(page, 'Add members').click();
+  await page.getByRole('checkbox', { name: /Cleo Park/ }).click();
+  await page.getByRole('dialog').getByRole('button', { name: /^Add/ }).click();
+  await expect(page.getByText('3 members')).toBeVisible();
+  await button(page, 'Cleo Park').click();
+  await inDialog(page, 'Make owner').click();
+  await expect(page.getByText('Make Cleo Park the owner?')).toBeVisible();
+  await inDialog(page, 'Make owner').click();
+  await expect(chatRow(page, 'Opening')).toContainText('made Cleo Park the owner');
+  await expect(page.getByRole('button', { name: /^Group name/ })).toBeHidden();
+  await shot(page, 'chat-handed-over');
+});
+
+test('a pinned chat stays on top, and the tab leads to unread chats', async ({
+  server,
+  company,
+  signIn,
+}) => {
+  const [ana, ben] = await hireThree(company);
+  await (await chatAs(ben)).say(await startDirect(ben, ana), 'Far down');
+  server.clock.set('2027-01-12T08:01:00+07:00');
+  for (const number of range(20)) await startGroup(ana, [ben], `Team ${number}`);
+  const page = await signIn(ana, { path: '/chat' });
+  await expect(page.getByRole('button', { name: /^Team/ }).first()).toBeVisible();
+  await expect(chatRow(page, 'Ben Carter')).not.toBeInViewport();
+
+  const tab = page.getByRole('tab', { name: /^Chat/ });
+  await tab.click();
+  await expect(chatRow(page, 'Ben Carter')).toBeInViewport();
+  for (const action of ['Mark as read', 'Pin']) {
+    await chatRow(page, 'Ben Carter').click({ button: 'right' });
+    await inDialog(page, action).click();
+  }
+  await expect(chatRow(page, 'Ben Carter')).not.toBeInViewport();
+  await tab.click();
+  await expect(button(page, 'Search')).toBeInViewport();
+  await expect(chatRow(page, 'Ben Carter')).toBeInViewport();
+  await expect(chatRow(page, 'Ben Carter')).toHaveAccessibleName(/Pinned/);
+  await shot(page, 'chat-pinned');
+});
