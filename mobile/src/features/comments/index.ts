@@ -1,4 +1,3 @@
-export { useCommentBackground } from './background';
 export { CommentComposer } from './comment-composer';
 export { CommentRow, copyText, UnsentCommentRow } from './comment-row';
 export { Comments, Thread } from './comments';

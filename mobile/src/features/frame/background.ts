@@ -1,5 +1,4 @@
 import { useChatBackground } from '@/features/chat';
-import { useCommentBackground } from '@/features/comments';
 import { useLibraryBackground } from '@/features/library';
 import { useNotificationBackground } from '@/features/notifications';
 import { useShiftBackground } from '@/features/shifts';
@@ -10,7 +9,6 @@ import { useFreshData } from '@/platform/query';
 export function Background() {
   useFreshData();
   useChatBackground();
-  useCommentBackground();
   useLibraryBackground();
   useNotificationBackground();
   useShiftBackground();

@@ -1,4 +1,4 @@
-// Loading the queue is what lets edits that were left waiting go out.
+// Loading the queue is what lets edits and comments that were left waiting go out.
 import './sync/queue';
 
 import { useApiList } from '@/platform/query';

@@ -1,4 +1,0 @@
-// Loading the queue is what lets comments that were left waiting go out.
-import './queue';
-
-export function useCommentBackground() {}
