@@ -1,6 +1,7 @@
 import { addDocument } from '../server/src/testing/documents';
 import { upload } from '../server/src/testing/files';
 import { expect, test } from './support';
+import { button } from './support/controls';
 
 /** A black fax image on a page turned on its side, then Japanese in a font that is not embedded. */
 const SCAN = `%PDF-1.4
@@ -42,4 +43,25 @@ test('the viewer draws a rotated scan, and reads text by its character map', asy
       colour: [...canvas.getContext('2d').getImageData(50, 50, 1, 1).data],
     }));
   await expect.poll(drawn).toEqual({ onItsSide: true, colour: [0, 0, 0, 255] });
+});
+
+test('HR replaces a signer who left, and the new one declines', async ({ company, signIn }) => {
+  const { hr } = company;
+  const leaver = await company.hire({ fullName: 'Tom Becker' });
+  const { id } = await addDocument(hr, { signerIds: [leaver.id] });
+  await hr.call('PATCH /users/:id', { params: { id: leaver.id }, body: { status: 'disabled' } });
+
+  const page = await signIn(hr);
+  await page.goto(`/documents/${id}`);
+  await page.getByRole('tab', { name: 'Signers' }).click();
+  await expect(page.getByText('Tom Becker has left.')).toBeVisible();
+  await button(page, 'Replace').click();
+  await page.getByRole('radio', { name: hr.fullName }).click();
+  await button(page, 'Replace').last().click();
+
+  await button(page, 'Decline').click();
+  await page.getByLabel('Reason').fill('The salary is wrong');
+  await button(page, 'Decline').last().click();
+  await expect(page.getByText('The salary is wrong')).toBeVisible();
+  await expect(button(page, 'Sign')).toHaveCount(0);
 });

@@ -1,7 +1,7 @@
 import { addSlot, addTemplate, givePattern, giveShift } from '../server/src/testing/shifts';
 import { addOffice, expect, shot, test } from './support';
+import { button } from './support/controls';
 
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const item = (page, text) => page.getByRole('group').filter({ hasText: text });
 
 async function teamOfThree(company) {

@@ -1,7 +1,7 @@
 import { editTask, taskTeam } from '../server/src/testing/task-team';
 import { expect, shot, test } from './support';
+import { button } from './support/controls';
 
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 const items = (page) => page.getByRole('checkbox', { name: /^(Shelves|Cellar|Van)$/ });
 
 test.use({ serviceWorkers: 'allow' });

@@ -3,8 +3,8 @@ import { imageFile } from '../server/src/testing/files';
 import { bringTo, taskTeam } from '../server/src/testing/task-team';
 import { expect, shot, test } from './support';
 import { signedInStorage } from './support/sign-in';
+import { button } from './support/controls';
 
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 const items = (page) => page.getByRole('checkbox', { name: /^(Shelves|Cellar|Van)$/ });
 
 async function centreOf(locator) {

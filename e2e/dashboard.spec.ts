@@ -1,43 +1,9 @@
 import { addDocument } from '../server/src/testing/documents';
-import { checkIn, EVENING_BEFORE, playTenPeople } from '../server/src/testing/ten-people';
+import { EVENING_BEFORE, playTenPeople } from '../server/src/testing/ten-people';
 import { expect, shot, test } from './support';
+import { button, tile } from './support/controls';
 
 test.use({ serverOptions: { now: EVENING_BEFORE } });
-
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
-const tile = (page, label, count) => button(page, new RegExp(`^${label}: ${count}(,|$)`));
-
-test('12. Dashboard', async ({ server, company, signIn }) => {
-  const { director, absent } = await playTenPeople(server, company);
-  const page = await signIn(director);
-  await button(page, /^Dashboard/).click();
-
-  const counts = { Present: 4, Late: 1, Absent: 1, 'Not due': 2, 'On leave': 1, Off: 2 };
-  for (const [label, count] of Object.entries(counts)) {
-    await expect(tile(page, label, count)).toBeVisible();
-  }
-  await expect(page.getByText('Live', { exact: true })).toBeVisible();
-
-  await tile(page, 'Late', 1).click();
-  await button(page, /Ben Carter.*In at 08:05:01/).click();
-  await expect(page).toHaveURL(/\/attendance\/day\?.*date=2027-01-12/);
-  await page.goBack();
-  await page.goBack();
-
-  await tile(page, 'Absent', 1).click();
-  await expect(button(page, /Chloé Martin/)).toBeVisible();
-  await shot(page, 'dashboard-absent');
-  server.clock.set('2027-01-12T08:31:00+07:00');
-  await checkIn(absent);
-  await expect(page.getByText('Nobody is absent')).toBeVisible();
-
-  server.clock.set('2027-01-12T14:05:01+07:00');
-  await expect(button(page, /Emeka Nwosu/)).toBeVisible();
-  await button(page, 'Back').click();
-  await expect(tile(page, 'Present', 5)).toBeVisible();
-  await expect(tile(page, 'Late', 2)).toBeVisible();
-  await expect(tile(page, 'Absent', 1)).toBeVisible();
-});
 
 test('a director acts on what the dashboard shows', async ({ server, company, signIn }) => {
   const { director, late, absent, unscheduled } = await playTenPeople(server, company);

@@ -1,0 +1,33 @@
+import { button } from './controls';
+import { expect, shot } from './index';
+
+export async function choosePdf(page, { name, bytes }) {
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: /^PDF:/ }).click();
+  await (await chooser).setFiles({ name, mimeType: 'application/pdf', buffer: bytes });
+}
+
+export async function drawAndConfirm(page) {
+  await button(page, 'Sign').click();
+  await expect(button(page, 'Confirm')).toBeDisabled();
+  const pad = page.getByRole('img', { name: 'Signature pad' });
+  await pad.hover({ position: { x: 40, y: 140 } });
+  const { x, y } = await pad.boundingBox();
+  await page.mouse.down();
+  for (const [dx, dy] of [
+    [80, 40],
+    [110, 150],
+    [160, 70],
+    [260, 110],
+  ]) {
+    await page.mouse.move(x + dx, y + dy, { steps: 4 });
+  }
+  await page.mouse.up();
+  await shot(page, 'documents-pad');
+  await button(page, 'Confirm').click();
+}
+
+export async function enterPassword(page, password) {
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await button(page, 'Sign document').click();
+}
