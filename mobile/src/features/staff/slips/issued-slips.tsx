@@ -40,6 +40,10 @@ export function IssuedSlips({ slips, outcome }: { slips: Slip[]; outcome: string
       )
     : slips;
 
+  async function printShown() {
+    if ((await print(shown)) && shown.length === slips.length) setPrinted(true);
+  }
+
   const toolbar = (
     <>
       <YStack paddingHorizontal="$md" paddingBottom="$xs">
@@ -57,7 +61,7 @@ export function IssuedSlips({ slips, outcome }: { slips: Slip[]; outcome: string
       icon={Printer}
       label={t('staff.slips.print', { count: shown.length })}
       disabled={shown.length === 0}
-      onPress={() => print(shown).then(() => setPrinted(printed || shown.length === slips.length))}
+      onPress={printShown}
     />
   );
 

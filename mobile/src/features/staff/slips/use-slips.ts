@@ -43,11 +43,16 @@ export function useSlips() {
     return `<section><h2>${escape(slip.fullName)}</h2>${place}<table>${rows.join('')}</table><p>${escape(noteOf(slip))}</p></section>`;
   }
 
+  /** False if printing failed. */
   async function print(slips: Slip[]) {
     const head = `<meta charset="utf-8"><title>${escape(t('staff.slips.title'))}</title><style>${STYLE}</style>`;
-    await printPage(`<!doctype html>${head}${slips.map(htmlOf).join('')}`).catch(() =>
-      toast.error(t('staff.slips.printFailed')),
-    );
+    try {
+      await printPage(`<!doctype html>${head}${slips.map(htmlOf).join('')}`);
+      return true;
+    } catch {
+      toast.error(t('staff.slips.printFailed'));
+      return false;
+    }
   }
 
   return { linesOf, noteOf, print };
