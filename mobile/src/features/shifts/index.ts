@@ -1,2 +1,3 @@
 export { useShiftBackground } from './background';
 export { useShiftPlaces } from './places';
+export { FreePeople } from './slot/free-people';

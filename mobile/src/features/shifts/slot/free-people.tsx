@@ -18,17 +18,22 @@ import { dotted } from '../wording';
 
 const SHOWN_AT_FIRST = 6;
 
-/** Who could fill a gap. Those in view who are rested start out ticked. */
-export function FreePeople({ slot }: { slot: ShiftSlot }) {
-  const free = useApiQuery(
-    'GET /shifts/slots/:id/free',
-    { params: { id: slot.id } },
-    { persist: false },
-  );
-  return <Loaded query={free}>{({ items }) => <Choice slot={slot} people={items} />}</Loaded>;
+interface FreePeopleProps {
+  slot: Pick<ShiftSlot, 'id' | 'capacity' | 'approvedCount'>;
+  onAsked?: () => void;
 }
 
-function Choice({ slot, people }: { slot: ShiftSlot; people: FreePerson[] }) {
+/** Who could fill a gap. Those in view who are rested start out ticked. */
+export function FreePeople(props: FreePeopleProps) {
+  const free = useApiQuery(
+    'GET /shifts/slots/:id/free',
+    { params: { id: props.slot.id } },
+    { persist: false },
+  );
+  return <Loaded query={free}>{({ items }) => <Choice {...props} people={items} />}</Loaded>;
+}
+
+function Choice({ slot, onAsked, people }: FreePeopleProps & { people: FreePerson[] }) {
   const [ticks, setTicks] = useState<Record<string, boolean>>({});
   const [showsAll, setShowsAll] = useState(false);
   const ask = useShiftWrite('POST /shifts/slots/:id/cover');
@@ -45,6 +50,7 @@ function Choice({ slot, people }: { slot: ShiftSlot; people: FreePerson[] }) {
         onSuccess({ askedCount }) {
           toast.success(t('shifts.cover.asked', { count: askedCount }));
           setTicks({ ...ticks, ...Object.fromEntries(userIds.map((id) => [id, false])) });
+          onAsked?.();
         },
       },
     );
