@@ -4,7 +4,7 @@ import { cutPage, fetchPage, prepare, type PageRequest } from '#platform/databas
 import type { Reading } from '#platform/features/index';
 import { filterTasks, hasDetails, resolveFilter } from './task-filter';
 import { presentTasks, taskColumns, type TaskRow } from './task-queries';
-import { atMost, tasksOfShape, type Bounds, type Shape } from './task-shapes';
+import { tasksOfShape, type Bounds, type Shape } from './task-shapes';
 
 const columns = [...taskColumns, 'place'] as const;
 const keyOf = ({ place, id }: TaskRow & { place: number }) => [place, id];
@@ -33,7 +33,7 @@ const firstPageOf = memoize(
         .select(columns)
         .orderBy('place')
         .orderBy('id')
-        .limit(atMost(bounds.limit)),
+        .limit(bounds.limit),
     ),
   { getCacheKey: ({ whose, status }: Shape) => `${whose} ${status}` },
 );

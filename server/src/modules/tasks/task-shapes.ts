@@ -29,9 +29,6 @@ const anyStatus = sql<SqlBool>`status <> ''`;
 const hasStatus = (status: TaskStatus) => sql<SqlBool>`status || '' = ${sql.lit(status)}`;
 const byPlace = sql`place + 0`;
 
-/** SQLite compiles a statement anew each time that a bare parameter is bound as its limit. */
-export const atMost = (limit: number) => sql<number>`${limit} + 0`;
-
 export function tasksOfShape(db: Db, { whose, status, isNarrowed }: Shape, bounds: Bounds) {
   const { actorId, from, to, limit } = bounds;
   const inRange = db.selectFrom('tasks').where('place', '>=', from).where('place', '<', to);
@@ -48,7 +45,7 @@ export function tasksOfShape(db: Db, { whose, status, isNarrowed }: Shape, bound
 
   function idsOf(party: 'creatorId' | 'assigneeId', peopleIds: string[]) {
     const all = tasks.select('id').where(party, 'in', peopleIds);
-    const wanted = limit ? all.orderBy(byPlace).orderBy('id').limit(atMost(limit)) : all;
+    const wanted = limit ? all.orderBy(byPlace).orderBy('id').limit(limit) : all;
     return db.selectFrom(wanted.as('wanted')).select('wanted.id');
   }
   const ids = idsOf('creatorId', bounds.creatorIds).unionAll(

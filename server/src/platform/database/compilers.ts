@@ -6,6 +6,7 @@ import {
   ValueNode,
   type BinaryOperationNode,
   type IdentifierNode,
+  type LimitNode,
 } from 'kysely';
 import { toSqlName } from './names';
 
@@ -33,6 +34,12 @@ export class SqliteCompiler extends SqliteQueryCompiler {
     this.append(` ${list.negated ? 'not in' : 'in'} (select value from json_each(`);
     this.appendValue(list.values);
     this.append('))');
+  }
+
+  /** SQLite compiles a statement anew each time that a bare parameter is bound as its limit. */
+  protected override visitLimit(node: LimitNode) {
+    super.visitLimit(node);
+    if (ValueNode.is(node.limit) && !node.limit.immediate) this.append(' + 0');
   }
 }
 
