@@ -141,7 +141,7 @@ test('a month of three kinds of work ends in a locked timesheet and its export',
     await expect(page.getByRole('button', { name: /^Tue 12 Jan/ })).toBeVisible();
 
     await page.goto('/approvals');
-    const correction = page.getByRole('listitem').filter({ hasText: 'I forgot as I left' });
+    const correction = page.getByRole('group').filter({ hasText: 'I forgot as I left' });
     await expect(correction).toContainText('Out at 17:00');
     await shot(page, 'inbox');
     await press(correction, 'Approve');

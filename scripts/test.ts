@@ -17,6 +17,7 @@ await main(async () => {
     script('lint'),
     script('test:unit', '--maxWorkers=2'),
     script('types'),
+    script('unused'),
     script('format', '--check'),
   ];
   await runSteps(steps, Math.ceil(availableParallelism() / 2));

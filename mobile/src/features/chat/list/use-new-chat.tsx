@@ -3,7 +3,7 @@ import type { Person } from '@allone/domain/staff';
 import { useState } from 'react';
 
 import { PeopleSheet } from '@/features/staff';
-import { api } from '@/platform/api';
+import { useApiMutation } from '@/platform/query';
 import { useAccount } from '@/platform/session';
 import { t } from '@/text';
 import { askText, chooseAction } from '@/ui/overlay/ask';
@@ -15,6 +15,7 @@ import { showFailure } from '../show-failure';
 export function useNewChat() {
   const userId = useAccount().user.id;
   const open = useOpenDetail();
+  const create = useApiMutation('POST /conversations');
   const [picking, setPicking] = useState<'direct' | 'group' | null>(null);
   // Kept until the group exists, so that a failure loses neither the people nor the name.
   const [group, setGroup] = useState({ people: [] as Person[], title: '' });
@@ -42,7 +43,7 @@ export function useNewChat() {
     if (title === null) return setPicking('group');
 
     const body = { type: 'group' as const, title, memberIds: people.map(({ id }) => id) };
-    await api('POST /conversations', { body }).then(
+    await create.mutateAsync({ body }).then(
       ({ id }) => {
         setGroup({ people: [], title: '' });
         open(`/chat/${id}`);
