@@ -7,8 +7,6 @@ interface Lane {
   waiting: { cost: number; begin(): void }[];
 }
 
-export type Turns = ReturnType<typeof createTurns>;
-
 /**
  * Bounds how much of one company's work is under way at once. The rest waits in that company's own
  * line, so a flood from one never stands in front of another at a shared pool.

@@ -13,8 +13,6 @@ export interface TestRequest {
 
 export type TestRefusal = ErrorReply & { status: number };
 
-export type ApiClient = ReturnType<typeof createApiClient>;
-
 export function createApiClient(serverUrl: () => string, token: () => string | undefined) {
   function send(
     name: RouteName,

@@ -1,5 +1,5 @@
 // Free of any test runner, so that server, browser and phone tests can all use it.
-export type { ApiClient, TestRequest } from './api-client';
+export type { TestRequest } from './api-client';
 export * from './places';
 export { prepareTour } from './sample-tour';
 export type { TestSocket } from './socket-client';

@@ -19,8 +19,6 @@ interface Lane {
   pause?: ReturnType<typeof setTimeout>;
 }
 
-export type Outbox = ReturnType<typeof createOutbox>;
-
 /** The queue itself. It knows nothing of React, the device or the network. */
 export function createOutbox({ now, refusalIn }: Surroundings) {
   const store = createStore(() => ({ items: [] as OutboxItem[] }));

@@ -24,7 +24,7 @@ export function removeCopies(names: string[]) {
 
 export const removeCachedCopies = () => removeCopies([...copies.keys()]);
 
-export const removeAllCopies = removeCachedCopies;
+export const removeAllCopies = () => removeCachedCopies();
 
 export function offerCopy(uri: string, fileName: string) {
   Object.assign(document.createElement('a'), { href: uri, download: fileName }).click();

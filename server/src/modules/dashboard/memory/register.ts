@@ -15,8 +15,6 @@ const DAYS_PER_STEP = 500;
 const PAUSE_MS = 2;
 const ALL_DATES = { from: '0000-01-01', to: '9999-12-31' };
 
-export type Register = ReturnType<typeof createRegister>;
-
 /** A company's attendance on the dates that were asked for. Only what changed is read again. */
 export function createRegister() {
   /** The least recently used comes first. */
