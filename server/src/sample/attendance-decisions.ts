@@ -16,6 +16,8 @@ export function unlessRefused(error: unknown) {
 export async function settleOldDays(sample: Sample) {
   await clearOldExceptions(sample);
   await decideOldRequests(sample);
+  // A record that has just got its check-out may still carry another flag.
+  await clearOldExceptions(sample);
 }
 
 async function decideOldRequests({ db, people, today, act }: Sample) {
@@ -30,7 +32,8 @@ async function decideOldRequests({ db, people, today, act }: Sample) {
     waiting.map(async ({ id, userId, date, kind, createdAt }) => {
       const [approverId] = await approversOf(db, userId);
       const approver = people.find((person) => person.id === approverId);
-      const approved = chance(userId, date, kind) < 0.85;
+      const asker = people.find((person) => person.id === userId);
+      const approved = chance(asker?.fullName ?? '', date, kind) < 0.85;
       const note = approved ? undefined : 'This was not agreed beforehand';
       if (!approver) return;
       await act(approver, createdAt + 2 * HOUR, (change) =>

@@ -25,8 +25,8 @@ const excuses = [
 ];
 
 /** What one person does about one shift: mostly on time, now and then something else. */
-export function stepsOf(userId: string, shift: Shift, site: Site): Step[] {
-  const roll = (topic: string) => chance(userId, shift.startsAt, topic);
+export function stepsOf(fullName: string, shift: Shift, site: Site): Step[] {
+  const roll = (topic: string) => chance(fullName, shift.startsAt, topic);
   const around = (instant: Instant, [least, most]: [number, number], topic: string) =>
     instant + Math.round((least + roll(topic) * (most - least)) * 60) * SECOND;
   const from = (metres: number, wifiName?: string) => ({

@@ -21,7 +21,7 @@ export async function addAttendance(sample: Sample) {
   const stepsFor = (person: SamplePerson) => (shift: Shift) => {
     const site = sites.find(({ id }) => id === shift.siteId);
     const isLeftOpen = visitors.includes(person) && shift.date >= today;
-    return site && !isLeftOpen ? stepsOf(person.id, shift, site) : [];
+    return site && !isLeftOpen ? stepsOf(person.fullName, shift, site) : [];
   };
 
   await Promise.all(
