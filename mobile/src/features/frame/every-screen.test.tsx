@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { sortBy } from 'es-toolkit';
 
 import { queryClient } from '@/platform/query';
 import { signIn } from '@/platform/session';
@@ -10,16 +11,23 @@ test("every screen renders with the sample company's data", async () => {
   await signIn(server.tour.hr.credentials);
 
   const broken = [];
-  const titles = new Set();
-  for (const path of server.tour.paths) {
+  const titles = {};
+  // This one redirects in its own time, which would carry over into the screen after it.
+  const paths = sortBy(server.tour.paths, [(path) => Number(path.startsWith('/chat/with/'))]);
+  for (const path of paths) {
     openApp(path);
     await waitFor(() => expect(queryClient.isFetching()).toBe(0));
     const crashed = screen.queryByText(/^(Something went wrong|This could not be loaded)$/);
     const [title] = screen.queryAllByRole('heading');
     if (crashed || !title) broken.push(path);
-    titles.add(title?.props.children);
+    titles[path] = title?.props.children;
     screen.unmount();
   }
   expect(broken).toEqual([]);
-  expect([...titles]).toEqual(expect.arrayContaining(['Home', 'Check in', 'Sites', 'Tasks']));
+  expect(titles).toMatchObject({
+    '/': 'Home',
+    '/check-in': 'Check in',
+    '/sites': 'Sites',
+    '/tasks': 'Tasks',
+  });
 }, 900_000);
