@@ -3,12 +3,14 @@
 import type { DOMProps } from 'expo/dom';
 import { range } from 'es-toolkit';
 import { getDocument, type PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
-// A phone's web view cannot start a worker from the app's files, so pdf.js runs it in place.
-import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
+import { WorkerMessageHandler } from 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { PdfPage } from './pdf-page';
 import { SupportFiles } from './support-files';
+
+// A phone's web view cannot start a worker from the app's files, so pdf.js runs it in place.
+Object.assign(globalThis, { pdfjsWorker: { WorkerMessageHandler } });
 
 interface PdfPagesProps {
   url: string;
