@@ -2,21 +2,19 @@ import type { FastifyInstance } from 'fastify';
 import { isFromNewerVersion } from '#platform/database/migrate';
 import { OperatorError } from '#platform/errors';
 import { createHttp } from '#platform/http/create-http';
-import { repeat } from '#platform/jobs/repeat';
-import { runSweeps, SWEEP_EVERY_MS } from '#platform/jobs/sweeps';
 import { serveSockets } from '#platform/realtime/serve-sockets';
 import type { App } from './open-app';
 
 /** How long a stopping server waits for requests that are under way. */
 const GRACE_MS = 20_000;
 
-/** Serves the API, the sockets and the web build from one port, and starts the timed work. */
+/** Serves the API, the sockets and the web build from one port. */
 export async function listen(app: App, webRoot?: string) {
   const { config, database, services, features } = app;
-  const stopping = new AbortController();
+  let stopping = false;
 
   async function notReadyBecause() {
-    if (stopping.signal.aborted) return 'stopping';
+    if (stopping) return 'stopping';
     return isFromNewerVersion(database.engine).then(
       (outdated) => (outdated ? 'outdated' : null),
       () => 'database_unreachable',
@@ -26,13 +24,10 @@ export async function listen(app: App, webRoot?: string) {
   const http = await createHttp(services, features, { ...config, webRoot, notReadyBecause });
   const stopRelay = await joinOtherProcesses(app);
   const stopSockets = serveSockets(http.server, services, features);
-  const stopSweeps = repeat(SWEEP_EVERY_MS, services.log, () =>
-    runSweeps(services, features, stopping.signal),
-  );
 
   async function close() {
-    stopping.abort();
-    await Promise.all([drain(http), stopSweeps(), stopSockets()]);
+    stopping = true;
+    await Promise.all([drain(http), stopSockets()]);
     await stopRelay?.();
   }
 

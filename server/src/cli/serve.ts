@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { Command } from 'commander';
 import { listen } from '#app/listen';
 import { builtWebApp } from '#platform/built-files';
+import { startSweeps } from '#platform/jobs/sweeps';
 import { withApp } from './with-app';
 
 export const serveCommand = new Command('serve')
@@ -12,11 +13,12 @@ export const serveCommand = new Command('serve')
       const stopped = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
       const signIns = sample && (await (await import('#sample/index')).prepareSample(app));
       const server = await listen(app, builtWebApp);
+      const stopSweeps = startSweeps(app.services, app.features);
       console.log(`AllOne is serving at ${server.url}`);
       if (signIns) console.log(signIns);
 
       await stopped;
       app.services.log.info('stopping');
-      await server.close();
+      await Promise.all([server.close(), stopSweeps()]);
     }),
   );

@@ -3,8 +3,21 @@ import type { CompanyFacts } from '../companies';
 import type { Feature, Sweep } from '../features';
 import { forgetOldReplies } from '../features/idempotency';
 import type { Services } from '../services';
+import { repeat } from './repeat';
 
-export const SWEEP_EVERY_MS = 30_000;
+const SWEEP_EVERY_MS = 30_000;
+
+/** Starts the timed work. Returns a function that stops it. */
+export function startSweeps(services: Services, features: Feature[]) {
+  const stopping = new AbortController();
+  const stop = repeat(SWEEP_EVERY_MS, services.log, () =>
+    runSweeps(services, features, stopping.signal),
+  );
+  return () => {
+    stopping.abort();
+    return stop();
+  };
+}
 
 /** Runs every sweep once for each active company. One that fails does not hold up the others. */
 export async function runSweeps(services: Services, features: Feature[], stop?: AbortSignal) {
