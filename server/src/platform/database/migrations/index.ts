@@ -14,6 +14,7 @@ import feed from './013-feed';
 import documents from './014-documents';
 import library from './015-library';
 import operations from './016-operations';
+import staffHistory from './017-staff-history';
 
 /** In the order in which they run. A released migration is never edited: add another. */
 export const migrations: Record<string, string> = {
@@ -33,4 +34,5 @@ export const migrations: Record<string, string> = {
   '014-documents': documents,
   '015-library': library,
   '016-operations': operations,
+  '017-staff-history': staffHistory,
 };

@@ -77,6 +77,15 @@ export interface AttendanceTables {
     reason: RefusalReason;
     evidence: Json<PunchEvidence>;
   };
+  /** Puts a day's attempts with a mock location on HR's list, until they are reviewed. */
+  mockAlerts: {
+    id: string;
+    userId: string;
+    date: CalendarDate;
+    /** Of the first attempt. */
+    at: Instant;
+    review: Json<Omit<RecordReview, 'flags'> | null>;
+  };
   punchDevices: {
     deviceId: string;
     userId: string;

@@ -32,6 +32,17 @@ export interface StaffTables {
     /** Set while the word index lags behind this row: the text that it still holds. */
     indexedText: string | null;
   };
+  /** What held for a person until the day before `changedOn`. */
+  earlierTerms: {
+    userId: string;
+    changedOn: CalendarDate;
+    attendanceExempt: boolean;
+    departmentId: string;
+    /** Its name then, since it may be removed. */
+    department: string;
+  };
+  /** The dates of somebody who left and was re-enabled. */
+  earlierEmployments: { userId: string; startDate: CalendarDate | null; lastDay: CalendarDate };
   /** Counts the changes to a company's people and departments. */
   staffVersions: { version: number };
 }
