@@ -1,14 +1,15 @@
 import {
+  BinaryOperationNode,
   OperatorNode,
   PostgresQueryCompiler,
   PrimitiveValueListNode,
   SqliteQueryCompiler,
   ValueNode,
-  type BinaryOperationNode,
   type IdentifierNode,
   type LimitNode,
 } from 'kysely';
 import { toSqlName } from './names';
+import { Placeholder } from './placeholders';
 
 /**
  * The values of `column in (…)` travel as one parameter, so that a list may be empty or hold
@@ -22,12 +23,27 @@ function listTest({ operator, rightOperand }: BinaryOperationNode) {
   return ValueNode.is(rightOperand) ? { negated, values: rightOperand.value } : null;
 }
 
+/** Both engines are much quicker to test for one value than for a list that holds one. */
+function withoutListOfOne(node: BinaryOperationNode) {
+  const list = listTest(node);
+  const item = onlyItemOf(list?.values);
+  if (!list || item === undefined) return node;
+  const operator = OperatorNode.create(list.negated ? '<>' : '=');
+  return BinaryOperationNode.create(node.leftOperand, operator, ValueNode.create(item));
+}
+
+function onlyItemOf(values: unknown): unknown {
+  if (values instanceof Placeholder) return values.onlyItem;
+  return Array.isArray(values) && values.length === 1 ? values[0] : undefined;
+}
+
 export class SqliteCompiler extends SqliteQueryCompiler {
   protected override compileUnwrappedIdentifier(node: IdentifierNode) {
     this.append(this.sanitizeIdentifier(toSqlName(node.name)));
   }
 
-  protected override visitBinaryOperation(node: BinaryOperationNode) {
+  protected override visitBinaryOperation(operation: BinaryOperationNode) {
+    const node = withoutListOfOne(operation);
     const list = listTest(node);
     if (!list) return super.visitBinaryOperation(node);
     this.visitNode(node.leftOperand);
@@ -48,7 +64,8 @@ export class PostgresCompiler extends PostgresQueryCompiler {
     this.append(this.sanitizeIdentifier(toSqlName(node.name)));
   }
 
-  protected override visitBinaryOperation(node: BinaryOperationNode) {
+  protected override visitBinaryOperation(operation: BinaryOperationNode) {
+    const node = withoutListOfOne(operation);
     const list = listTest(node);
     if (!list) return super.visitBinaryOperation(node);
     this.visitNode(node.leftOperand);

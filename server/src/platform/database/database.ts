@@ -36,7 +36,9 @@ export async function openDatabase(
   }
 
   const handlesOn = (connection: Connection): Handles => ({
-    unscoped: unscopedHandle(engine, connection),
+    get unscoped() {
+      return unscopedHandle(engine, connection);
+    },
     forCompany: (companyId) => scopedHandle({ engine, connection, companyId }),
   });
   return {
