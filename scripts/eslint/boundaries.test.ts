@@ -63,15 +63,18 @@ test.each([
   [MODULE, "import '../../platform/database/sqlite';", 'no-restricted-imports'],
   [MODULE, 'Date.now();', 'no-restricted-syntax'],
   [MODULE, 'export const now = new Date();', 'no-restricted-syntax'],
-  ['mobile/src/ui/row.tsx', "import '@/features/staff';", 'upward'],
-  ['mobile/src/platform/api.ts', "import '@/features/staff';", 'upward'],
-  [ROUTE, "import '@/features/staff/queries';", 'notPublic'],
-  [SCREEN, "import '@/features/chat/chat-screen';", 'notPublic'],
-  [SCREEN, "import '@/features/tasks';", 'cycle'],
+  ['mobile/src/ui/row.tsx', "export * from '@/features/staff';", 'upward'],
+  ['mobile/src/platform/api.ts', "export * from '@/features/staff';", 'upward'],
+  [ROUTE, "export * from '@/features/staff/queries';", 'notPublic'],
+  [SCREEN, "export * from '@/features/chat/chat-screen';", 'notPublic'],
+  [SCREEN, "export * from '@/features/tasks';", 'cycle'],
   [SCREEN, "export { House } from 'lucide-react-native';", 'no-restricted-imports'],
   [SCREEN, "export { format } from 'date-fns';", 'no-restricted-imports'],
   [SCREEN, "export { StyleSheet } from 'react-native';", 'no-restricted-imports'],
   [SCREEN, 'export const system = Platform.OS;', 'no-restricted-properties'],
+  [SCREEN, "import './queue';", 'no-restricted-syntax'],
+  [SCREEN, "import {} from '../staff/queue';", 'no-restricted-syntax'],
+  [ROUTE, "import '@/platform/start';", 'no-restricted-syntax'],
 ])('%s may not: %s', async (file, code, complaint) => {
   expect(await complaints(file, code)).toEqual([complaint]);
 });
@@ -84,7 +87,10 @@ test.each([
   ['server/src/modules/staff/list.test.ts', "import '#testing/index'; import '../tasks/index';"],
   ['server/src/cli/main.ts', "import '#modules/staff/index'; import '#app/modules';"],
   [ROUTE, "export { StaffScreen as default } from '@/features/staff/staff-screen';"],
-  [SCREEN, "import '@/features/chat'; import '@/ui'; import 'lucide-react-native/icons/house';"],
+  [
+    SCREEN,
+    "import 'lucide-react-native/icons/house'; export * from '@/features/chat'; export * from '@/ui';",
+  ],
 ])('%s may: %s', async (file, code) => {
   expect(await complaints(file, code)).toEqual([]);
 });

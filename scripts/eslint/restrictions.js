@@ -66,6 +66,11 @@ const APP_IMPORTS = [
   { name: 'react-native', importNames: ['StyleSheet'], message: 'Style with Tamagui.' },
 ];
 
+const BARE_IMPORT = {
+  selector: 'ImportDeclaration[specifiers.length=0][source.value=/^(\\.|@\\W|@allone)/]',
+  message: 'The release build drops an import that has no name. Import a function and call it.',
+};
+
 const app = {
   files: ['mobile/src/**'],
   rules: {
@@ -73,6 +78,7 @@ const app = {
       'error',
       { paths: APP_IMPORTS.map((banned) => ({ ...banned, allowTypeImports: true })) },
     ],
+    'no-restricted-syntax': ['error', BARE_IMPORT],
   },
 };
 
