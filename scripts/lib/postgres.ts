@@ -1,6 +1,6 @@
 import { execFileSync, type ChildProcess } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { chown, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { chown, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { globSync } from 'tinyglobby';
@@ -13,6 +13,8 @@ export interface Postgres {
   pid: number;
   /** Shuts the server down, does the work, and starts it again on the same port. */
   whileDown(work: () => Promise<void>): Promise<void>;
+  /** Copies the cluster to a new folder, for a later server's `copyOf`. */
+  saveTo(folder: string): Promise<void>;
   /** Ends the server and removes its files. */
   stop(): Promise<void>;
 }
@@ -49,16 +51,25 @@ function acceptsConnections(server: ChildProcess): Promise<void> {
   });
 }
 
-/**
- * Starts a private PostgreSQL on loopback, in a temporary folder.
- * A benchmark needs it `durable`; tests run faster without waiting for the disk.
- */
-export async function startPostgres({ durable }: { durable: boolean }): Promise<Postgres> {
+interface Options {
+  /** A benchmark needs it; tests run faster without waiting for the disk. */
+  durable: boolean;
+  /** Where another cluster was saved. Without it, the server starts empty. */
+  copyOf?: string;
+}
+
+/** Unlike Node's own copy, it keeps the owner, on which PostgreSQL insists. */
+async function copyCluster(from: string, to: string) {
+  await runQuietly('cp', ['-a', `${from}/.`, to]);
+}
+
+/** Starts a private PostgreSQL on loopback, in a temporary folder. */
+export async function startPostgres({ durable, copyOf }: Options): Promise<Postgres> {
   const programs = postgresPrograms();
   const account = unprivilegedAccount();
   const folder = await mkdtemp(path.join(tmpdir(), 'allone-postgres-'));
   const options = { ...account, cwd: folder, env: { LC_ALL: 'C' } };
-  const password = randomUUID();
+  const passwordFile = path.join(folder, 'password');
   let server: ChildProcess | undefined;
 
   async function stopAndRemove() {
@@ -66,16 +77,20 @@ export async function startPostgres({ durable }: { durable: boolean }): Promise<
     await rm(folder, { recursive: true, force: true });
   }
 
-  try {
+  async function createCluster() {
     if (account) await chown(folder, account.uid, account.gid);
-    await writeFile(path.join(folder, 'password'), password, { mode: 0o644 });
+    await writeFile(passwordFile, randomUUID(), { mode: 0o644 });
     const access = ['--username=allone', '--pwfile=password', '--auth=scram-sha-256'];
     await runQuietly(
       path.join(programs, 'initdb'),
       ['--pgdata=data', '--encoding=UTF8', '--locale=C', '--no-sync', ...access],
       options,
     );
+  }
 
+  try {
+    await (copyOf ? copyCluster(copyOf, folder) : createCluster());
+    const password = await readFile(passwordFile, 'utf8');
     const port = await freePort();
     const settings = {
       port,
@@ -83,7 +98,8 @@ export async function startPostgres({ durable }: { durable: boolean }): Promise<
       unix_socket_directories: '',
       max_connections: 200,
       shared_buffers: '256MB',
-      max_wal_size: '4GB',
+      max_wal_size: durable ? '4GB' : '256MB',
+      full_page_writes: durable,
       fsync: durable,
     };
     const flags = Object.entries(settings).map(([name, value]) => `--${name}=${value}`);
@@ -103,6 +119,7 @@ export async function startPostgres({ durable }: { durable: boolean }): Promise<
         if (server) await stop(server, 'SIGINT');
         await work().finally(async () => (postgres.pid = await launch()));
       },
+      saveTo: (copy) => postgres.whileDown(() => copyCluster(folder, copy)),
       stop: stopAndRemove,
     };
     return postgres;
