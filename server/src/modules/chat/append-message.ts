@@ -94,8 +94,8 @@ export async function appendMessage(
     recalledAt: null,
     reactions: null,
   };
-  const encoded = { ...row, ...mentionColumns(row), notice: jsonOrNull(row.notice) };
-  await insertMessage(db, encoded);
+  const { mentions, mentionedIds } = mentionColumns(row);
+  await insertMessage(db, { mentionedIds, ...row, mentions, notice: jsonOrNull(row.notice) });
 
   const message = await presentOne(db, row);
   await announce(change, 'message:new', message, memberIds);

@@ -3,7 +3,10 @@ import { LRUCache } from 'lru-cache';
 import type { Connection, Outcome } from './engine';
 import { toCodeName } from './names';
 
-type Runner = (parameters: unknown[]) => Outcome;
+interface Runner {
+  writes: boolean;
+  run(parameters: unknown[]): Outcome;
+}
 
 // SQLite has neither type, so such columns are known by how they were declared.
 const decoders: Record<string, (stored: unknown) => unknown> = {
@@ -20,8 +23,12 @@ function encode(value: unknown) {
 
 function prepare(database: Sqlite.Database, sql: string): Runner {
   const statement = database.prepare<unknown[], unknown[]>(sql);
+  const writes = !statement.readonly;
   if (!statement.reader) {
-    return (parameters) => ({ rows: [], changed: statement.run(parameters).changes });
+    return {
+      writes,
+      run: (parameters) => ({ rows: [], changed: statement.run(parameters).changes }),
+    };
   }
 
   const columns = statement.columns().map(({ name, type }, index) => ({
@@ -38,13 +45,18 @@ function prepare(database: Sqlite.Database, sql: string): Runner {
     return row;
   };
   statement.raw(true);
-  return (parameters) => {
-    const rows = statement.all(parameters).map(toRow);
-    return { rows, changed: statement.readonly ? 0 : rows.length };
+  return {
+    writes,
+    run(parameters) {
+      const rows = statement.all(parameters).map(toRow);
+      return { rows, changed: writes ? rows.length : 0 };
+    },
   };
 }
 
 export interface SqliteConnection extends Connection {
+  /** Like `run`, but refuses a statement that writes. */
+  read: Connection['run'];
   runNow(sql: string): void;
 }
 
@@ -54,8 +66,13 @@ export function sqliteConnection(database: Sqlite.Database): SqliteConnection {
     memoMethod: (sql) => prepare(database, sql),
   });
   return {
-    run: async ({ sql, parameters }) => runners.memo(sql)(parameters.map(encode)),
+    run: async ({ sql, parameters }) => runners.memo(sql).run(parameters.map(encode)),
+    async read({ sql, parameters }) {
+      const runner = runners.memo(sql);
+      if (runner.writes) throw new Error('Writing takes a transaction');
+      return runner.run(parameters.map(encode));
+    },
     script: async (sql) => void database.exec(sql),
-    runNow: (sql) => void runners.memo(sql)([]),
+    runNow: (sql) => void runners.memo(sql).run([]),
   };
 }

@@ -1,11 +1,13 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import { SqliteAdapter } from 'kysely';
+import { createCheckpointer } from './checkpoints';
 import { SqliteCompiler } from './compilers';
 import { lend, type Connection, type Engine } from './engine';
 import { sqliteConnection } from './sqlite-connection';
 
 const MAX_WRITES_PER_COMMIT = 256;
+const CACHE_KB = 48 * 1024;
 const OPTIMIZE_EVERY_MS = 10 * 60_000;
 
 // What is loaded is whole and was checked beforehand. Checking each row again takes far longer.
@@ -24,11 +26,13 @@ export function openSqlite(file: string): Engine {
   writing.pragma('synchronous = FULL');
   writing.pragma('foreign_keys = ON');
   writing.pragma('temp_store = MEMORY');
+  writing.pragma(`cache_size = -${CACHE_KB}`);
   // Gives the space back after a backup or a restore has made the log long.
   writing.pragma(`journal_size_limit = ${64 * 1024 * 1024}`);
   const reading = writing.memory ? writing : new Sqlite(file, { readonly: true });
   reading.pragma('temp_store = MEMORY');
-  const writer = sqliteConnection(writing);
+  const [writer, bystander] = [sqliteConnection(writing), sqliteConnection(reading)];
+  const checkpointer = createCheckpointer(writing);
 
   const waiting: Write[] = [];
   let draining: Promise<void> | null = null;
@@ -49,6 +53,7 @@ export function openSqlite(file: string): Engine {
     while (waiting.length > 0) {
       await nextTurn();
       await commitTogether(waiting.splice(0, MAX_WRITES_PER_COMMIT));
+      checkpointer.afterCommit();
     }
     draining = null;
   }
@@ -85,13 +90,18 @@ export function openSqlite(file: string): Engine {
     name: 'sqlite',
     compiler: new SqliteCompiler(),
     adapter: new SqliteAdapter(),
-    reader: sqliteConnection(reading),
+    reader: {
+      // Each commit empties the cache of every other connection, so an idle writer reads faster.
+      run: (statement) => (writing.inTransaction ? bystander : writer).read(statement),
+      script: bystander.script,
+    },
     transaction: enqueue,
     snapshot: (work) => onOwnConnection(file, 'begin', work),
     load: (work) => onOwnConnection(file, LOAD, work),
     async close() {
       clearInterval(optimizer);
       await draining;
+      await checkpointer.stop();
       reading.close();
       writing.close();
     },

@@ -7,7 +7,7 @@ import { runOnce, type Repeatable } from './idempotency';
 export function stagingFor(services: Services, caller: Caller, repeatable?: Repeatable): Staging {
   const { actor, company } = caller;
   const write: Staging['write'] = (work) =>
-    services.transact({ company, actorId: actor.id }, (change) => work({ ...change, actor }));
+    services.transact({ company, actorId: actor.id }, (change) => work({ actor, ...change }));
   return {
     db: services.readerOf(company.id),
     company,
