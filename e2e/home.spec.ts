@@ -24,6 +24,31 @@ test("a new company's HR admin is led through the set-up, past an empty dashboar
   await shot(page, 'dashboard-empty');
 
   await button(page, 'Back').click();
+  await button(page, /^Set working hours/).click();
+  await button(page, 'Add template').first().click();
+  await page.getByLabel('Name').fill('Day');
+  await button(page, 'Save').click();
+  await shot(page, 'templates-next-steps');
+  await button(page, /^Give people fixed hours/).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Office week');
+  await page.getByRole('checkbox', { name: /^Day/ }).click();
+  await button(page, 'Save').click();
+  await expect(page.getByText('Nobody has these hours yet')).toBeVisible();
+  await shot(page, 'pattern-unused');
+  await button(page, 'Assign people').click();
+  await page.getByRole('checkbox', { name: 'General' }).click();
+  await button(page, /^Assign$/).click();
+  await expect(button(page, 'Take people off')).toBeVisible();
+
+  await page.goto('/');
+  await expect(button(page, /^Set working hours/)).toContainText('Done');
+  await button(page, /^Try a check-in/).click();
+  await button(page, 'Company settings').click();
+  await page.getByRole('switch', { name: 'Check in from a browser' }).click();
+  await button(page, 'Save').click();
+  await expect(page.getByText('Unscheduled')).toBeVisible();
+
+  await button(page, 'Back').click();
   await button(page, 'Hide this list').click();
   await expect(page.getByText('Set up your company')).toBeHidden();
 });

@@ -38,7 +38,6 @@ test('a task goes from its form to review, and comes back with a request', async
   await shot(workers, 'tasks-empty');
 
   const page = await signIn(manager, { path: '/tasks' });
-  await page.getByRole('tab', { name: 'Assigned by me' }).click();
   await button(page, 'New task').first().click();
   await button(page, 'Save').click();
   await expect(page.getByText('Required')).toBeVisible();

@@ -5,7 +5,6 @@ import { email } from '@allone/domain/staff/contract';
 import { requiredText } from '@allone/domain/wire';
 import { isZoneName } from '@allone/domain/zones';
 import { Command, InvalidArgumentError } from 'commander';
-import { keyBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { App } from '#app/open-app';
 import { resetAdminPassword } from '#modules/accounts/index';
@@ -73,8 +72,12 @@ companyCommand
       }
       if (json) return console.log(JSON.stringify(companies));
       if (companies.length === 0) return console.log('There are no companies yet');
-      const byCode = keyBy(companies, ({ code }) => code);
-      console.table(byCode, ['name', 'contractStatus', 'timezone', 'people', 'admins']);
+      for (const { code, name, contractStatus, timezone, people, admins } of companies) {
+        console.log(`${code}: ${name} (${contractStatus})`);
+        console.log(`  People     ${people}`);
+        console.log(`  Time zone  ${timezone}`);
+        console.log(`  HR admins  ${admins.join(', ')}`);
+      }
     }),
   );
 

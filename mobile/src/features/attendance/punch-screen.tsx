@@ -1,8 +1,10 @@
 import type { AttendanceStatus } from '@allone/domain/attendance';
 import type { Site } from '@allone/domain/sites';
+import { router } from 'expo-router';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 
 import { useApiQuery } from '@/platform/query';
+import { useCan } from '@/platform/session';
 import { t } from '@/text';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -27,6 +29,8 @@ export const CheckOutScreen = () => <PunchScreen direction="out" />;
 function PunchScreen({ direction }: { direction: Direction }) {
   const sites = useApiQuery('GET /sites');
   const status = useApiQuery('GET /attendance/status', {}, { alsoStaleOn: ['/shifts'] });
+  const isAdmin = useCan('administer');
+  const openSettings = { label: t('company.title'), onPress: () => router.push('/settings') };
 
   if (sites.data && status.data?.deviceAllowed) {
     return <Punch direction={direction} sites={sites.data.items} status={status.data} />;
@@ -39,6 +43,7 @@ function PunchScreen({ direction }: { direction: Direction }) {
             icon={Smartphone}
             title={t('attendance.obstacles.browser')}
             message={t('attendance.obstacles.browser_help')}
+            action={isAdmin ? openSettings : undefined}
           />
         )}
       </Loaded>

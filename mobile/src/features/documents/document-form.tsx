@@ -29,7 +29,7 @@ const stale = ['/documents'];
 
 export function DocumentForm({
   document,
-  folder = '',
+  folder = t('documents.defaultFolder'),
 }: {
   document?: CompanyDocument;
   folder?: string;

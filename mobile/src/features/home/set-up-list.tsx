@@ -11,7 +11,7 @@ import { XStack } from '@/ui/stack';
 import { TextButton } from '@/ui/text-button';
 
 const steps: { step: keyof SetUp; href: Href }[] = [
-  { step: 'site', href: '/sites' },
+  { step: 'site', href: '/sites/new' },
   { step: 'people', href: '/users' },
   { step: 'hours', href: '/shifts/templates' },
   { step: 'checkIn', href: '/check-in' },

@@ -45,6 +45,13 @@ function NewBookForm() {
   const { upload, progress } = useUploads(pages.value?.kind ?? 'pdf');
   const create = useApiMutation('POST /books', { stale: ['/books'] });
 
+  function choosePages(chosen: Pages) {
+    pages.onChange(chosen);
+    if (chosen.kind === 'pdf' && !form.getValues('title')) {
+      form.setValue('title', chosen.files[0]?.name.replace(/\.pdf$/i, '') ?? '');
+    }
+  }
+
   const { error, ...submit } = useSubmit(form, async ({ file: { kind, files }, ...fields }) => {
     const urls = (await upload(files)).map(({ url }) => url);
     const source = kind === 'pdf' ? { pdfUrl: urls[0] } : { pageUrls: urls };
@@ -64,7 +71,7 @@ function NewBookForm() {
       <Group>
         <TextField control={control} name="title" label={t('library.bookTitle')} />
       </Group>
-      <PagesField pages={pages.value} error={fieldState.error?.message} onChange={pages.onChange} />
+      <PagesField pages={pages.value} error={fieldState.error?.message} onChange={choosePages} />
       <ReadersField departmentIds={readers.value ?? []} onChange={readers.onChange} />
       {progress !== null && <ProgressBar label={t('media.uploading')} value={progress} />}
     </FormScreen>

@@ -12,6 +12,7 @@ import { t } from '@/text';
 import { Button } from '@/ui/button';
 import { Group } from '@/ui/group';
 import { Loaded } from '@/ui/loaded';
+import { NoticeBar } from '@/ui/notice-bar';
 import { confirm } from '@/ui/overlay/ask';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
@@ -30,6 +31,9 @@ export function PatternScreen() {
     </Requires>
   );
 }
+
+const isInUse = ({ crewSizes, departmentIds }: ShiftPattern) =>
+  crewSizes.some((size) => size > 0) || departmentIds.length > 0;
 
 function Pattern() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -53,13 +57,16 @@ function Pattern() {
       <Loaded query={query}>
         {(pattern) => (
           <>
+            {!isInUse(pattern) && <NoticeBar message={t('shifts.patterns.unused')} />}
             <Overview pattern={pattern} />
             <Group>
               <Row
                 title={t('shifts.patterns.seeRoster')}
                 onPress={() => router.push('/shifts/roster')}
               />
-              <Row title={t('shifts.patterns.unassign')} onPress={() => setSheet('unassign')} />
+              {isInUse(pattern) && (
+                <Row title={t('shifts.patterns.unassign')} onPress={() => setSheet('unassign')} />
+              )}
               <EndRow pattern={pattern} />
             </Group>
             {sheet === 'edit' && <EditPatternSheet pattern={pattern} onClose={close} />}

@@ -1,6 +1,6 @@
 import { addDays, datesIn, weekOf } from '@allone/domain/calendar';
 import { publishFields } from '@allone/domain/shifts/contract';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useController, useForm, useFormState } from 'react-hook-form';
 
 import { Requires } from '@/features/accounts';
@@ -16,6 +16,7 @@ import { toast } from '@/ui/overlay/toast';
 import { XStack } from '@/ui/stack';
 import { useLeaveGuard } from '@/ui/use-leave-guard';
 
+import { linkedDate } from './parts/linked-date';
 import { RangeFields } from './parts/range-fields';
 import { TemplateChecklist } from './parts/template-checklist';
 import { useShiftSave } from './parts/use-shift-write';
@@ -30,10 +31,17 @@ export function PublishScreen() {
 }
 
 function PublishForm() {
-  const nextWeek = weekOf(addDays(useCompanyTime().today, 7));
+  const { today } = useCompanyTime();
+  const from = linkedDate(useLocalSearchParams<{ from?: string }>().from);
+  const week = weekOf(from ?? addDays(today, 7));
   const form = useForm({
     resolver: checkWith(publishFields),
-    defaultValues: { ...nextWeek, templateIds: [], weekdays: [1, 2, 3, 4, 5, 6, 7] },
+    defaultValues: {
+      from: from ?? week.from,
+      to: week.to,
+      templateIds: [],
+      weekdays: [1, 2, 3, 4, 5, 6, 7],
+    },
   });
   const { control } = form;
   const allowLeaving = useLeaveGuard(useFormState({ control }).isDirty);
@@ -78,7 +86,7 @@ function PublishForm() {
           error={weekdays.fieldState.error?.message}
         >
           <XStack flex={1} flexWrap="wrap" gap="$md" paddingVertical="$md">
-            {datesIn(nextWeek).map((date, index) => (
+            {datesIn(week).map((date, index) => (
               <Chip
                 key={date}
                 label={weekdayName(date)}

@@ -13,6 +13,7 @@ import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 
 import { useTemplates } from './parts/use-templates';
+import { NextSteps } from './templates/next-steps';
 import { TemplateSheet } from './templates/template-sheet';
 import { dotted } from './wording';
 
@@ -55,6 +56,7 @@ function Templates() {
                 onPress={() => setEditing({ template })}
               />
             )}
+            header={templates.length > 0 ? <NextSteps /> : undefined}
             onRefresh={query.refetch}
             inset={68}
             empty={

@@ -15,6 +15,7 @@ import { showFailure } from './sync/change-task';
 import { queueChange, queueFiles } from './sync/queue';
 import { blankValues, fieldsOf, type FormValues } from './form/form-values';
 import { TaskForm } from './form/task-form';
+import { showListOf } from './lists/view-store';
 
 export function NewTaskScreen() {
   const { messageId, dueDate } = useLocalSearchParams<{ messageId?: string; dueDate?: string }>();
@@ -53,6 +54,7 @@ function NewTask({ given, source }: { given: Partial<FormValues>; source?: TaskS
     const record = startTask(fields, user, { zone, now: serverNow() });
     const task = { ...record, assignee: values.assignee, creator: user, actions: [...taskActions] };
     await queueChange({ op: 'create', task, fields });
+    showListOf(values.assignee.id === user.id);
     toast.success(t('tasks.created'));
     await queueFiles(task, values.files).catch(showFailure);
   }

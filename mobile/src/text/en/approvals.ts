@@ -4,7 +4,7 @@ export const approvals = {
   mine: 'Sent to me',
   all: 'All I can decide',
   everyKind: 'All',
-  kindWithCount: '{{kind}} {{count}}',
+  kindWithCount: '{{kind}} ({{count}})',
   empty: 'Nothing is waiting',
   emptyHelp: 'Requests for shifts, leave and corrections appear here as people send them.',
   approve: 'Approve',

@@ -24,6 +24,7 @@ export const documents = {
   uploading: 'Uploading',
   name: 'Title',
   folder: 'Folder',
+  defaultFolder: 'General',
   audience: 'Who may open',
   audiences: { signers: 'Signers and HR', department: 'A department too', everyone: 'Everyone' },
   department: 'Department',

@@ -138,6 +138,10 @@ export const shifts = {
     empty: 'No shift templates yet',
     emptyHelp:
       'A template holds the times and site of a shift. Slots and patterns are made from it.',
+    use: 'Put a template to work',
+    forPattern: 'Give people fixed hours',
+    forPatternHelp: 'A weekly pattern or a rotation. Nobody signs up',
+    forSlotsHelp: 'People register, and their manager approves',
     needSite: 'Add a site first, as every shift has one.',
     goToSites: 'Go to Sites',
     places_one: '1 place',
@@ -158,6 +162,7 @@ export const shifts = {
     add: 'Add pattern',
     empty: 'No patterns yet',
     emptyHelp: 'People with a weekly pattern or a rotation never need to sign up.',
+    unused: 'Nobody has these hours yet. Assign people, or whole departments.',
     weekly: 'Weekly',
     cycle: '{{count}}-day cycle',
     crewCount: '{{count}} crews',

@@ -91,7 +91,7 @@ export const staff = {
   },
   user: {
     optional: 'Optional',
-    generated: 'Made up if empty',
+    generated: 'Generated if empty',
     loginHelp: 'They sign in with the code or the e-mail address.',
     datesHelp:
       'Nobody is absent before their start date or after their last day. The account is disabled once the last day and its last shift have ended.',

@@ -69,7 +69,7 @@ export function WeekCalendar({ startDate }: { startDate?: string }) {
               <SlotRow slot={slot} startsDay={slot.date !== items[index - 1]?.date} />
             )}
             header={<Invitations />}
-            empty={<NothingPublished />}
+            empty={<NothingPublished from={from} />}
             paging={slots}
             onRefresh={slots.refetch}
             inset={false}
@@ -116,11 +116,11 @@ function SlotRow({ slot, startsDay }: { slot: CalendarSlot; startsDay: boolean }
   );
 }
 
-function NothingPublished() {
+function NothingPublished({ from }: { from: string }) {
   const isAdmin = useCan('administer');
   const publish = {
     label: t('shifts.publish.title'),
-    onPress: () => router.push('/shifts/publish'),
+    onPress: () => router.push(`/shifts/publish?from=${from}`),
   };
   return (
     <EmptyState

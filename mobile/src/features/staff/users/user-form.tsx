@@ -92,6 +92,7 @@ export function UserFields({
           control={control}
           name="departmentId"
           label={t('staff.fields.department')}
+          placeholder={optional}
         />
         <PersonField
           control={control}

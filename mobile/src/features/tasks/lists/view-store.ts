@@ -21,6 +21,13 @@ export const noFilters = {
 /** The view and the filters, which are remembered for each person. */
 export const useView = createAccountStore<ViewState>('task-view', { view: 'mine' });
 
+/** Turns from one list to the other, where only that one holds the task. */
+export function showListOf(isOwn: boolean) {
+  const { view } = useView.getState();
+  if (view === 'mine' || view === 'assigned')
+    useView.setState({ view: isOwn ? 'mine' : 'assigned' });
+}
+
 /** A view sets aside the filters that it already decides. */
 export function filterOf({ view, status, priority, assignee, overdue }: ViewState): TaskFilter {
   return {
