@@ -158,7 +158,7 @@ const timelineEntry = z.discriminatedUnion('type', [
 export type TimelineEntry = z.infer<typeof timelineEntry>;
 
 const taskFilter = z.object({
-  /** `assigned`: by the caller, to others. `review`: created by them, or a direct report’s. */
+  /** `assigned`: by the caller, to others. `review`: those that wait for the caller’s review. */
   view: z.enum(['all', 'mine', 'assigned', 'review']).optional(),
   status: z.enum([...taskStatuses, 'open']).optional(),
   priority: priority.optional(),

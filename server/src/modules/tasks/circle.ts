@@ -52,10 +52,17 @@ export async function circleOf(db: Db, tasks: Parties[]) {
     return next === leaderId;
   }
 
+  /** Whether anybody above them is active and has a manager's rights. */
+  function hasManager(id: string): boolean {
+    const next = members.get(managerOf(id) ?? '')?.row;
+    return !!next && ((next.status === 'active' && can(next, 'leadTeam')) || hasManager(next.id));
+  }
+
   return {
     person,
     hasLeft,
     isAbove,
+    hasManager,
 
     /** Null if the task is not theirs to see. */
     actionsOf: ({ id, role }: { id: string; role: Role }, { creatorId, assigneeId }: Parties) =>

@@ -23,6 +23,33 @@ test('each step of a task tells the person whose turn it is', async () => {
   expect(subject).toEqual({ title: 'Count the stock', path: `/tasks/${task.id}` });
 });
 
+test("whoever is told of a leaver's task finds it among those to review", async () => {
+  const { company, hr } = await setUp();
+  const creator = await company.hire({ role: 'leadership' });
+  const head = await company.hire({ role: 'manager' });
+  const leaver = await company.hire({ role: 'manager', managerId: head.id });
+  const senior = await company.hire({ managerId: leaver.id });
+  const assignees = {
+    Managed: await company.hire({ managerId: senior.id }),
+    Alone: await company.hire(),
+  };
+  const tasks = {};
+  for (const [title, { id }] of Object.entries(assignees)) {
+    tasks[title] = await creator.call('POST /tasks', { body: { title, assigneeId: id } });
+  }
+  for (const { id } of [creator, leaver]) {
+    await hr.call('PATCH /users/:id', { params: { id }, body: { status: 'disabled' } });
+  }
+
+  for (const [title, reviewer] of Object.entries({ Managed: head, Alone: hr })) {
+    await bringTo(assignees[title], tasks[title], 'review');
+    expect(await heardBy(reviewer)).toEqual(['review']);
+    const { items } = await reviewer.call('GET /tasks', { query: { view: 'review' } });
+    expect(items).toMatchObject([{ title, actions: expect.arrayContaining(['approve']) }]);
+    expect((await reviewer.call('GET /tasks/counts')).toReview).toBe(1);
+  }
+});
+
 test('due soon and overdue are each said once, and anew after a new due date', async () => {
   const { server, company, clock } = await setUp();
   const { manager, worker, assign } = await taskTeam(company);

@@ -12,14 +12,12 @@ import type { Reading, Scope } from '#platform/features/index';
 import { idsMatching } from '#platform/search/index';
 import { TASK_SHELF } from './store-task';
 import { tasksOfShape, type Bounds, type Shape } from './task-shapes';
+import { nearestReports, tasksLeftToHr } from './to-review';
 
 const findTeam = prepare((db, { id }: { id: string }) => teamOf(db, id));
-const findReports = prepare((db, { id }: { id: string }) =>
-  db.selectFrom('users').select('id').where('managerId', '=', id),
-);
 
-async function idsBelow({ db, actor }: Reading, find: typeof findTeam) {
-  return can(actor, 'leadTeam') ? (await find(db, actor)).map(({ id }) => id) : [];
+async function idsBelow({ db, actor }: Reading) {
+  return can(actor, 'leadTeam') ? (await findTeam(db, actor)).map(({ id }) => id) : [];
 }
 
 /** Without an actor, as for the dashboard's figures, the filter runs over the whole company. */
@@ -29,22 +27,29 @@ export async function resolveFilter(
 ): Promise<{ shape: Shape; bounds: Bounds }> {
   const { view = 'all' } = filter;
   const status = filter.status === 'open' ? undefined : filter.status;
-  const anyone = { actorId: '', creatorIds: [], assigneeIds: [], ...placesOf(context, filter) };
+  const anyone = {
+    actorId: '',
+    creatorIds: [],
+    assigneeIds: [],
+    taskIds: [],
+    ...placesOf(context, filter),
+  };
   if (!('actor' in context) || (view === 'all' && can(context.actor, 'overseeCompany'))) {
     return { shape: { whose: 'company', status }, bounds: anyone };
   }
 
   const actorId = context.actor.id;
   if (view === 'all') {
-    const ids = [actorId, ...(await idsBelow(context, findTeam))];
+    const ids = [actorId, ...(await idsBelow(context))];
     const bounds = { ...anyone, creatorIds: ids, assigneeIds: ids };
     return { shape: { whose: 'people', status }, bounds };
   }
   if (view === 'review') {
-    const assigneeIds = await idsBelow(context, findReports);
-    const isEmpty = status !== undefined && status !== 'review';
-    const bounds = isEmpty ? anyone : { ...anyone, creatorIds: [actorId], assigneeIds };
-    return { shape: { whose: 'people', status: 'review' }, bounds };
+    const shape: Shape = { whose: 'review', status: 'review' };
+    if (status !== undefined && status !== 'review') return { shape, bounds: anyone };
+    const assigneeIds = await nearestReports(context);
+    const taskIds = await tasksLeftToHr(context);
+    return { shape, bounds: { ...anyone, creatorIds: [actorId], assigneeIds, taskIds } };
   }
   return { shape: { whose: view, status }, bounds: { ...anyone, actorId } };
 }

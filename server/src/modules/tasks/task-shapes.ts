@@ -4,7 +4,7 @@ import type { Db } from '#platform/database/index';
 
 /** What decides the text of a query. There are few shapes, so each can be prepared. */
 export interface Shape {
-  whose: 'company' | 'mine' | 'assigned' | 'people';
+  whose: 'company' | 'mine' | 'assigned' | 'people' | 'review';
   status?: TaskStatus;
   /** Further conditions pick out few tasks, and have an index of their own. */
   isNarrowed?: boolean;
@@ -15,6 +15,8 @@ export interface Bounds {
   /** For `people`: a task counts if it has one of these creators, or one of these assignees. */
   creatorIds: string[];
   assigneeIds: string[];
+  /** For `review`: the same, and these tasks too. */
+  taskIds: string[];
   /** Places in the list, the first included and the second not. */
   from: number;
   to: number;
@@ -26,7 +28,7 @@ export interface Bounds {
 // the company's tasks in order. It cannot: the index for that serves only queries that repeat
 // `anyStatus`, which is always true, and no index fits the other two expressions.
 const anyStatus = sql<SqlBool>`status <> ''`;
-const hasStatus = (status: TaskStatus) => sql<SqlBool>`status || '' = ${sql.lit(status)}`;
+export const hasStatus = (status: TaskStatus) => sql<SqlBool>`status || '' = ${sql.lit(status)}`;
 const byPlace = sql`place + 0`;
 
 export function tasksOfShape(db: Db, { whose, status, isNarrowed }: Shape, bounds: Bounds) {
@@ -43,13 +45,14 @@ export function tasksOfShape(db: Db, { whose, status, isNarrowed }: Shape, bound
     return tasks.where('creatorId', '=', actorId).where('assigneeId', '!=', actorId);
   }
 
-  function idsOf(party: 'creatorId' | 'assigneeId', peopleIds: string[]) {
-    const all = tasks.select('id').where(party, 'in', peopleIds);
+  function idsOf(column: 'creatorId' | 'assigneeId' | 'id', values: string[]) {
+    const all = tasks.select('id').where(column, 'in', values);
     const wanted = limit ? all.orderBy(byPlace).orderBy('id').limit(limit) : all;
     return db.selectFrom(wanted.as('wanted')).select('wanted.id');
   }
   const ids = idsOf('creatorId', bounds.creatorIds).unionAll(
     idsOf('assigneeId', bounds.assigneeIds),
   );
-  return db.selectFrom('tasks').where('id', 'in', ids);
+  const all = whose === 'review' ? ids.unionAll(idsOf('id', bounds.taskIds)) : ids;
+  return db.selectFrom('tasks').where('id', 'in', all);
 }
