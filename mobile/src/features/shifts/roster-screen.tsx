@@ -1,8 +1,6 @@
 import { weekOf } from '@allone/domain/calendar';
 import type { Person } from '@allone/domain/staff';
-import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
 import { Requires } from '@/features/accounts';
@@ -22,6 +20,7 @@ import { useIsWide } from '@/ui/use-is-wide';
 
 import { FailuresSheet } from './parts/failures-sheet';
 import { OptionChip } from './parts/option-chip';
+import { usePublishAction } from './parts/use-publish-action';
 import { useShiftWrite } from './parts/use-shift-write';
 import { DaySheet } from './roster/day-sheet';
 import { periodOf, spans, type Span } from './roster/period';
@@ -77,18 +76,14 @@ function Roster() {
     disabled: span === 'month' || copy.isPending,
     onPress: askToCopy,
   };
-  const publish = {
-    label: t('shifts.publish.title'),
-    icon: Plus,
-    onPress: () => router.push('/shifts/publish'),
-  };
+  const publish = usePublishAction();
   return (
     <Screen
       title={t('shifts.roster.title')}
       back="/more"
       width="full"
       scroll={false}
-      actions={useCan('administer') ? [copyWeek, publish] : [copyWeek]}
+      actions={[copyWeek, ...publish]}
       toolbar={
         <>
           <PeriodStepper

@@ -1,7 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 
-import { useCan } from '@/platform/session';
 import { t } from '@/text';
 import { Screen } from '@/ui/screen';
 import { Segmented } from '@/ui/segmented';
@@ -10,21 +8,18 @@ import { YStack } from '@/ui/stack';
 import { MyShifts } from './calendar/my-shifts';
 import { WeekCalendar } from './calendar/week-calendar';
 import { linkedDate } from './parts/linked-date';
+import { usePublishAction } from './parts/use-publish-action';
 
 export function ShiftsScreen() {
   const { view, date } = useLocalSearchParams<{ view?: string; date?: string }>();
   const isMine = view === 'mine';
-  const publish = {
-    label: t('shifts.publish.title'),
-    icon: Plus,
-    onPress: () => router.push('/shifts/publish'),
-  };
+  const publish = usePublishAction();
 
   return (
     <Screen
       title={t('shifts.title')}
       back="/more"
-      actions={useCan('administer') ? [publish] : []}
+      actions={publish}
       scroll={false}
       toolbar={
         <YStack paddingHorizontal="$md">

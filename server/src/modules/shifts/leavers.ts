@@ -11,33 +11,40 @@ import { announceSchedules } from './schedule/changes';
 import { schedulesOf } from './schedule/schedules';
 
 const LEFT = 'Left the company';
+const NOT_STARTED = 'Starts at the company later';
 const ALL_DATES = { from: '1900-01-01', to: OPEN_END };
 
 const idsOf = (changes: StaffChange[]) => changes.map(({ after }) => after.id);
 
-/** Frees the places after a last day as soon as it is set, and all future ones at disabling. */
+/** Frees the places outside new dates as soon as they are set, and all future ones at disabling. */
 export async function releaseLeavers(change: Change, changes: StaffChange[]) {
   const edited = changes.filter(({ before }) => before !== null);
   const redated = edited.filter(
     ({ before, after }) =>
       before?.lastDay !== after.lastDay || before.startDate !== after.startDate,
   );
-  for (const [lastDay, same] of Object.entries(
-    groupBy(redated, ({ after }) => after.lastDay ?? ''),
-  )) {
-    const afterLastDay = lastDay && {
-      from: addDays(lastDay, 1),
-      to: OPEN_END,
-      startingAfter: change.now,
-    };
-    if (afterLastDay) await freePlacesOf(change, idsOf(same), afterLastDay, LEFT);
-  }
+  await freePlacesOutside(change, redated);
   await announceSchedules(change, idsOf(redated), fromToday(change));
 
   const disabled = edited.filter(
     ({ before, after }) => before?.status === 'active' && after.status === 'disabled',
   );
   if (disabled.length > 0) await endSchedules(change, idsOf(disabled));
+}
+
+async function freePlacesOutside(change: Change, redated: StaffChange[]) {
+  const future = { ...fromToday(change), startingAfter: change.now };
+  const byDate = (field: 'startDate' | 'lastDay') =>
+    Object.entries(groupBy(redated, ({ after }) => after[field] ?? ''));
+
+  for (const [startDate, same] of byDate('startDate')) {
+    if (startDate <= future.from) continue;
+    await freePlacesOf(change, idsOf(same), { ...future, to: addDays(startDate, -1) }, NOT_STARTED);
+  }
+  for (const [lastDay, same] of byDate('lastDay')) {
+    if (!lastDay) continue;
+    await freePlacesOf(change, idsOf(same), { ...future, from: addDays(lastDay, 1) }, LEFT);
+  }
 }
 
 function fromToday({ company, now }: Scope) {

@@ -121,3 +121,37 @@ test("copying a week says which rows failed, and a leaver's future places are fr
   expect(items.map(({ approvedCount }) => approvedCount)).toEqual([0, 0]);
   expect((await slotFor(hr, past)).approvedCount).toBe(2);
 });
+
+test('copying a week again puts back no removed person and no called-off slot', async () => {
+  const { company, hr } = await setUp();
+  const [stays, removed] = [await company.hire(), await company.hire()];
+  await giveShift(company, [stays, removed], '2027-01-11');
+  await giveShift(company, stays, '2027-01-12');
+  const copy = () => hr.call('POST /shifts/roster/copy', { body: { date: '2027-01-20' } });
+  const slots = async () =>
+    (await hr.call('GET /shifts/slots', { query: { from: '2027-01-18' } })).items;
+  expect(await copy()).toEqual({ published: 2, done: 3, failed: [] });
+
+  const [monday, tuesday] = await slots();
+  const { people } = await slotFor(hr, monday);
+  await hr.call('POST /shifts/registrations/:id/remove', {
+    params: { id: people.find(({ person }) => person.id === removed.id).registrationId },
+    body: { reason: 'Needed elsewhere' },
+  });
+  await hr.call('DELETE /shifts/slots/:id', { params: { id: tuesday.id } });
+
+  expect(await copy()).toEqual({ published: 0, done: 0, failed: [] });
+  expect(await slots()).toMatchObject([{ id: monday.id, approvedCount: 1 }]);
+});
+
+test('a later start date frees the places before it', async () => {
+  const { company, hr } = await setUp();
+  const starter = await company.hire();
+  const before = await giveShift(company, starter, '2027-01-18');
+  const first = await giveShift(company, starter, '2027-01-19');
+  await hr.call('PATCH /users/:id', { params: starter, body: { startDate: '2027-01-19' } });
+  expect([await slotFor(hr, before), await slotFor(hr, first)]).toMatchObject([
+    { approvedCount: 0 },
+    { approvedCount: 1 },
+  ]);
+});

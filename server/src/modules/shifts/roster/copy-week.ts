@@ -1,7 +1,7 @@
-import { addDays, DAY, weekOf, type DateRange } from '@allone/domain/calendar';
+import { addDays, DAY, weekOf, type CalendarDate, type DateRange } from '@allone/domain/calendar';
 import { can } from '@allone/domain/permissions';
 import type { BulkOutcome } from '@allone/domain/shifts';
-import { chunk, keyBy, uniq } from 'es-toolkit';
+import { chunk, differenceBy, keyBy, uniq } from 'es-toolkit';
 import { requireDepartment, teamOf } from '#modules/staff/index';
 import { audit } from '#platform/audit';
 import type { Db } from '#platform/database/index';
@@ -59,14 +59,43 @@ async function publishAgain(change: Writing, slots: SlotRow[], week: DateRange) 
   return length;
 }
 
-/** Safe to repeat: it adds only what is missing, and nothing to a shift that has begun. */
+const keyOf = (templateId: string, date: CalendarDate) => `${templateId} ${date}`;
+
+/** The slots that were called off, and have not been published anew. */
+async function calledOffIn(db: Db, week: DateRange) {
+  const removed = await db
+    .selectFrom('shiftSlots')
+    .select(['templateId', 'date'])
+    .where((eb) => eb.between('date', week.from, week.to))
+    .groupBy(['templateId', 'date'])
+    .having((slots) => slots(slots.fn.count('removedAt'), '=', slots.fn.countAll()))
+    .execute();
+  return new Set(removed.map(({ templateId, date }) => keyOf(templateId, date)));
+}
+
+/** Leaves out whoever was taken off that slot, was refused it or cancelled. */
+async function withoutEnded(db: Db, wishes: Wish[]) {
+  const ended = await db
+    .selectFrom('shiftRegistrations')
+    .select(['slotId', 'userId'])
+    .where('slotId', 'in', uniq(wishes.map(({ slotId }) => slotId)))
+    .where('status', 'in', ['cancelled', 'rejected'])
+    .execute();
+  return differenceBy(wishes, ended, ({ slotId, userId }) => `${slotId} ${userId}`);
+}
+
+/** Safe to repeat: it undoes no decision about the week, and adds nothing to a shift that has begun. */
 export async function copyLastWeek(context: Staging, { body }: Input<'POST /shifts/roster/copy'>) {
   const { db, actor, now } = context;
   const { departmentId } = body;
   if (departmentId) await requireDepartment(db, departmentId);
   const week = weekOf(body.date);
   const lastWeek = await slotsIn(db, weekOf(addDays(week.from, -7)));
-  const originals = lastWeek.filter(({ startsAt }) => startsAt + WEEK >= now);
+  const calledOff = await calledOffIn(db, week);
+  const originals = lastWeek.filter(
+    ({ templateId, date, startsAt }) =>
+      startsAt + WEEK >= now && !calledOff.has(keyOf(templateId, addDays(date, 7))),
+  );
   const places = await placesToRepeat(context, originals, departmentId);
 
   const staffed = new Set(places.map(({ slotId }) => slotId));
@@ -76,19 +105,19 @@ export async function copyLastWeek(context: Staging, { body }: Input<'POST /shif
     : 0;
 
   const originalOf = keyBy(originals, ({ id }) => id);
-  const repeats = keyBy(await slotsIn(db, week), ({ templateId, date }) => `${templateId} ${date}`);
+  const repeats = keyBy(await slotsIn(db, week), ({ templateId, date }) => keyOf(templateId, date));
   const outcome: BulkOutcome = { done: 0, failed: [] };
   const wishes: Wish[] = [];
   for (const { slotId, userId, fullName } of places) {
     const original = originalOf[slotId]!;
     const date = addDays(original.date, 7);
-    const repeat = repeats[`${original.templateId} ${date}`];
+    const repeat = repeats[keyOf(original.templateId, date)];
     if (repeat) wishes.push({ userId, slotId: repeat.id });
     else
       outcome.failed.push({ ...NOT_PUBLISHED, userId, fullName, date, shiftName: original.name });
   }
 
-  for (const some of chunk(wishes, PLACES_AT_ONCE)) {
+  for (const some of chunk(await withoutEnded(db, wishes), PLACES_AT_ONCE)) {
     const { done, failed } = await context.write((change) => assignPlaces(change, some));
     outcome.done += done;
     outcome.failed.push(...failed);
