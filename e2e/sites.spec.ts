@@ -26,7 +26,13 @@ test('HR makes a site from their position, moves it and removes it', async ({
   await page.getByRole('button', { name: 'Add', exact: true }).click();
   await page.getByRole('button', { name: /^Add my current address/ }).click();
   await page.getByRole('button', { name: 'Add an access point by BSSID' }).click();
-  await page.getByLabel('BSSID', { exact: true }).fill('3C-84-6A-0B-1F-E2');
+  const bssid = page.getByLabel('BSSID', { exact: true });
+  await bssid.fill('3C-84-6A-0B-1F');
+  await page.getByRole('button', { name: 'Add', exact: true }).click();
+  await expect(page.getByText(/^Use a BSSID such as/)).toBeVisible();
+  await expect(bssid).toHaveValue('3C-84-6A-0B-1F');
+  await shot(page, 'site-bssid');
+  await bssid.fill('3C-84-6A-0B-1F-E2');
   await page.getByRole('button', { name: 'Add', exact: true }).click();
   await page.getByRole('switch', { name: /^Require this evidence/ }).click();
   await shot(page, 'site');

@@ -14,20 +14,22 @@ interface ListFieldProps {
   form: SiteFormState;
   name: SiteListName;
   icon: Glyph;
-  /** The entry that this device would add in one tap. */
+  /** The entry that this device would add in one tap, or why it cannot tell yet. */
   current: string | null | undefined;
   onAddCurrent?: () => void;
 }
 
 /** One of a site's lists: its entries, and the ways to add one. */
 export function ListField({ form, name, icon, current, onAddCurrent }: ListFieldProps) {
-  const { values, add, remove } = useSiteList(form, name);
+  const { values, problemWith, add, remove } = useSiteList(form, name);
 
   async function askForOne() {
     const value = await askText({
       title: t(`sites.${name}.addByHand`),
       label: t(`sites.${name}.label`),
       confirmLabel: t('common.add'),
+      exact: true,
+      check: problemWith,
     });
     if (value !== null) add(value);
   }

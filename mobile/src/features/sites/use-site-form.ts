@@ -32,12 +32,15 @@ export type SiteListName = 'wifiNames' | 'accessPoints' | 'addressRanges';
 export function useSiteList({ control }: SiteFormState, name: SiteListName) {
   const { field } = useController({ control, name });
   const values = field.value ?? [];
+  const parseWith = (value: string) => siteFields.shape[name].safeParse([...values, value]);
+  const problemWith = (value: string) => parseWith(value).error?.issues[0]?.message;
   return {
     values,
+    problemWith,
     add(value: string) {
-      const { data, error } = siteFields.shape[name].safeParse([...values, value]);
+      const { data } = parseWith(value);
       if (data) field.onChange(uniq(data));
-      else toast.error(error?.issues[0]?.message ?? '');
+      else toast.error(problemWith(value) ?? '');
     },
     remove: (value: string) => field.onChange(without(values, value)),
   };

@@ -1,5 +1,6 @@
 import { MAX_ACCURACY_M } from '@allone/domain/attendance';
 import { SECOND } from '@allone/domain/calendar';
+import { noop } from 'es-toolkit';
 
 import { watchPosition, type Fix, type PositionProblem } from './position';
 
@@ -24,4 +25,14 @@ export async function locateOnce(): Promise<Fix | PositionProblem> {
   clearTimeout(timer);
   stop?.();
   return outcome;
+}
+
+/** Asks for the permission if need be, without waiting for a fix. Null means that all is well. */
+export async function allowLocation(): Promise<PositionProblem | null> {
+  let stop: (() => void) | undefined;
+  const problem = await new Promise<PositionProblem | null>((resolve) => {
+    stop = watchPosition({ onSearch: () => resolve(null), onFix: noop, onProblem: resolve });
+  });
+  stop?.();
+  return problem;
 }

@@ -26,6 +26,8 @@ export const sites = {
     addByHand: 'Add a network by name',
     label: 'Network name',
   },
+  nameHidden: 'Your phone gives its name once Location is allowed',
+  nameUnreadable: "Your phone does not give this network's name. Add it by name.",
   accessPoints: {
     title: 'Access points',
     help: 'Anybody can give a hotspot your Wi-Fi name. Once you list the real access points, a check-in through any other is flagged. Only HR sees this list.',

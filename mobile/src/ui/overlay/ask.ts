@@ -17,6 +17,10 @@ export interface TextRequest extends Confirmation {
   optional?: boolean;
   password?: boolean;
   maxLength?: number;
+  /** The keyboard neither capitalises nor corrects it. */
+  exact?: boolean;
+  /** Says what is wrong with a reply, which then stays in the dialog. */
+  check?: (reply: string) => string | undefined;
 }
 
 export interface ActionChoice<Value extends string> {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { FieldNote } from '../form/field-note';
 import { Input } from '../input';
 import { XStack, YStack } from '../stack';
 import { Text } from '../text';
@@ -13,15 +14,21 @@ export function TextDialog({
   optional,
   password,
   maxLength,
+  exact = password,
+  check,
   answer,
   ...dialog
 }: TextRequest & { answer: Answer }) {
   const [text, setText] = useState(initialValue);
+  const [problem, setProblem] = useState<string>();
   const reply = password ? text : text.trim();
   const missing = !optional && reply === '';
 
   const submit = () => {
-    if (!missing) answer(reply);
+    if (missing) return;
+    const found = check?.(reply);
+    setProblem(found);
+    if (!found) answer(reply);
   };
   const cancel = async () => {
     if (password || text === initialValue || (await confirmDiscard())) answer(null);
@@ -42,12 +49,14 @@ export function TextDialog({
             onSubmitEditing={submit}
             maxLength={maxLength}
             secureTextEntry={password}
-            autoCapitalize={password ? 'none' : 'sentences'}
+            autoCapitalize={exact ? 'none' : 'sentences'}
+            autoCorrect={!exact}
             autoComplete={password ? 'current-password' : 'off'}
             enterKeyHint="done"
             style={{ minHeight: TOUCH_TARGET }}
           />
         </XStack>
+        <FieldNote error={problem} />
       </YStack>
     </Dialog>
   );
