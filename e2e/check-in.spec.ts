@@ -1,4 +1,4 @@
-import { HOUR, MINUTE } from '@allone/domain/calendar';
+import { HOUR, MINUTE, SECOND } from '@allone/domain/calendar';
 import { at, dayOf, punchClock } from '../server/src/testing/attendance';
 import { givePattern } from '../server/src/testing/shifts';
 import { addOffice, expect, fixAt, moveTo, shot, submitSignInForm, test } from './support';
@@ -65,6 +65,21 @@ test('the screen says why the button is off, until the person arrives', async ({
   await expect(page.getByText('Location permission is needed')).toBeVisible();
   await expect(button).toBeDisabled();
   await shot(page, 'check-in-denied');
+
+  // For one search, the device looks and finds nothing.
+  await page.clock.install();
+  await page.evaluate(() => {
+    navigator.geolocation.watchPosition = () => {
+      delete navigator.geolocation.watchPosition;
+      return 0;
+    };
+  });
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByText('Finding your position…')).toBeVisible();
+  await page.clock.fastForward(15 * SECOND);
+  await expect(page.getByText('Move outdoors or near a window, and try again.')).toBeVisible();
+  await expect(button).toBeDisabled();
+  await shot(page, 'check-in-no-fix');
 
   await moveTo(page, fixAt(20, 150));
   await page.getByRole('button', { name: 'Retry' }).click();
@@ -137,7 +152,10 @@ test('before the next night, Check in comes first and Check out stays', async ({
   expect((await dayOf(person, 12)).records[0].flags).toEqual(['missing_check_out']);
 });
 
-test('a retry after a lost reply is the same check-in', async ({ company, openApp }) => {
+test('a retry after a lost reply or a timeout is the same check-in', async ({
+  company,
+  openApp,
+}) => {
   const person = await company.hire();
   const page = await openApp({ position: fixAt(20) });
   // With no socket, nothing else tells the app that the first attempt arrived.
@@ -153,8 +171,44 @@ test('a retry after a lost reply is the same check-in', async ({ company, openAp
   await page.getByRole('button', { name: 'Check in' }).click();
   await moveTo(page, fixAt(30));
   await expect(page.getByText('30 m', { exact: true })).toBeVisible();
+
+  // The next one is never answered. No clock moves a request's timeout, so it is cut short.
+  await page.route('**/api/attendance/check-in', () => {}, { times: 1 });
+  await page.evaluate(() => {
+    const { send } = XMLHttpRequest.prototype;
+    XMLHttpRequest.prototype.send = function (body) {
+      if (this.timeout === 15_000 && body?.includes('accuracyM')) {
+        this.timeout = 1000;
+        XMLHttpRequest.prototype.send = send;
+      }
+      send.call(this, body);
+    };
+  });
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByText(/^Your check-in is not confirmed.*Try again/)).toBeVisible();
+  await shot(page, 'check-in-timeout');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
   await page.getByRole('button', { name: 'Retry' }).click();
 
   await expect(page.getByText('Checked in at 08:00 by GPS')).toBeVisible();
   expect((await person.call('GET /attendance/status')).records).toHaveLength(1);
+});
+
+test('HR clears a blocked mock location, and the day says so', async ({ company, signIn }) => {
+  const person = await company.hire({ fullName: 'Bao Le', attendanceExempt: true });
+  await person.refusal('POST /attendance/check-in', { body: { ...fixAt(20), mock: true } });
+  const page = await signIn(company.hr, { path: '/attendance/exceptions' });
+  const row = page.getByRole('checkbox', { name: /Bao Le/ });
+  await expect(page.getByText('Mock location blocked')).toBeVisible();
+  await expect(page.getByText(/First attempt at 08:00/)).toBeVisible();
+  await row.click();
+  await shot(page, 'exceptions-mock');
+  await page.getByRole('button', { name: 'Clear as it is' }).click();
+  await page.getByRole('button', { name: 'Clear', exact: true }).click();
+  await expect(page.getByText('Nothing to look at')).toBeVisible();
+
+  await page.goto(`/attendance/day?userId=${person.id}`);
+  await expect(page.getByText('Cleared by Hana Reyes')).toBeVisible();
+  await expect(page.getByText('Exempt from attendance')).toBeVisible();
+  await shot(page, 'day-mock');
 });

@@ -66,7 +66,13 @@ const week = (step) =>
           holiday: null,
         };
       });
-      const person = { startDate: null, lastDay: null, attendanceExempt: false };
+      const person = {
+        startDate: null,
+        lastDay: null,
+        attendanceExempt: false,
+        earlierTerms: [],
+        earlierEmployments: [],
+      };
       const facts = { person, schedule, records: [], requests: [] };
       let now = startOfDay(zone, first);
       for (const [gap, length] of stretches) {

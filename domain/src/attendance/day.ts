@@ -1,6 +1,7 @@
 import { SECOND, type CalendarDate, type Instant } from '../calendar';
 import { overlaps, type DayLeave } from '../shifts';
 import { countFigures } from './day-figures';
+import { isEmployedOn, isExemptOn, type Employment } from './employment';
 import { extraToDecide, type DayRequest } from './extra-time';
 import type { Figures } from './figures';
 import { mergeShifts, shiftsAttendedBy, type WorkFacts } from './matching';
@@ -16,11 +17,8 @@ export type Standing = (typeof standings)[number];
 
 export const shiftOutcomes = ['attended', 'absent', 'not_due'] as const;
 
-export interface Employment {
-  startDate: CalendarDate | null;
-  lastDay: CalendarDate | null;
-  attendanceExempt: boolean;
-}
+/** Why somebody cannot be late or absent on a day. */
+export const excuses = ['not_employed', 'exempt'] as const;
 
 export interface DayFacts<Record extends WorkRecord = WorkRecord> extends WorkFacts<Record> {
   person: Employment;
@@ -48,6 +46,7 @@ export interface DayRecord<Record extends WorkRecord = WorkRecord> {
 export interface PersonDay<Record extends WorkRecord = WorkRecord> {
   date: CalendarDate;
   standing: Standing;
+  excused: (typeof excuses)[number] | null;
   late: boolean;
   shifts: DayShift[];
   /** In order of check-in. A double shift that began the day before is here too. */
@@ -70,8 +69,9 @@ export function personDay<Record extends WorkRecord>(
   const { date } = on;
   const { person } = facts;
   const planned = facts.schedule.find((day) => day.date === date);
-  const isEmployed = date >= (person.startDate ?? date) && date <= (person.lastDay ?? date);
-  const isExpected = isEmployed && !person.attendanceExempt;
+  const isEmployed = isEmployedOn(person, date);
+  const isExempt = isExemptOn(person, date);
+  const isExpected = isEmployed && !isExempt;
   const leave = (isEmployed && planned?.leave) || [];
 
   const records = recordsOn(date, facts, now);
@@ -88,13 +88,14 @@ export function personDay<Record extends WorkRecord>(
   return {
     date,
     standing: standingOf(shifts, records, leave),
+    excused: isExpected ? null : isEmployed ? 'exempt' : 'not_employed',
     late: figures.timesLate > 0,
     shifts,
     records,
     leave,
     holiday: planned?.holiday ?? null,
     figures,
-    extraToDecide: person.attendanceExempt ? 0 : extraToDecide(extra, requests),
+    extraToDecide: isExempt ? 0 : extraToDecide(extra, requests),
     changesAt: nextChange(shifts, records, now),
   };
 }

@@ -2,6 +2,7 @@ export type * from './contract';
 export * from './corrections';
 export * from './day';
 export * from './eligibility';
+export * from './employment';
 export * from './extra-time';
 export * from './figures';
 export * from './matching';

@@ -20,6 +20,9 @@ export const exceptionFlags = [
   'shared_device',
 ] as const;
 
+/** On HR's list too, though it is about an attempt that was refused and left no record. */
+export const MOCK_BLOCKED = 'mock_blocked';
+
 export const recordFlags = [...exceptionFlags, ...marks] as const;
 export type RecordFlag = (typeof recordFlags)[number];
 export type ExceptionFlag = (typeof exceptionFlags)[number];

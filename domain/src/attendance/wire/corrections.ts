@@ -13,7 +13,7 @@ import {
 } from '../../wire';
 import { requestKinds, requestStatuses } from '../extra-time';
 import { MAX_CLEARED_AT_ONCE } from '../periods';
-import { exceptionFlags } from '../record';
+import { exceptionFlags, MOCK_BLOCKED } from '../record';
 
 /** A correction, an entry by hand or extra time, and what was decided. */
 export const attendanceRequest = z.object({
@@ -57,13 +57,14 @@ export const correctionFields = z.object({
 });
 
 export const attendanceException = z.object({
-  /** The record's. */
+  /** The record's, unless it is about a mock location. */
   id,
   person,
   date,
+  /** For a mock location, the time of the first attempt. */
   checkInAt: instant,
   checkOutAt: instant.nullable(),
-  flags: z.array(z.enum(exceptionFlags)),
+  flags: z.array(z.enum([...exceptionFlags, MOCK_BLOCKED])),
   /** What a missing check-out can be set to. */
   shiftEndsAt: instant.nullable(),
 });
@@ -80,13 +81,13 @@ export const correctionRoutes = {
     reply: attendanceRequest,
   },
   'GET /attendance/exceptions': {
-    summary: 'Records that HR should look at, newest first',
+    summary: 'Records and blocked mock locations that HR should look at, newest first',
     access: 'overseeCompany',
     query: pageQuery,
     reply: listOf(attendanceException),
   },
   'POST /attendance/exceptions/clear': {
-    summary: 'Take records off the list. Each succeeds or fails by itself',
+    summary: 'Take exceptions off the list. Each succeeds or fails by itself',
     access: 'administer',
     body: z.object({
       recordIds: z.array(id).min(1).max(MAX_CLEARED_AT_ONCE),

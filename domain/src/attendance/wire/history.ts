@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { person } from '../../staff/contract';
 import { date, id, instant, listOf, month, pageQuery, type RouteTable } from '../../wire';
+import { excuses } from '../day';
 import { punchMethods, refusalReasons } from '../eligibility';
 import { exceptionFlags, recordFlags } from '../record';
 import { attendanceRequest } from './corrections';
@@ -36,11 +37,14 @@ export type Punch = z.infer<typeof punch>;
 
 export const dayStory = attendanceDay.extend({
   person,
+  /** Why the person cannot be late or absent on this day. */
+  excused: z.enum(excuses).nullable(),
   punches: z.array(punch),
   requests: z.array(attendanceRequest),
   reviews: z.array(
     z.object({
-      recordId: id,
+      /** Null where it is about a blocked mock location. */
+      recordId: id.nullable(),
       flags: z.array(z.enum(exceptionFlags)),
       by: person,
       at: instant,

@@ -1,4 +1,8 @@
-import { MAX_CLEARED_AT_ONCE, type AttendanceException } from '@allone/domain/attendance';
+import {
+  MAX_CLEARED_AT_ONCE,
+  MOCK_BLOCKED,
+  type AttendanceException,
+} from '@allone/domain/attendance';
 import { xor } from 'es-toolkit';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -108,10 +112,9 @@ interface ExceptionRowProps {
 function ExceptionRow({ item, checked, onToggle }: ExceptionRowProps) {
   const { time } = useCompanyTime();
   const { person, date, checkInAt, checkOutAt, flags } = item;
-  const span = t('attendance.span', {
-    from: time(checkInAt),
-    to: checkOutAt ? time(checkOutAt) : '?',
-  });
+  const span = flags.includes(MOCK_BLOCKED)
+    ? t('attendance.exceptions.firstAttempt', { time: time(checkInAt) })
+    : t('attendance.span', { from: time(checkInAt), to: checkOutAt ? time(checkOutAt) : '?' });
   const open = () => openDay(person.id, date);
   const label = t('attendance.exceptions.openDay', { name: person.fullName });
   const selectable = onToggle && {

@@ -1,4 +1,9 @@
-import { exceptionFlags, type AttendanceDay, type RecordFlag } from '@allone/domain/attendance';
+import {
+  exceptionFlags,
+  MOCK_BLOCKED,
+  type AttendanceDay,
+  type RecordFlag,
+} from '@allone/domain/attendance';
 import { compact, uniq } from 'es-toolkit';
 
 import { formatDuration } from '@/platform/time';
@@ -12,9 +17,10 @@ export interface Mark {
   tone?: Tone;
 }
 
-export function flagMark(flag: RecordFlag): Mark {
+export function flagMark(flag: RecordFlag | typeof MOCK_BLOCKED): Mark {
   const isException = exceptionFlags.some((exception) => exception === flag);
-  const tone = flag === 'missing_check_out' ? 'danger' : isException ? 'warning' : 'neutral';
+  const isGrave = flag === 'missing_check_out' || flag === MOCK_BLOCKED;
+  const tone = isGrave ? 'danger' : isException ? 'warning' : 'neutral';
   return { label: t(`attendance.flags.${flag}`), tone };
 }
 

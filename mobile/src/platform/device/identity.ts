@@ -8,7 +8,7 @@ import { t } from '@/text';
 
 const KEY = 'device-id';
 
-export const isSimulator = !isDevice;
+export const isSimulator = () => !isDevice;
 
 export async function describeDevice(): Promise<Device> {
   const id = (await AsyncStorage.getItem(KEY)) ?? randomUUID();

@@ -18,9 +18,11 @@ export const attendanceTimesheet = {
   exceptions: {
     title: 'Exceptions',
     all: 'All',
+    firstAttempt: 'First attempt at {{time}}',
     openDay: 'Open the day of {{name}}',
     empty: 'Nothing to look at',
-    emptyHelp: 'Missing check-outs, very long days and doubtful check-ins appear here.',
+    emptyHelp:
+      'Missing check-outs, very long days, doubtful check-ins and mock locations appear here.',
     as_is: {
       action_one: 'Clear as it is',
       action_other: 'Clear {{count}} as they are',

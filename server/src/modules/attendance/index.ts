@@ -1,14 +1,17 @@
 import { requestKinds } from '#modules/approvals/index';
 import { notificationSubjects } from '#modules/notifications/index';
 import { scheduleChanges } from '#modules/shifts/index';
+import { staffChanges } from '#modules/staff/index';
 import { write, type Feature } from '#platform/features/index';
 import { closeLapsedRecords } from './days/close-lapsed-records';
 import { followSchedule } from './days/follow-schedule';
+import { followStaff } from './days/follow-staff';
 import { getDayStory } from './history/day-story';
 import { getMonth, listRecords, listTeam } from './history/months';
 import { punchRoute } from './punches/punch';
 import { attendanceStatusOf } from './punches/status';
-import { clearExceptions, listExceptions } from './requests/exceptions';
+import { clearExceptions } from './requests/clear-exceptions';
+import { listExceptions } from './requests/exceptions';
 import { decisionSubjects, inboxKinds } from './requests/inbox';
 import { requestCorrection, withdrawCorrection } from './requests/request-correction';
 import { exportTimesheet } from './timesheet/export-timesheet';
@@ -25,7 +28,7 @@ export { attendanceStatusOf };
 // For the sample company.
 export { checkIn, checkOut, keepRefused } from './punches/punch';
 export { PunchRefused } from './punches/verify-punch';
-export { clearException } from './requests/exceptions';
+export { clearException } from './requests/clear-exceptions';
 export { requestCorrection };
 
 export const attendanceFeature: Feature = {
@@ -52,6 +55,7 @@ export const attendanceFeature: Feature = {
   sweeps: [closeLapsedRecords, finishLocks],
   provides: [
     scheduleChanges.provide(followSchedule),
+    staffChanges.provide(followStaff),
     notificationSubjects.provide(decisionSubjects),
     ...inboxKinds.map(requestKinds.provide),
   ],

@@ -11,6 +11,7 @@ import { conflict } from '#platform/errors';
 import type { Change } from '#platform/features/index';
 import { activeAdminIds } from './authority';
 import { staffChanges, type StaffChange } from './extension-points';
+import { keepEarlierEmployments, keepEarlierTerms } from './keep-history';
 import { indexPeople, searchTextOf } from './people-search';
 import { staffFields } from './staff-record';
 
@@ -55,6 +56,9 @@ export async function saveStaff(
   if (wasAdmin && (await activeAdminIds(change.db)).length === 0) {
     throw conflict('last_admin', 'Make somebody else an HR admin first');
   }
+
+  await keepEarlierTerms(change, edits);
+  await keepEarlierEmployments(change, edits);
 
   const leavers = edits.filter(
     ({ before, after }) => before.status === 'active' && after.status === 'disabled',

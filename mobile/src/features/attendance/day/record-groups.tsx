@@ -17,6 +17,7 @@ import { PunchRow } from './punch-row';
 /** Each record with the punches behind it, and then the attempts that were refused. */
 export function RecordGroups({ story }: { story: DayStory }) {
   const refused = story.punches.filter(({ refusal }) => refusal);
+  const reviews = story.reviews.filter(({ recordId }) => recordId === null);
   return (
     <>
       {story.records.map((record, index) => (
@@ -31,6 +32,9 @@ export function RecordGroups({ story }: { story: DayStory }) {
         <Group title={t('attendance.day.refused')} inset={68}>
           {refused.map((punch, index) => (
             <PunchRow key={index} punch={punch} date={story.date} />
+          ))}
+          {reviews.map((review) => (
+            <ReviewRow key={review.at} review={review} />
           ))}
         </Group>
       )}
@@ -47,7 +51,6 @@ function RecordGroup({
   record: RecordSummary;
   story: DayStory;
 }) {
-  const { dateTime } = useCompanyTime();
   const { recordSpan } = useSpan();
   const { clear, busy } = useClearExceptions();
   const { id, minutesWorked, flags } = record;
@@ -88,14 +91,19 @@ function RecordGroup({
       {punches.map((punch) => (
         <PunchRow key={punch.direction} punch={punch} date={story.date} />
       ))}
-      {review && (
-        <Row
-          icon={ShieldCheck}
-          tone="info"
-          title={t('attendance.day.clearedBy', { name: nameOf(review.by) })}
-          subtitle={compact([dateTime(review.at), review.note]).join(' · ')}
-        />
-      )}
+      {review && <ReviewRow review={review} />}
     </Group>
+  );
+}
+
+function ReviewRow({ review }: { review: DayStory['reviews'][number] }) {
+  const { dateTime } = useCompanyTime();
+  return (
+    <Row
+      icon={ShieldCheck}
+      tone="info"
+      title={t('attendance.day.clearedBy', { name: nameOf(review.by) })}
+      subtitle={compact([dateTime(review.at), review.note]).join(' · ')}
+    />
   );
 }

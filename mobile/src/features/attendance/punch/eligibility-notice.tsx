@@ -1,4 +1,5 @@
 import { PositionNotice } from '@/features/sites';
+import { isSimulator } from '@/platform/device/identity';
 import { formatDistance } from '@/platform/format-distance';
 import { t } from '@/text';
 import { NoticeBar } from '@/ui/notice-bar';
@@ -18,6 +19,7 @@ export function EligibilityNotice({ eligibility, position }: Whereabouts) {
 
   const { reason, site, distanceM } = eligibility;
   if (reason !== 'no_position') {
+    const obstacle = reason === 'mock' && isSimulator() ? 'simulator' : reason;
     const facts = {
       site: site?.name ?? '',
       distance: formatDistance(distanceM ?? 0),
@@ -26,8 +28,8 @@ export function EligibilityNotice({ eligibility, position }: Whereabouts) {
     return (
       <NoticeBar
         tone={reason === 'mock' ? 'danger' : 'warning'}
-        title={t(`attendance.obstacles.${reason}`, facts)}
-        message={t(`attendance.obstacles.${reason}_help`, facts)}
+        title={t(`attendance.obstacles.${obstacle}`, facts)}
+        message={t(`attendance.obstacles.${obstacle}_help`, facts)}
       />
     );
   }

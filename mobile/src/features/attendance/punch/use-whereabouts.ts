@@ -10,7 +10,7 @@ export function useWhereabouts(sites: Site[], rosteredSiteId: string | null) {
   const position = usePosition();
   // Phones give the Wi-Fi name only once Location is allowed.
   const wifi = useWifi(position.status);
-  const mock = isSimulator || (position.fix?.mocked ?? null);
+  const mock = isSimulator() || (position.fix?.mocked ?? null);
   const evidence = { position: position.fix, wifiName: wifi?.name ?? null, mock: mock === true };
 
   // The map can show this one before there is a position.

@@ -139,7 +139,7 @@ export function DepartmentsTable({
   onOpen,
   ...query
 }: DateRange & { onOpen: (id: string) => void }) {
-  const totals = useApiQuery('GET /attendance/timesheet/departments', { query });
+  const totals = useApiQuery('GET /attendance/timesheet/departments', { query }, { staleTime: 0 });
   return (
     <Loaded query={totals}>
       {({ items }) => (

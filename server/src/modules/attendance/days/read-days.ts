@@ -12,6 +12,7 @@ import { schedulesOf } from '#modules/shifts/index';
 import { prepare } from '#platform/database/index';
 import { notFound } from '#platform/errors';
 import type { Scope } from '#platform/features/index';
+import { employmentsOf } from './employments';
 import { fullRecordsOf, recordsOfPeople, type FullRecord, type StoredRecord } from './records';
 
 /** What is stored about one person around a range of dates. */
@@ -21,13 +22,6 @@ export interface Timeline<Record extends WorkRecord = StoredRecord> extends DayF
   /** Brings it up to date with a record that was just saved. */
   put(record: Record): void;
 }
-
-const employmentOf = prepare((db, { userIds }: { userIds: string[] }) =>
-  db
-    .selectFrom('users')
-    .select(['id', 'startDate', 'lastDay', 'attendanceExempt'])
-    .where('id', 'in', userIds),
-);
 
 const requestsOf = prepare((db, asked: DateRange & { userIds: string[] }) =>
   db
@@ -49,20 +43,20 @@ async function assemble<Record extends StoredRecord>(
   records: Record[],
 ): Promise<Timeline<Record>[]> {
   const { db, company, now } = scope;
-  const people = await employmentOf(db, { userIds });
+  const people = await employmentsOf(db, userIds);
   const schedules = await schedulesOf(scope, userIds, around);
   const requests = groupBy(await requestsOf(db, { ...around, userIds }), ({ userId }) => userId);
   const recordsByPerson = groupBy(records, ({ userId }) => userId);
   const holidays = [...schedules.holidays.keys()];
   const on = memoize((date: CalendarDate) => companyDate(company.zone, date, holidays));
 
-  return people.map((person) => {
+  return [...people].map(([userId, person]) => {
     const timeline: Timeline<Record> = {
-      userId: person.id,
+      userId,
       person,
-      schedule: schedules.daysOf(person.id),
-      records: inOrder(recordsByPerson[person.id] ?? []),
-      requests: requests[person.id] ?? [],
+      schedule: schedules.daysOf(userId),
+      records: inOrder(recordsByPerson[userId] ?? []),
+      requests: requests[userId] ?? [],
       dayOn: (date) => personDay(timeline, on(date), now),
       put(record) {
         const others = timeline.records.filter(({ id }) => id !== record.id);

@@ -14,6 +14,7 @@ import type { Input, Reading } from '#platform/features/index';
 import { presentDay } from '../days/present';
 import { timelineOf } from '../days/read-days';
 import type { FullRecord } from '../days/records';
+import { mockReviewsOn } from '../requests/mock-alerts';
 import { presentRequests, selectRequests } from '../requests/request-queries';
 import { locksIn } from '../timesheet/locks';
 import { requireVisible } from './visible-people';
@@ -40,22 +41,16 @@ export async function getDayStory(
     .orderBy('createdAt')
     .orderBy('id')
     .execute();
-  const reviewers = await peopleByIds(
-    db,
-    records.map(({ review }) => review?.by),
-  );
   const decides = await mayDecideFor(db, actor, person.id);
   const isOwn = actor.id === person.id;
 
   return {
     ...presentDay(day, now, seesLeaveType),
     person,
+    excused: day.excused,
     punches: await presentPunches(context, await punchesOf(context, person.id, day), seesDetails),
     requests: await presentRequests(context, requests),
-    reviews: records.flatMap(({ id, review }) => {
-      const by = review && reviewers.get(review.by);
-      return by ? { ...review, recordId: id, by, at: toIso(review.at) } : [];
-    }),
+    reviews: await reviewsOf(context, person.id, day),
     exceptionIds: records
       .filter((record) => exceptionsOf(record, now).length > 0)
       .map(({ id }) => id),
@@ -65,6 +60,21 @@ export async function getDayStory(
       decides && can(actor, 'administer') && 'clear',
     ]),
   };
+}
+
+async function reviewsOf({ db }: Reading, userId: string, day: PersonDay<FullRecord>) {
+  const ofMocks = await mockReviewsOn(db, userId, day.date);
+  const reviews = [
+    ...day.records.flatMap(({ record: { id, review } }) =>
+      review ? { ...review, recordId: id } : [],
+    ),
+    ...ofMocks.map((review) => ({ ...review, recordId: null, flags: [] })),
+  ];
+  const people = await peopleByIds(
+    db,
+    reviews.map(({ by }) => by),
+  );
+  return reviews.map((review) => ({ ...review, by: people.get(review.by)!, at: toIso(review.at) }));
 }
 
 async function punchesOf({ db, company }: Reading, userId: string, day: PersonDay<FullRecord>) {

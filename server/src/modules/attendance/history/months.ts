@@ -5,13 +5,7 @@ import { wholeList } from '#platform/database/index';
 import type { Input, Reading } from '#platform/features/index';
 import { presentDay, presentRecord } from '../days/present';
 import { daysOf, timelineOf } from '../days/read-days';
-import {
-  employedIn,
-  pageByName,
-  requireVisible,
-  seesAllLeaveTypes,
-  visiblePeople,
-} from './visible-people';
+import { pageByName, requireVisible, seesAllLeaveTypes, visiblePeople } from './visible-people';
 
 export async function listRecords(context: Reading, { query }: Input<'GET /attendance/records'>) {
   const { actor, company, now } = context;
@@ -33,8 +27,8 @@ export async function getMonth(context: Reading, { query }: Input<'GET /attendan
 
 export async function listTeam(context: Reading, { query }: Input<'GET /attendance/team'>) {
   const range = { from: query.date, to: query.date };
-  const others = visiblePeople(context).where('users.id', '!=', context.actor.id);
-  const { rows, nextCursor } = await pageByName(employedIn(others, range), query);
+  const others = visiblePeople(context, range).where('users.id', '!=', context.actor.id);
+  const { rows, nextCursor } = await pageByName(others, query);
   const days = await daysOf(
     context,
     rows.map(({ id }) => id),

@@ -2,9 +2,10 @@ import { can } from '@allone/domain/permissions';
 import type { DateRange } from '@allone/domain/calendar';
 import type { InferResult } from 'kysely';
 import { leads, maySee, peopleByIds, teamOf } from '#modules/staff/index';
-import { fetchPage, type Db, type PageRequest } from '#platform/database/index';
+import { fetchPage, type PageRequest } from '#platform/database/index';
 import { forbidden, notFound } from '#platform/errors';
 import type { Reading } from '#platform/features/index';
+import { peopleOf } from './people-of';
 
 /** Somebody whose attendance the caller may see, and how much of it. */
 export async function requireVisible({ db, actor }: Reading, userId = actor.id) {
@@ -20,49 +21,20 @@ export async function requireVisible({ db, actor }: Reading, userId = actor.id) 
 export const seesAllLeaveTypes = ({ actor }: Reading) =>
   can(actor, 'administer') || !can(actor, 'overseeCompany');
 
-export const selectPeople = (db: Db) =>
-  db
-    .selectFrom('users')
-    .innerJoin('departments', 'departments.id', 'users.departmentId')
-    .select(['users.id', 'fullName', 'avatarKey', 'status', 'sortName', 'employeeCode'])
-    .select(['departmentId', 'departments.name as department']);
-
-export type PeopleQuery = ReturnType<typeof selectPeople>;
+export type PeopleQuery = ReturnType<typeof peopleOf>;
 export type PersonRow = InferResult<PeopleQuery>[number];
 
 /** The caller, their team or everyone. */
-export function visiblePeople({ db, actor }: Reading): PeopleQuery {
-  const everyone = selectPeople(db);
+export function visiblePeople(
+  { db, actor }: Reading,
+  range: DateRange,
+  periodIds?: string[],
+): PeopleQuery {
+  const everyone = peopleOf(db, range, periodIds);
   if (can(actor, 'overseeCompany')) return everyone;
   if (!can(actor, 'leadTeam')) return everyone.where('users.id', '=', actor.id);
   return everyone.where((row) =>
     row('users.id', '=', actor.id).or('users.id', 'in', teamOf(db, actor.id)),
-  );
-}
-
-/** Leavers are included, and so is anybody who worked or is owed something in the range. */
-export function employedIn(people: PeopleQuery, { from, to }: DateRange): PeopleQuery {
-  return people.where((row) =>
-    row.or([
-      row.and([
-        row('startDate', 'is', null).or('startDate', '<=', to),
-        row('lastDay', 'is', null).or('lastDay', '>=', from),
-      ]),
-      row.exists(
-        row
-          .selectFrom('attendanceRecords as records')
-          .select('records.id')
-          .whereRef('records.userId', '=', 'users.id')
-          .where((record) => record.between('records.date', from, to)),
-      ),
-      row.exists(
-        row
-          .selectFrom('timesheetAdjustments as adjustments')
-          .select('adjustments.date')
-          .whereRef('adjustments.userId', '=', 'users.id')
-          .where((adjustment) => adjustment.between('bookedOn', from, to)),
-      ),
-    ]),
   );
 }
 

@@ -53,6 +53,35 @@ test('a site that requires its network refuses all else, and each refusal is kep
   ]);
 });
 
+test("a blocked mock location is on HR's list once a day, until HR clears it", async () => {
+  const { hr, worker, clock } = await siteWith();
+  const fake = () => worker.refusal(IN, { body: { ...fixAt(20), mock: true } });
+  const listed = async () => (await hr.call('GET /attendance/exceptions')).items;
+  const clear = (id, how) =>
+    hr.call('POST /attendance/exceptions/clear', {
+      body: { recordIds: [id], how, note: 'Warned' },
+    });
+  await worker.refusal(IN, { body: fixAt(300) });
+  expect(await listed()).toEqual([]);
+
+  await Promise.all([fake(), fake()]);
+  clock.advance(DAY);
+  await fake();
+  const alert = { person: { id: worker.id }, flags: ['mock_blocked'], shiftEndsAt: null };
+  const alerts = await listed();
+  expect(alerts).toMatchObject([
+    { ...alert, date: '2027-01-13' },
+    { ...alert, date: '2027-01-12' },
+  ]);
+
+  expect((await clear(alerts[0].id, 'shift_end')).failed).toMatchObject([{ code: 'no_shift_end' }]);
+  await clear(alerts[0].id, 'as_is');
+  expect(await listed()).toEqual([alerts[1]]);
+  expect((await dayOf(worker, 13)).reviews).toMatchObject([{ recordId: null, note: 'Warned' }]);
+  await fake();
+  expect(await listed()).toHaveLength(2);
+});
+
 test('the rostered site wins where two overlap', async () => {
   const { company, worker } = await siteWith();
   const annex = await addOffice(company, { name: 'Annex', lat: fixAt(110).lat, wifiNames: [] });

@@ -21,6 +21,7 @@ import {
   type FullRecord,
 } from '../days/records';
 import { announceDays, settle } from '../days/settle';
+import { raiseMockAlert } from '../requests/mock-alerts';
 import { PunchRefused, verifyPunch, type PunchInput } from './verify-punch';
 
 /** Covers every shift that a check-in can be for, and every record that can still be open. */
@@ -119,5 +120,6 @@ export async function keepRefused(change: Writing, direction: 'in' | 'out', refu
       evidence: JSON.stringify(evidence),
     })
     .execute();
+  if (reason === 'mock') await raiseMockAlert(change, evidence.at);
   change.markStale([userId], '/attendance/day');
 }

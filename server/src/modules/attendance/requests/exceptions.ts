@@ -1,44 +1,54 @@
 import {
   exceptionsOf,
+  MOCK_BLOCKED,
   shiftsAttendedBy,
   type AttendanceException,
 } from '@allone/domain/attendance';
 import { toIso, type Instant } from '@allone/domain/calendar';
-import { uniq } from 'es-toolkit';
+import { keyBy } from 'es-toolkit';
 import { schedulesOf } from '#modules/shifts/index';
-import { mayDecideFor, peopleByIds, requireUser } from '#modules/staff/index';
-import { audit } from '#platform/audit';
-import { fetchPage, lockRows, type Db } from '#platform/database/index';
-import { conflict, forbidden, notFound, Refusal } from '#platform/errors';
-import type { Input, Reading, Scope, Staging, Writing } from '#platform/features/index';
-import { datesOf, selectFullRecords, updateRecord, type FullRecord } from '../days/records';
-import { announceDays } from '../days/settle';
-import { applyDecision, reasonOf } from './decide-request';
-import { fileCorrection } from './request-correction';
+import { peopleByIds } from '#modules/staff/index';
+import { fetchPage, type Db } from '#platform/database/index';
+import type { Input, Reading, Scope } from '#platform/features/index';
+import { datesOf, selectFullRecords, type FullRecord } from '../days/records';
+import { waitingAlerts } from './mock-alerts';
 
-/** Each half has an index. A record that has lapsed is listed before any sweep has marked it. */
-function exceptionIds(db: Db, now: Instant) {
-  const ids = db.selectFrom('attendanceRecords').select('id');
-  return ids
+/** Each part has an index. A record that has lapsed is listed before any sweep has marked it. */
+function selectExceptions(db: Db, now: Instant) {
+  const records = db
+    .selectFrom('attendanceRecords')
+    .select(['id', 'date', 'userId', 'checkInAt as at']);
+  const all = records
     .where((row) => row.ref('needsReview'))
-    .union(ids.where((row) => row.ref('isOpen')).where('closesAt', '<=', now));
+    .union(records.where((row) => row.ref('isOpen')).where('closesAt', '<=', now))
+    .union(waitingAlerts(db).select(['id', 'date', 'userId', 'at']));
+  return db.selectFrom(all.as('exceptions'));
 }
 
 export async function countExceptions({ db, now }: Scope) {
-  const { count } = await db
-    .selectFrom(exceptionIds(db, now).as('exceptions'))
+  const { count } = await selectExceptions(db, now)
     .select(({ fn }) => fn.countAll<number>().as('count'))
     .executeTakeFirstOrThrow();
   return count;
 }
 
-/** What a missing check-out can be set to. Leave that was approved since may have moved it. */
-async function shiftEndOf(scope: Scope, record: FullRecord): Promise<Instant | null> {
-  const { userId, checkInAt, checkOutAt, shifts } = record;
-  if (checkOutAt !== null || shifts.length === 0) return null;
-  const schedule = (await schedulesOf(scope, [userId], datesOf(record))).daysOf(userId);
-  const end = shiftsAttendedBy(record, schedule, scope.now).at(-1)?.endsAt ?? 0;
-  return end > checkInAt ? end : null;
+/**
+ * Returns what each missing check-out can be set to, by the record's id. Leave that was approved
+ * since may have moved it.
+ */
+export async function shiftEndsOf(scope: Scope, records: FullRecord[]) {
+  const ends = new Map<string, Instant>();
+  const missing = records.filter(({ checkOutAt, shifts }) => !checkOutAt && shifts.length > 0);
+  if (missing.length === 0) return ends;
+
+  const userIds = missing.map(({ userId }) => userId);
+  const schedules = await schedulesOf(scope, userIds, datesOf(...missing));
+  for (const record of missing) {
+    const attended = shiftsAttendedBy(record, schedules.daysOf(record.userId), scope.now);
+    const end = attended.at(-1)?.endsAt ?? 0;
+    if (end > record.checkInAt) ends.set(record.id, end);
+  }
+  return ends;
 }
 
 export async function listExceptions(
@@ -46,98 +56,34 @@ export async function listExceptions(
   { query }: Input<'GET /attendance/exceptions'>,
 ) {
   const { db, now } = context;
-  const records = selectFullRecords(db).where('records.id', 'in', exceptionIds(db, now));
-  const { rows, nextCursor } = await fetchPage(records, query, {
+  const { rows, nextCursor } = await fetchPage(selectExceptions(db, now).selectAll(), query, {
     by: [
-      ['records.date', 'string'],
-      ['records.id', 'string'],
+      ['exceptions.date', 'string'],
+      ['exceptions.id', 'string'],
     ],
     direction: 'desc',
     keyOf: (row) => [row.date, row.id],
   });
+  const ids = rows.map(({ id }) => id);
+  const found = await selectFullRecords(db).where('records.id', 'in', ids).execute();
+  const records = keyBy(found, ({ id }) => id);
+  const shiftEnds = await shiftEndsOf(context, found);
   const people = await peopleByIds(
     db,
     rows.map(({ userId }) => userId),
   );
-  const items: AttendanceException[] = [];
-  for (const record of rows) {
-    const person = people.get(record.userId);
-    if (!person) continue;
-    items.push({
-      id: record.id,
-      person,
-      date: record.date,
-      checkInAt: toIso(record.checkInAt),
-      checkOutAt: toIso(record.checkOutAt),
-      flags: exceptionsOf(record, now),
-      shiftEndsAt: toIso(await shiftEndOf(context, record)),
-    });
-  }
+
+  const items = rows.map(({ id, date, userId, at }): AttendanceException => {
+    const record = records[id];
+    return {
+      id,
+      person: people.get(userId)!,
+      date,
+      checkInAt: toIso(at),
+      checkOutAt: toIso(record?.checkOutAt ?? null),
+      flags: record ? exceptionsOf(record, now) : [MOCK_BLOCKED],
+      shiftEndsAt: toIso(shiftEnds.get(id) ?? null),
+    };
+  });
   return { items, nextCursor };
-}
-
-type Clearing = Input<'POST /attendance/exceptions/clear'>['body'];
-
-export async function clearExceptions(context: Staging, { body }: { body: Clearing }) {
-  const failed = [];
-  const ids = uniq(body.recordIds);
-  for (const id of ids) {
-    try {
-      await context.write((change) => clearException(change, id, body));
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      failed.push({ id, code: error.code, message: reasonOf(error) });
-    }
-  }
-  return { done: ids.length - failed.length, failed };
-}
-
-export async function clearException(
-  change: Writing,
-  id: string,
-  { how, note }: Omit<Clearing, 'recordIds'>,
-) {
-  const { db, actor } = change;
-  const read = () => selectFullRecords(db).where('records.id', '=', id).executeTakeFirst();
-  const userId = (await read())?.userId;
-  if (userId) await lockRows(db, 'users', [userId]);
-  const record = await read();
-  if (!record) throw notFound('Record');
-  if (!(await mayDecideFor(db, actor, record.userId))) {
-    throw forbidden('Another HR admin must clear your own record');
-  }
-
-  // Clearing twice, as after a lost reply, is no fault.
-  if (exceptionsOf(record, change.now).length === 0) return;
-  await (how === 'shift_end' ? checkOutAtShiftEnd : letStand)(change, record, note || null);
-  change.markStale('overseeCompany', '/attendance/exceptions');
-}
-
-async function checkOutAtShiftEnd(change: Writing, record: FullRecord, note: string | null) {
-  const checkOutAt = await shiftEndOf(change, record);
-  if (checkOutAt === null) {
-    throw conflict('no_shift_end', 'Only a missing check-out from a shift can be set to its end');
-  }
-  const reason = note ?? 'Missing check-out, set to the end of the shift';
-  const request = await fileCorrection(change, record.userId, {
-    recordId: record.id,
-    checkOutAt,
-    reason,
-  });
-  await applyDecision(change, request, { approved: true });
-}
-
-async function letStand(change: Writing, record: FullRecord, note: string | null) {
-  const { db, actor, now } = change;
-  const cleared = exceptionsOf(record, now);
-  const flags = [...(record.review?.flags ?? []), ...cleared];
-  const isOpen = record.isOpen && !cleared.includes('missing_check_out');
-  await updateRecord(change, { ...record, isOpen, review: { flags, by: actor.id, at: now, note } });
-
-  await audit(change, {
-    action: 'attendance_exception.cleared',
-    subject: { id: record.id, name: (await requireUser(db, record.userId)).fullName },
-    after: { date: record.date, flags: cleared },
-  });
-  announceDays(change, { userIds: [record.userId], range: datesOf(record) });
 }

@@ -11,8 +11,8 @@ import { chunk, sortBy } from 'es-toolkit';
 import { presentPerson, requireDepartment } from '#modules/staff/index';
 import { wholeList } from '#platform/database/index';
 import type { Input, Reading } from '#platform/features/index';
+import { departmentThen } from '../history/people-of';
 import {
-  employedIn,
   pageByName,
   seesAllLeaveTypes,
   visiblePeople,
@@ -44,11 +44,15 @@ export interface Selection extends DateRange {
 }
 
 async function peopleIn(context: Reading, { departmentId, ...range }: Selection, locks: Lock[]) {
-  const people = employedIn(visiblePeople(context), range);
+  const people = visiblePeople(
+    context,
+    range,
+    locks.map(({ id }) => id),
+  );
   if (!departmentId) return people;
   await requireDepartment(context.db, departmentId);
   const lock = lockOn(locks, range.from);
-  if (!lock?.isStored || lock.to < range.to) return people.where('departmentId', '=', departmentId);
+  if (!lock?.isStored || lock.to < range.to) return people.where(departmentThen, '=', departmentId);
   const thenInIt = context.db
     .selectFrom('timesheetLines')
     .select('userId')

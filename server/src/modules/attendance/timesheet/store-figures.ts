@@ -1,7 +1,7 @@
 import { MINUTE } from '@allone/domain/calendar';
 import { lockRows } from '#platform/database/index';
 import type { Unattended } from '#platform/features/index';
-import { employedIn, selectPeople } from '../history/visible-people';
+import { peopleOf } from '../history/people-of';
 import { liveLines, toStored } from './lines';
 import type { Lock } from './locks';
 import { inShortSteps } from './read-timesheet';
@@ -9,7 +9,7 @@ import { inShortSteps } from './read-timesheet';
 /** Stores a locked period's figures, a few people to a transaction. A repeat changes nothing. */
 export async function storeFigures({ db, write }: Unattended, { id: periodId, from, to }: Lock) {
   const range = { from, to };
-  for await (const people of inShortSteps(employedIn(selectPeople(db), range), range)) {
+  for await (const people of inShortSteps(peopleOf(db, range), range)) {
     const userIds = people.map(({ id }) => id);
     await write(async (change) => {
       await lockRows(change.db, 'users', userIds);

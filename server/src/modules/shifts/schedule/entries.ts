@@ -10,10 +10,25 @@ const noCrew = sql.lit<number>(0).as('crew');
 
 type Assignments = ExpressionBuilder<CompanyTables, 'patternAssignments' | 'users'>;
 
+/** Somebody who came back with a new start date keeps the patterns that had ended before it. */
+const isOfEarlierEmployment = (eb: Assignments) =>
+  eb.and([
+    eb('toDate', '<', eb.ref('startDate').$notNull()),
+    eb.exists(
+      eb
+        .selectFrom('earlierEmployments as earlier')
+        .select('earlier.lastDay')
+        .whereRef('earlier.userId', '=', 'users.id')
+        .whereRef('earlier.lastDay', '>=', 'patternAssignments.fromDate'),
+    ),
+  ]);
+
 /** A pattern applies only while the person is employed. */
 const whileEmployed = (eb: Assignments) => [
   eb
     .case()
+    .when(isOfEarlierEmployment(eb))
+    .then(eb.ref('fromDate'))
     .when('startDate', '>', eb.ref('fromDate'))
     .then(eb.ref('startDate').$notNull())
     .else(eb.ref('fromDate'))
