@@ -32,11 +32,20 @@ function sendEndlessly(url, headers, opening) {
   });
 }
 
-test('input past each limit is refused without being taken in, under a memory cap', async () => {
+async function cappedServer() {
   const { env, remove } = await createTestStore('');
   onTestFinished(remove);
   const server = await startServerProcess({ ...env, NODE_OPTIONS: '--max-old-space-size=128' });
-  const { hr } = await createCompanyIn(env, server, 0);
+  return { server, ...(await createCompanyIn(env, server, 0)) };
+}
+
+async function peakMemoryOf({ pid }) {
+  const status = await readFile(`/proc/${pid}/status`, 'utf8');
+  return status.match(/VmHWM:\s+(\d+) kB/)[1] * 1024;
+}
+
+test('input past each limit is refused without being taken in, under a memory cap', async () => {
+  const { server, hr } = await cappedServer();
   const authorization = `Bearer ${hr.token()}`;
   const params = new Proxy({}, { get: () => hr.id });
 
@@ -84,6 +93,21 @@ test('input past each limit is refused without being taken in, under a memory ca
   await expect(socket.send('message:send', { text: 'a'.repeat(MEGABYTE) })).rejects.toThrow();
 
   await hr.call('GET /me');
-  const status = await readFile(`/proc/${server.pid}/status`, 'utf8');
-  expect(status.match(/VmHWM:\s+(\d+) kB/)[1] * 1024).toBeLessThan(MEMORY_CAP);
+  expect(await peakMemoryOf(server)).toBeLessThan(MEMORY_CAP);
+});
+
+test('many slow downloads of a large file stay under the memory cap', async () => {
+  const { server, hr } = await cappedServer();
+  const file = { name: 'video.bin', bytes: Buffer.alloc(24 * MEGABYTE, 'a') };
+  const { key } = await hr.call('POST /media', { query: { kind: 'file' }, file });
+  const { url } = await hr.call('GET /media/:key/url', { params: { key } });
+
+  const unread = [];
+  while (unread.length < 40) unread.push(await fetch(new URL(url, server.url)));
+  expect(await peakMemoryOf(server)).toBeLessThan(MEMORY_CAP);
+  expect(file.bytes.equals(Buffer.from(await unread.pop().arrayBuffer()))).toBe(true);
+
+  await Promise.all(unread.map(({ body }) => body.cancel()));
+  await hr.call('GET /me');
+  expect(server.output()).not.toContain('"level":50');
 });

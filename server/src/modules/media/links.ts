@@ -66,7 +66,8 @@ export async function followLink(
   }
 
   const [row] = await mediaByKey(services.readerOf(companyId), { key });
-  const bytes = row && (await services.media.get(companyId, thumbnail ? thumbnailName(key) : key));
+  const name = thumbnail ? thumbnailName(key) : key;
+  const bytes = row && (await services.media.stream(companyId, name));
   if (!row || !bytes) throw notFound('File');
   const facts = thumbnail ? { name: 'thumbnail.webp', contentType: 'image/webp' } : row;
   return { ...facts, bytes, crossOrigin: true };

@@ -2,6 +2,7 @@ import type { Media, MediaKind } from '@allone/domain/media';
 import type { Scope, Unattended } from '#platform/features/index';
 import { newId } from '#platform/ids';
 import { thumbnailName } from '#platform/media/index';
+import { outageOf } from '#platform/outages';
 import { uploadGuards } from './extension-points';
 import { presentMedia } from './media-queries';
 
@@ -17,31 +18,46 @@ export interface PreparedMedia {
 }
 
 /**
- * Stores a file as that person's upload, outside any transaction. The row comes first, so a failure
- * leaves no bytes that nothing knows of, and nobody learns the key before the bytes are durable.
+ * Stores a file as that person's upload, outside any transaction. The bytes come first, so that no
+ * row ever lacks its file. What a crash leaves in between is swept away later.
  */
 export async function storeMedia(
   context: Unattended,
   uploaderId: string,
   { bytes, thumbnail, ...facts }: PreparedMedia,
 ): Promise<Media> {
+  const { media } = context.services;
+  const companyId = context.company.id;
   const key = newId();
-  const storedBytes = bytes.length + (thumbnail?.length ?? 0);
-  const row = await context.write(async (change) => {
-    for (const guard of uploadGuards.providers(change)) await guard(change, storedBytes);
-    return change.db
-      .insertInto('media')
-      .values({ ...facts, key, uploaderId, size: bytes.length, storedBytes, usedAt: change.now })
-      .returningAll()
-      .executeTakeFirstOrThrow();
+  const files = new Map([[key, bytes]]);
+  if (thumbnail) files.set(thumbnailName(key), thumbnail);
+
+  async function takeBack() {
+    await Promise.allSettled([...files.keys()].map((name) => media.remove(companyId, name)));
+  }
+
+  const puts = [...files].map(([name, content]) => media.put(companyId, name, content));
+  await Promise.all(puts).catch(async (error: unknown) => {
+    await Promise.allSettled(puts).then(takeBack);
+    throw error;
   });
 
-  const { media } = context.services;
-  await Promise.all([
-    media.put(context.company.id, key, bytes),
-    thumbnail && media.put(context.company.id, thumbnailName(key), thumbnail),
-  ]);
-  return presentMedia(row);
+  const storedBytes = bytes.length + (thumbnail?.length ?? 0);
+  try {
+    const row = await context.write(async (change) => {
+      for (const guard of uploadGuards.providers(change)) await guard(change, storedBytes);
+      return change.db
+        .insertInto('media')
+        .values({ ...facts, key, uploaderId, size: bytes.length, storedBytes, usedAt: change.now })
+        .returningAll()
+        .executeTakeFirstOrThrow();
+    });
+    return presentMedia(row);
+  } catch (error) {
+    // A database that gave no answer may still have stored the row.
+    if (outageOf(error) !== 'unreachable') await takeBack();
+    throw error;
+  }
 }
 
 /** The stored bytes, or null if they are gone. Call it outside any transaction. */

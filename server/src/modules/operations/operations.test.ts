@@ -1,6 +1,7 @@
 import { DAY } from '@allone/domain/calendar';
 import { expect, test } from 'vitest';
 import { mediaHolders } from '#modules/media/index';
+import { Unreachable } from '#platform/outages';
 import { storedFiles } from '#testing/every-route';
 import { imageFile, upload } from '#testing/files';
 import { setUp } from '#testing/vitest';
@@ -26,6 +27,25 @@ test("a company's quota holds for uploads that arrive together, and frees as med
   await server.sweep();
   for (let count = 0; count < 3; count++) await upload(hr, file);
   expect((await hr.refusal('POST /media', { file })).status).toBe(413);
+});
+
+test('uploads that fail or are refused take up no quota and no space', async () => {
+  const { server, company, hr } = await setUp();
+  const { media, limits } = server.services;
+  const { put } = media;
+  const file = await imageFile();
+  limits.mediaQuotaBytes = 1;
+  expect(await hr.refusal('POST /media', { file })).toMatchObject({ code: 'quota_exceeded' });
+
+  limits.mediaQuotaBytes = 2 * file.bytes.length;
+  media.put = (companyId, name, bytes) =>
+    name.endsWith('.thumbnail') ? Promise.reject(new Unreachable()) : put(companyId, name, bytes);
+  for (let tries = 0; tries < 3; tries++) {
+    expect(await hr.refusal('POST /media', { file })).toMatchObject({ code: 'unavailable' });
+  }
+  expect(await namesIn(server, company)).toEqual([]);
+  media.put = put;
+  await upload(hr, file);
 });
 
 test('media goes once nothing has referred to it for 30 days, as do files with no row', async () => {

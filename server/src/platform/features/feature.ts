@@ -10,6 +10,7 @@ import type {
   ServerEventName,
 } from '@allone/domain/contract';
 import type { Refusal } from '../errors';
+import type { MediaStream } from '../media';
 import type { Services } from '../services';
 import type { Staging, Unattended, Writing } from './context';
 import type { Provision } from './extension-points';
@@ -22,7 +23,7 @@ export interface UploadedFile {
 export interface Download {
   name: string;
   contentType: string;
-  bytes: Uint8Array;
+  bytes: Uint8Array | MediaStream;
   /** Any origin may read it, because its address is the only credential. */
   crossOrigin?: true;
 }

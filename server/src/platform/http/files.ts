@@ -50,8 +50,7 @@ export function sendDownload(reply: FastifyReply, download: Download) {
     reply.header('access-control-allow-origin', '*');
     reply.header('cross-origin-resource-policy', 'cross-origin');
   }
-  return reply
-    .type(contentType)
-    .header('content-disposition', contentDisposition(name))
-    .send(bytes);
+  reply.type(contentType).header('content-disposition', contentDisposition(name));
+  if (bytes instanceof Uint8Array) return reply.send(bytes);
+  return reply.header('content-length', bytes.size).send(bytes.content);
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, open, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { syncFolder } from '../sync-folder';
 import type { MediaStore } from './media-store';
 
 /** Keeps media in `<dataDir>/media/<company>/`. */
@@ -28,6 +29,11 @@ export function createFolderStore(dataDir: string): MediaStore {
 
     get: (companyId, name) => readFile(pathOf(companyId, name)).catch(nullIfMissing),
 
+    async stream(companyId, name) {
+      const file = await open(pathOf(companyId, name)).catch(nullIfMissing);
+      return file && { size: (await file.stat()).size, content: file.createReadStream() };
+    },
+
     remove: (companyId, name) => rm(pathOf(companyId, name), { force: true }),
 
     async *list(companyId) {
@@ -42,11 +48,4 @@ export function createFolderStore(dataDir: string): MediaStore {
 function nullIfMissing(error: NodeJS.ErrnoException) {
   if (error.code === 'ENOENT') return null;
   throw error;
-}
-
-/** A new name is durable only once its folder is. Windows neither needs nor allows this. */
-async function syncFolder(path: string) {
-  if (process.platform === 'win32') return;
-  const folder = await open(path, 'r');
-  await folder.sync().finally(() => folder.close());
 }

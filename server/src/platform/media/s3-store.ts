@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+import type { ReadableStream } from 'node:stream/web';
 import { MINUTE } from '@allone/domain/calendar';
 import { AwsClient } from 'aws4fetch';
 import type { Bucket } from '../config';
@@ -11,32 +13,51 @@ function textsOf(xml: string, tag: string) {
   return [...xml.matchAll(new RegExp(`<${tag}>(.*?)</${tag}>`, 'gs'))].map(([, text = '']) => text);
 }
 
+function unanswered(error: Error): never {
+  throw new Unreachable(`The media store did not answer: ${error.cause ?? error.message}`);
+}
+
 /** Keeps media in an S3-compatible bucket, under `<company>/`. Only the server ever reaches it. */
 export function createS3Store({ url, ...credentials }: Bucket): MediaStore {
   const client = new AwsClient({ ...credentials, service: 's3', retries: 2 });
   const bucket = url.replace(/\/$/, '');
 
-  /** The body of the reply, or null if there is no such object. */
-  async function request(method: string, path: string, body?: Uint8Array<ArrayBuffer>) {
-    const { response, bytes } = await client
-      .fetch(`${bucket}${path}`, { method, body, signal: AbortSignal.timeout(TIMEOUT) })
-      .then(async (response) => ({ response, bytes: Buffer.from(await response.arrayBuffer()) }))
-      .catch((error: Error) => {
-        throw new Unreachable(`The media store did not answer: ${error.cause ?? error.message}`);
-      });
-    if (response.ok) return bytes;
+  /** The reply as soon as it begins, or null if there is no such object. */
+  async function begin(path: string, init: RequestInit) {
+    const response = await client.fetch(`${bucket}${path}`, init).catch(unanswered);
+    if (response.ok) return response;
 
-    const [code = ''] = textsOf(bytes.toString(), 'Code');
-    if (code === 'NoSuchKey' && method !== 'PUT') return null;
+    const [code = ''] = textsOf(await response.text().catch(unanswered), 'Code');
+    if (code === 'NoSuchKey' && init.method !== 'PUT') return null;
     const message = `The media store answered ${response.status} ${code}`;
     if (response.status === 507) throw Object.assign(new Error(message), { code: 'ENOSPC' });
     throw new Unreachable(message);
+  }
+
+  async function request(method: string, path: string, body?: Uint8Array<ArrayBuffer>) {
+    const response = await begin(path, { method, body, signal: AbortSignal.timeout(TIMEOUT) });
+    return response && Buffer.from(await response.arrayBuffer().catch(unanswered));
   }
 
   return {
     put: async (companyId, name, bytes) =>
       void (await request('PUT', `/${companyId}/${name}`, bytes as Uint8Array<ArrayBuffer>)),
     get: (companyId, name) => request('GET', `/${companyId}/${name}`),
+
+    async stream(companyId, name) {
+      // Only the start is timed, since the reader sets the pace of the rest.
+      const late = new AbortController();
+      const timer = setTimeout(() => late.abort(), TIMEOUT);
+      const response = await begin(`/${companyId}/${name}`, {
+        // A store that compressed the reply would state another length, or none.
+        headers: { 'accept-encoding': 'identity' },
+        signal: late.signal,
+      }).finally(() => clearTimeout(timer));
+      if (!response) return null;
+      const content = Readable.fromWeb(response.body as ReadableStream);
+      return { size: Number(response.headers.get('content-length')), content };
+    },
+
     remove: async (companyId, name) => void (await request('DELETE', `/${companyId}/${name}`)),
 
     async *list(companyId) {
