@@ -1,3 +1,5 @@
+import type { Server } from 'node:http';
+import type { Duplex } from 'node:stream';
 import type { FastifyInstance } from 'fastify';
 import { isFromNewerVersion } from '#platform/database/migrate';
 import { OperatorError } from '#platform/errors';
@@ -6,7 +8,10 @@ import { serveSockets } from '#platform/realtime/serve-sockets';
 import type { App } from './open-app';
 
 /** How long a stopping server waits for requests that are under way. */
-const GRACE_MS = 20_000;
+export const GRACE_MS = 20_000;
+
+/** How long a phone has to answer its socket's goodbye. One that has lost its network never will. */
+const GOODBYE_MS = 1000;
 
 /** Serves the API, the sockets and the web build from one port. */
 export async function listen(app: App, webRoot?: string) {
@@ -24,10 +29,11 @@ export async function listen(app: App, webRoot?: string) {
   const http = await createHttp(services, features, { ...config, webRoot, notReadyBecause });
   const stopRelay = await joinOtherProcesses(app);
   const stopSockets = serveSockets(http.server, services, features);
+  const cutSilentSockets = trackSockets(http.server);
 
   async function close() {
     stopping = true;
-    await Promise.all([drain(http), stopSockets()]);
+    await Promise.all([drain(http), stopSockets().then(cutSilentSockets)]);
     await stopRelay?.();
   }
 
@@ -56,4 +62,17 @@ async function drain(http: FastifyInstance) {
   await http.close();
   clearInterval(closeIdle);
   clearTimeout(giveUp);
+}
+
+/** Node waits for upgraded connections, but offers no way to close them. */
+function trackSockets(server: Server) {
+  const open = new Set<Duplex>();
+  server.on('upgrade', (_request, socket) => {
+    open.add(socket.once('close', () => open.delete(socket)));
+  });
+
+  return () => {
+    const cut = setInterval(() => open.forEach((socket) => socket.destroy()), GOODBYE_MS).unref();
+    server.once('close', () => clearInterval(cut));
+  };
 }

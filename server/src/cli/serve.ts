@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { Command } from 'commander';
-import { listen } from '#app/listen';
+import { GRACE_MS, listen } from '#app/listen';
 import { builtWebApp } from '#platform/built-files';
 import { startSweeps } from '#platform/jobs/sweeps';
 import { withApp } from './with-app';
@@ -19,6 +19,8 @@ export const serveCommand = new Command('serve')
 
       await stopped;
       app.services.log.info('stopping');
+      // A store that has frozen holds up whatever waits for it.
+      setTimeout(() => process.exit(1), GRACE_MS + 5000).unref();
       await Promise.all([server.close(), stopSweeps()]);
     }),
   );

@@ -1,7 +1,10 @@
+import { once } from 'node:events';
 import { writeFile } from 'node:fs/promises';
+import { get } from 'node:http';
 import { join } from 'node:path';
 import { io } from 'socket.io-client';
 import { expect, test, vi } from 'vitest';
+import { upload } from '#testing/files';
 import { temporaryFolder } from '#testing/temporary-folder';
 import { setUp } from '#testing/vitest';
 
@@ -20,6 +23,25 @@ test('a request is logged under the id in its reply, by its route and not its UR
     user: hr.id,
   });
   expect(server.logLines.join()).not.toMatch(/private|Bearer/);
+
+  const disguised = await fetch(`${server.url}/%61pi/me`);
+  expect(await loggedRequest(server, disguised)).toMatchObject({ route: 'GET /api/me' });
+});
+
+// Left to itself, a socket waits 30 seconds for an answer to its goodbye.
+test('a phone that has gone silent does not hold up a restart', { timeout: 19_000 }, async () => {
+  const { server, hr } = await setUp({ onDisk: true });
+  const headers = {
+    connection: 'upgrade',
+    upgrade: 'websocket',
+    'sec-websocket-version': 13,
+    'sec-websocket-key': Buffer.alloc(16).toString('base64'),
+  };
+  const request = get(`${server.url}/socket.io/?EIO=4&transport=websocket`, { headers });
+  const [, silent] = await once(request, 'upgrade');
+  await server.restart();
+  silent.destroy();
+  await hr.call('GET /me');
 });
 
 test.for([
@@ -111,4 +133,21 @@ test("one company's flood of sign-ins does not hold up another's from the same a
   rateLimiter.count = (key, perMinute) => count(key, Math.min(perMinute, 40));
   expect((await signIn(hr.credentials)).status).toBe(429);
   expect((await signIn(other.hr.credentials)).status).toBe(200);
+});
+
+test("one company's downloads do not use up another's from the same address", async () => {
+  const { server, hr } = await setUp({ env: { RATE_LIMIT_SCALE: '1' } });
+  const other = await server.createCompany();
+  async function linkOf(person) {
+    const params = { key: await upload(person) };
+    return new URL((await person.call('GET /media/:key/url', { params })).url, server.url);
+  }
+  const [ours, theirs] = [await linkOf(hr), await linkOf(other.hr)];
+  const { rateLimiter } = server.services;
+  const { count } = rateLimiter;
+  rateLimiter.count = (key) => count(key, 1);
+
+  const statuses = [];
+  for (const link of [ours, ours, theirs]) statuses.push((await fetch(link)).status);
+  expect(statuses).toEqual([200, 429, 200]);
 });

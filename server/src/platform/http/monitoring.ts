@@ -34,7 +34,8 @@ export function serveMonitoring(http: FastifyInstance, services: Services, monit
 /** Names the route and not the URL, which may hold a search or a signed link. */
 export function recordRequests(http: FastifyInstance, { log, metrics }: Services) {
   http.addHook('onResponse', (request, reply, done) => {
-    if (request.url.startsWith('/api/')) {
+    // The router also takes a URL that is spelt with escapes.
+    if ([request.routeOptions.url, request.url].some((url) => url?.startsWith('/api/'))) {
       const route = `${request.method} ${request.routeOptions.url ?? 'unknown'}`;
       const { statusCode: status, elapsedTime } = reply;
       const caller = request.getDecorator<Caller | null>('caller');

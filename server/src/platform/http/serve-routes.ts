@@ -71,7 +71,7 @@ function serveRoute(
 
   async function answerVisitor(request: FastifyRequest, reply: FastifyReply) {
     const visit = visitOf(services, request, reply);
-    const companyId = await companyVisited(visit, request.body);
+    const companyId = await companyVisited(visit, request);
     const perMinute = definition.perMinute ?? PUBLIC_CALLS_PER_MINUTE;
     services.rateLimiter.count(`${request.ip} ${companyId} ${name}`, perMinute);
 

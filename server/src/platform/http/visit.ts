@@ -32,6 +32,8 @@ export function visitOf(services: Services, request: FastifyRequest, reply: Fast
   };
 }
 
+const link = z.looseObject({ grant: z.string().max(200) });
+
 const namesCompany = z.looseObject({
   companyCode: z
     .string()
@@ -41,8 +43,12 @@ const namesCompany = z.looseObject({
 });
 
 /** The company that a public request is for, or ''. Companies that share an address count apart. */
-export async function companyVisited({ services, refreshCookie }: Visit, body: unknown) {
-  const { companyCode, refreshToken } = namesCompany.safeParse(body).data ?? {};
+export async function companyVisited({ services, refreshCookie }: Visit, request: FastifyRequest) {
+  // A media link, whose grant starts with its company's id.
+  if (request.method !== 'POST')
+    return link.safeParse(request.query).data?.grant.split('.')[0] ?? '';
+
+  const { companyCode, refreshToken } = namesCompany.safeParse(request.body).data ?? {};
   if (companyCode) return (await services.companies.withCode(companyCode))?.id ?? '';
   return services.tokens.readRefresh(refreshToken ?? refreshCookie)?.companyId ?? '';
 }
