@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import { constants } from 'node:os';
 import { Command } from 'commander';
 import { sumBy } from 'es-toolkit';
@@ -11,9 +10,13 @@ const codesOf = (companies: { code: string }[]) => companies.map(({ code }) => c
 
 /** Exiting, unlike being ended by the signal, clears away the temporary files. */
 function exitOnSignals() {
-  for (const signal of ['SIGINT', 'SIGTERM'] as const) {
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'] as const) {
     process.once(signal, () => process.exit(128 + constants.signals[signal]));
   }
+}
+
+function describeLoss(file: string, lost: string[]) {
+  return `${file} lacks ${lost.length} of its files, such as ${lost[0]}. The media store did not have them, or the backup ran without the server's DATA_DIR and S3 settings. The rest can be restored`;
 }
 
 function defaultName(company = 'all') {
@@ -31,11 +34,10 @@ export const backupCommand = new Command('backup')
     withApp(async (app) => {
       const company = options.company ? await requireCompany(app, options.company) : undefined;
       const file = name ?? defaultName(company?.code);
-      if (existsSync(file)) throw new OperatorError(`${file} exists already. Choose another name`);
 
       exitOnSignals();
       const { backUp } = await import('#platform/backup/back-up');
-      const { companies, rows, files, missingFiles } = await backUp({
+      const { companies, rows, files, lost } = await backUp({
         database: app.database,
         media: app.services.media,
         file,
@@ -43,7 +45,7 @@ export const backupCommand = new Command('backup')
         progress,
       });
       console.log(`Backed up ${codesOf(companies)} to ${file}: ${rows} rows, ${files} files`);
-      if (missingFiles > 0) console.error(`Files that the media store lacks: ${missingFiles}`);
+      if (lost.length > 0) throw new OperatorError(describeLoss(file, lost));
     }),
   );
 
@@ -64,8 +66,14 @@ export const restoreCommand = new Command('restore')
     const { withBackup } = await import('#platform/backup/open-backup');
     await withBackup(file, progress, async (backup) => {
       const companies = chosenFrom(backup, options.company);
-      if (options.check) console.log(`${file} is whole. It holds ${codesOf(backup.companies)}`);
-      else await restoreCompanies(backup, companies, options.replace ?? false);
+      const loss = backup.lost.length > 0 && describeLoss(file, backup.lost);
+      if (options.check) {
+        if (loss) throw new OperatorError(loss);
+        console.log(`${file} is whole. It holds ${codesOf(backup.companies)}`);
+        return;
+      }
+      if (loss) console.error(loss);
+      await restoreCompanies(backup, companies, options.replace ?? false);
     });
   });
 

@@ -1,13 +1,9 @@
 import type { Database } from './database/database';
-import { deleteRows } from './database/whole-company';
+import { eraseRows } from './database/whole-company';
 import type { MediaStore } from './media';
 
-export async function eraseMedia(media: MediaStore, companyId: string) {
-  for await (const { name } of media.list(companyId)) await media.remove(companyId, name);
-}
-
-/** The files go first, so that after a failure the company is still there to be erased again. */
+/** The company's own row goes last, so that after a failure it is still there to be erased again. */
 export async function eraseCompany(database: Database, media: MediaStore, companyId: string) {
-  await eraseMedia(media, companyId);
-  await database.load((db) => deleteRows(db, companyId));
+  for await (const { name } of media.list(companyId)) await media.remove(companyId, name);
+  await eraseRows(database, companyId);
 }

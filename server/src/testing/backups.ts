@@ -3,6 +3,8 @@ import { onTestFinished } from 'vitest';
 import { backUp } from '#platform/backup/back-up';
 import { withBackup } from '#platform/backup/open-backup';
 import { restore } from '#platform/backup/restore';
+import { companyRows } from './company-rows';
+import { storedFiles } from './every-route';
 import { temporaryFolder } from './temporary-folder';
 import { startTestServer, type TestServer, type TestServerOptions } from './test-server';
 
@@ -15,10 +17,14 @@ export async function emptyServer(options?: TestServerOptions) {
   return server;
 }
 
+export function backUpTo(server: TestServer, file: string, companyId?: string) {
+  const { database, services } = server.app();
+  return backUp({ database, media: services.media, file, companyId, progress });
+}
+
 export async function backupOf(server: TestServer, companyId?: string) {
   const file = join(await temporaryFolder(), 'backup.tar.gz');
-  const { database, services } = server.app();
-  await backUp({ database, media: services.media, file, companyId, progress });
+  await backUpTo(server, file, companyId);
   return file;
 }
 
@@ -29,4 +35,10 @@ export async function restoreInto(server: TestServer, file: string, { replace = 
     return restore(backup, { database, media: services.media, companies, replace, progress });
   });
   await server.restart();
+}
+
+export async function contentsOf(server: TestServer, companyIds: string[]) {
+  const rows = [];
+  for (const id of companyIds) rows.push(...(await companyRows(server, id)));
+  return { rows, files: await storedFiles(server, companyIds) };
 }

@@ -1,18 +1,17 @@
-import { execFile } from 'node:child_process';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { text } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 
 const main = fileURLToPath(new URL('../cli/main.ts', import.meta.url));
 
 /** Runs the `allone` command in a process of its own. */
 export function allone(env: Record<string, string>, ...args: string[]) {
-  return new Promise<{ exitCode: number; stdout: string; stderr: string }>((resolve) => {
-    const options = { env: { PATH: process.env.PATH, ...env } };
-    execFile(
-      process.execPath,
-      ['--import', 'tsx', main, ...args],
-      options,
-      (error, stdout, stderr) =>
-        resolve({ exitCode: error ? Number(error.code) : 0, stdout, stderr }),
-    );
+  const child = spawn(process.execPath, ['--import', 'tsx', main, ...args], {
+    env: { PATH: process.env.PATH, ...env },
   });
+  const ended = Promise.all([once(child, 'close'), text(child.stdout), text(child.stderr)]).then(
+    ([[exitCode], stdout, stderr]) => ({ exitCode: exitCode as number | null, stdout, stderr }),
+  );
+  return Object.assign(ended, { signal: (name: NodeJS.Signals) => void child.kill(name) });
 }

@@ -1,12 +1,12 @@
 import { stat } from 'node:fs/promises';
+import { copyBetween } from '../database/copy-rows';
 import type { Database } from '../database/database';
 import type { UnscopedDb } from '../database/handle';
-import { copyRows, countRows, deleteRows } from '../database/whole-company';
-import { eraseMedia } from '../erase-company';
+import { countRows, deleteRows } from '../database/whole-company';
 import { OperatorError } from '../errors';
 import type { MediaStore } from '../media';
 import { bytesOf, readArchive } from './archive';
-import { readMediaEntry, type Progress } from './layout';
+import { FILES_AT_ONCE, readMediaEntry, type Progress } from './layout';
 import type { Backup } from './open-backup';
 
 interface RestoreRequest {
@@ -21,40 +21,53 @@ interface RestoreRequest {
 
 /** Stores all of the companies or none. Their files go first, since no row may lack its file. */
 export async function restore(backup: Backup, request: RestoreRequest) {
-  const { database, media, companies, progress } = request;
+  const { database, companies, progress } = request;
   const ids = companies.map(({ id }) => id);
-  const from = backup.store.unscoped;
-  await companiesInTheWay(database.unscoped, request);
+  await companiesToReplace(database.unscoped, request);
+  await restoreFiles(backup, ids, request);
 
-  const advanceBytes = progress('Restoring files, in bytes read', (await stat(backup.file)).size);
-  await readArchive(backup.file, advanceBytes, async ({ name, content }) => {
-    const file = readMediaEntry(name);
-    if (file && ids.includes(file.companyId)) {
-      await media.put(file.companyId, file.name, await bytesOf(content));
-    }
-  });
-
-  const rows = await countRows(from, ids);
-  const advanceRows = progress('Restoring rows', rows);
-  const { replaced, tookSecrets } = await database.load(async (to) => {
-    const replaced = await companiesInTheWay(to, request);
+  const rows = await countRows(backup.store.unscoped, ids);
+  const advance = progress('Restoring rows', rows);
+  return copyBetween(backup.store, database, async ({ from, to, copyRows }) => {
+    const replaced = await companiesToReplace(to, request);
     for (const { id } of replaced) await deleteRows(to, id);
     const tookSecrets = ids.length === backup.companies.length && (await takeSecrets(from, to));
-    for (const id of ids) await copyRows({ from, to }, id, advanceRows);
-    return { replaced, tookSecrets };
+    for (const id of ids) await copyRows(id, advance);
+    return { rows, needsRestart: tookSecrets || replaced.length > 0 };
   });
-
-  for (const { id } of replaced) if (!ids.includes(id)) await eraseMedia(media, id);
-  return { rows, needsRestart: tookSecrets || replaced.length > 0 };
 }
 
-async function companiesInTheWay(db: UnscopedDb, { companies, replace }: RestoreRequest) {
+async function restoreFiles(backup: Backup, ids: string[], { media, progress }: RestoreRequest) {
+  const waiting: (() => Promise<void>)[] = [];
+  const putWaiting = () => Promise.all(waiting.splice(0).map((put) => put()));
+
+  const advance = progress('Restoring files, in bytes read', (await stat(backup.file)).size);
+  await readArchive(backup.file, advance, async ({ name, content }) => {
+    const file = readMediaEntry(name);
+    if (!file || !ids.includes(file.companyId)) return;
+    const bytes = await bytesOf(content);
+    waiting.push(() => media.put(file.companyId, file.name, bytes));
+    if (waiting.length === FILES_AT_ONCE) await putWaiting();
+  });
+  await putWaiting();
+}
+
+async function companiesToReplace(db: UnscopedDb, { companies, replace }: RestoreRequest) {
   const present = await db.selectFrom('companies').select(['id', 'code']).orderBy('code').execute();
-  const inTheWay = present.filter((one) =>
-    companies.some(({ id, code }) => one.id === id || one.code === code),
+  const isRestored = (one: { id: string }) => companies.some(({ id }) => id === one.id);
+
+  const namesake = present.find(
+    (one) => !isRestored(one) && companies.some(({ code }) => code === one.code),
   );
-  if (inTheWay.length === 0 || replace) return inTheWay;
-  const codes = inTheWay.map(({ code }) => code).join(', ');
+  if (namesake) {
+    throw new OperatorError(
+      `The code ${namesake.code} belongs to a different company on this server. Nothing was changed. Delete that one first, or restore elsewhere`,
+    );
+  }
+
+  const replaced = present.filter(isRestored);
+  if (replaced.length === 0 || replace) return replaced;
+  const codes = replaced.map(({ code }) => code).join(', ');
   throw new OperatorError(
     `This server already has ${codes}. Nothing was changed. Add --replace to overwrite it`,
   );

@@ -1,39 +1,18 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-import { sql, type QueryCreator, type SqlBool } from 'kysely';
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { QueryCreator } from 'kysely';
 import { companyTables, type CompanyTable } from './catalogue';
+import type { Database } from './database';
 import type { UnscopedDb } from './handle';
+import { toSqlName } from './names';
 
-type AnyRow = Record<string, unknown>;
-type AnyDb = QueryCreator<Record<string, AnyRow>>;
+export type AnyRow = Record<string, unknown>;
 
-/** Fewer than either engine takes in one statement. */
-const VALUES_PER_BATCH = 10_000;
+export const untyped = (db: UnscopedDb) => db as unknown as QueryCreator<Record<string, AnyRow>>;
 
-const untyped = (db: UnscopedDb) => db as unknown as AnyDb;
+const MANY_ROWS = 10_000;
 
-/** In the order of the primary key, and in a form that either engine can insert. */
-async function* batchesOf(db: AnyDb, table: CompanyTable, companyId: string) {
-  const size = Math.floor(VALUES_PER_BATCH / table.columns.length);
-  const key = sql.join(table.primaryKey.map((column) => sql.ref(column)));
-  const all = db
-    .selectFrom(table.name)
-    .select(
-      table.columns.map(({ name, type }) =>
-        (type === 'json' ? sql`cast(${sql.ref(name)} as text)` : sql.ref(name)).as(name),
-      ),
-    )
-    .where(table.owner, '=', companyId)
-    .orderBy(key)
-    .limit(size);
-
-  let rows: AnyRow[] = await all.execute();
-  for (let last = rows.at(-1); last; last = rows.at(-1)) {
-    yield rows;
-    if (rows.length < size) return;
-    const lastKey = sql.join(table.primaryKey.map((column) => last[column]));
-    rows = await all.where(sql<SqlBool>`(${key}) > (${lastKey})`).execute();
-  }
-}
+/** Long enough for a server that waits for SQLite's one write lock to get it. */
+const PAUSE_MS = 50;
 
 export async function countRows(db: UnscopedDb, companyIds: string[]) {
   let total = 0;
@@ -48,25 +27,25 @@ export async function countRows(db: UnscopedDb, companyIds: string[]) {
   return total;
 }
 
-/** `to` must belong to the engine's `load`, since rows refer to others that come later. */
-export async function copyRows(
-  { from, to }: { from: UnscopedDb; to: UnscopedDb },
-  companyId: string,
-  onCopied: (rows: number) => void,
-) {
-  for (const table of await companyTables()) {
-    for await (const rows of batchesOf(untyped(from), table, companyId)) {
-      await untyped(to).insertInto(table.name).values(rows).execute();
-      onCopied(rows.length);
-      // Queries on SQLite never yield, and a signal must get through.
-      await nextTurn();
-    }
-  }
+function deleteFrom(db: UnscopedDb, { name, owner }: CompanyTable, companyId: string) {
+  return untyped(db).deleteFrom(name).where(owner, '=', companyId).executeTakeFirstOrThrow();
 }
 
 /** `db` must belong to the engine's `load`. */
 export async function deleteRows(db: UnscopedDb, companyId: string) {
-  for (const { name, owner } of (await companyTables()).toReversed()) {
-    await untyped(db).deleteFrom(name).where(owner, '=', companyId).execute();
+  for (const table of (await companyTables()).toReversed()) await deleteFrom(db, table, companyId);
+}
+
+/**
+ * Commits a table at a time, so that other companies can write in between. A table refers only to
+ * older ones, so what is left fits together at each step.
+ */
+export async function eraseRows({ engine, load }: Database, companyId: string) {
+  for (const table of (await companyTables()).toReversed()) {
+    const { numDeletedRows } = await load((db) => deleteFrom(db, table, companyId));
+    if (numDeletedRows < MANY_ROWS) continue;
+    if (engine.name === 'sqlite') await sleep(PAUSE_MS);
+    // Or deleting each person would search all of these dead rows for a reference to them.
+    else await engine.reader.script(`vacuum (analyze) ${toSqlName(table.name)}`);
   }
 }
