@@ -30,4 +30,4 @@ test('sweeps that run at once, as in several processes, do what one would', asyn
   const alone = await afterSweeping(1);
   expect(alone).not.toEqual(await rowCounts(source));
   expect(await afterSweeping(3)).toEqual(alone);
-}, 240_000);
+});

@@ -36,4 +36,4 @@ test('a company that an earlier version stored opens, and reads as it did then',
     }
   }
   expect(server.logLines.filter((line) => line.includes('"level":50'))).toEqual([]);
-}, 120_000);
+});

@@ -23,7 +23,7 @@ test('a company is created, suspended and resumed while the server runs', async 
   expect((await hr.refusal('GET /me')).code).toBe('company_suspended');
   await allone(server.env, 'company', 'resume', 'ACME');
   await hr.call('GET /me');
-}, 120_000);
+});
 
 test('a mistake stops the command with one clear line', async () => {
   const { server } = await setUp({ onDisk: true });
@@ -41,4 +41,4 @@ test('a mistake stops the command with one clear line', async () => {
     expect(exitCode).toBe(1);
     expect(stderr.trim().split('\n')).toEqual([expect.stringContaining(message)]);
   }
-}, 120_000);
+});

@@ -41,4 +41,4 @@ test('the operator lists companies, lets an admin back in, and deletes one', asy
   expect(await companyRows(server, company.id)).toEqual([]);
   expect(await server.services.media.get(company.id, key)).toBeNull();
   expect(await companyRows(server, other.id)).toEqual(othersRows);
-}, 180_000);
+});

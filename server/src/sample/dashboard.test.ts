@@ -35,4 +35,4 @@ test("the sample's dashboard is full after each start, whatever the day and hour
     expect(tasks.overdue, start).toBe(3);
     expect(attendance.absent, start).toBeLessThan(attendance.headcount / 5);
   }
-}, 300_000);
+});

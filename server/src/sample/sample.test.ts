@@ -27,7 +27,7 @@ test('each printed sign-in works, and a later start adds only the days between',
   server.clock.advance(2 * DAY);
   await prepareSample(server.app());
   expect((await rows()).length).toBeGreaterThan(before.length);
-}, 120_000);
+});
 
 test('a store that holds a real company gets no sample', async () => {
   const { server } = await setUp();

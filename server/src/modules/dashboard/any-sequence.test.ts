@@ -228,9 +228,7 @@ test('after any sequence, tiles equal their lists, and pushed, fetched and recom
     expect(trends, where).toEqual(await listTrends(await afresh(filter), { days: 7 }));
     for (const query of filters) {
       const fresh = timeless(await director.call('GET /dashboard', { query }));
-      await expect
-        .poll(() => timeless(lastPushed(query)), { timeout: 10_000, message: where })
-        .toEqual(fresh);
+      await expect.poll(() => timeless(lastPushed(query)), { message: where }).toEqual(fresh);
     }
   }
-}, 600_000);
+});

@@ -156,4 +156,4 @@ test('approvedCount equals the approved rows after any sequence of actions', asy
     },
   );
   await fc.assert(holds, { seed: 2027, numRuns: 8, endOnFailure: true });
-}, 60_000);
+});

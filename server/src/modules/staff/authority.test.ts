@@ -50,7 +50,7 @@ test('each role may do what the permission table says, and no more', async () =>
   expect((await people[1].refusal('GET /users', { query: { neverSignedIn: true } })).status).toBe(
     403,
   );
-}, 120_000);
+});
 
 test("a request goes to the nearest above with a manager's rights, else to HR", async () => {
   const { company } = await setUp();

@@ -54,7 +54,7 @@ async function expectRights(task, name, viewer, rights) {
   }
 }
 
-test('every act on a task, for every role and relation to it', { timeout: 120_000 }, async () => {
+test('every act on a task, for every role and relation to it', async () => {
   const { company, hr } = await setUp();
   const { creator, assignee, above, overseers, strangers } = await taskRelations(company);
   const checklist = [{ id: 'a', text: 'A' }];

@@ -41,7 +41,7 @@ test('the sweep has the index catch up with what a stop left out', async () => {
   expect(await behind()).toHaveLength(1);
 
   await server.sweep();
-  await expect.poll(behind, { timeout: 20_000 }).toEqual([]);
+  await expect.poll(behind).toEqual([]);
   const { items } = await hr.call('GET /messages', { query: { q: 'parcel', limit: 200 } });
   expect(items).toHaveLength(100);
 });

@@ -46,7 +46,7 @@ test('600 people are previewed, imported once, found, signed in and exported', a
 
   const again = await hr.call(...upload(await hr.call('GET /users/export')));
   expect(again.counts).toEqual({ created: 0, changed: 0, unchanged: 601, refused: 0 });
-}, 120_000);
+});
 
 test('one bad row imports nobody, and a good file applies at once to who is signed in', async () => {
   const { server, company, hr } = await setUp();
@@ -72,4 +72,4 @@ test('one bad row imports nobody, and a good file applies at once to who is sign
     before: { fullName: 'Ann' },
     after: { fullName: 'Ann Lee', lastDay: '2027-01-12' },
   });
-}, 120_000);
+});
