@@ -2,16 +2,12 @@ import { addDays, HOUR, instantAt } from '@allone/domain/calendar';
 import { decideRequest } from '#modules/approvals/index';
 import { clearException } from '#modules/attendance/index';
 import { approversOf } from '#modules/staff/index';
-import { Refusal } from '#platform/errors';
 import { chance, type Sample } from './sample';
+import { unlessRefused } from './unless-refused';
 
 /** Managers and HR are this far behind, so that a visitor finds something to decide. */
 const REQUESTS_WAIT_DAYS = 4;
 const EXCEPTIONS_WAIT_DAYS = 10;
-
-export function unlessRefused(error: unknown) {
-  if (!(error instanceof Refusal)) throw error;
-}
 
 export async function settleOldDays(sample: Sample) {
   await clearOldExceptions(sample);

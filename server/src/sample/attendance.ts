@@ -2,9 +2,10 @@ import { addDays, type Instant } from '@allone/domain/calendar';
 import type { Shift } from '@allone/domain/shifts';
 import { schedulesOf } from '#modules/shifts/index';
 import { sitesInUse } from '#modules/sites/index';
-import { settleOldDays, unlessRefused } from './attendance-decisions';
+import { settleOldDays } from './attendance-decisions';
 import { stepsOf, type Step } from './attendance-steps';
 import type { Sample, SamplePerson } from './sample';
+import { unlessRefused } from './unless-refused';
 
 const DAYS_OF_HISTORY = 35;
 

@@ -1,7 +1,7 @@
 import { addDays, DAY, HOUR, weekOf } from '@allone/domain/calendar';
 import { requestLeave } from '#modules/shifts/index';
 import type { Sample } from './sample';
-import { unlessRefused } from './shifts-slots';
+import { unlessRefused } from './unless-refused';
 
 /** Each start finds somebody away today and a request waiting. An overlap means it is there already. */
 export async function addLeave({ people, hr, now, today, act }: Sample) {

@@ -1,17 +1,12 @@
 import { addDays, daysBetween, weekOf } from '@allone/domain/calendar';
 import { range } from 'es-toolkit';
 import { publishSlots, register, seatPeople } from '#modules/shifts/index';
-import { Refusal } from '#platform/errors';
 import { chance, type Sample } from './sample';
+import { unlessRefused } from './unless-refused';
 
 export const HISTORY_DAYS = 35;
 export const SHOP_SHIFTS = ['Shop opening', 'Shop closing'] as const;
 export const SHOWROOM = 'Saturday showroom';
-
-/** A visitor may have booked the same person or dates since, and the sample then gives way. */
-export function unlessRefused(error: unknown) {
-  if (!(error instanceof Refusal)) throw error;
-}
 
 /** Keeps slots published to the end of next week. The further off, the more gaps they have. */
 export async function addSlots(sample: Sample) {

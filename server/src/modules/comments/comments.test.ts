@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { kindsFor } from '#testing/notifications';
 import { taskTeam } from '#testing/task-team';
 import { setUp } from '#testing/vitest';
 
@@ -10,9 +11,6 @@ async function thread() {
   const on = (text, rest = {}) => ({ body: { parentType: 'task', parentId, text, ...rest } });
   return { ...team, hr, outsider: await company.hire(), list, on };
 }
-
-const kindsFor = async (person) =>
-  (await person.call('GET /notifications')).items.map(({ kind }) => kind);
 
 test('a comment tells its followers, and a mention only those who may see the task', async () => {
   const { manager, worker, hr, outsider, on } = await thread();
