@@ -19,25 +19,6 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-async function signedIn({ hr }) {
-  return server.client().call('POST /auth/login', { body: hr.credentials });
-}
-
-const withRefreshToken = async (company) => ({
-  body: { refreshToken: (await signedIn(company)).refreshToken },
-});
-
-const publicProbes = {
-  'POST /auth/login': ({ hr }) => ({ body: hr.credentials }),
-  'POST /auth/refresh': withRefreshToken,
-  'POST /auth/logout': withRefreshToken,
-  'GET /media/:key/content': async (company) => {
-    const { params } = await probes['GET /media/:key/url'](company);
-    const { url } = await company.hr.call('GET /media/:key/url', { params });
-    return { params, query: Object.fromEntries(new URL(url, server.url).searchParams) };
-  },
-};
-
 const idsIn = (rows) => [...new Set(rows.join().match(UUID))];
 
 function requestsLike(name, working, ids) {
@@ -78,7 +59,7 @@ test.for([...Object.keys(routes), ...Object.keys(clientEvents)])(
   '%s answers any input without failing, and with nothing of another company',
   { timeout: 30_000 + numRuns * 2000 },
   async (name) => {
-    const probe = probes[name] ?? publicProbes[name];
+    const probe = probes[name];
     expect(probe, `Add a probe for ${name} in testing/probes`).toBeDefined();
     const [company, other] = [await server.createCompany(), await server.createCompany()];
     const { as: prober = company.hr, ...working } = await probe(company);

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { routes, type RouteName } from '@allone/domain/contract';
+import type { RouteDefinition } from '@allone/domain/wire';
 import type { TestRequest } from './api-client';
 import { probes } from './probes/index';
 import type { TestServer } from './test-server';
@@ -11,14 +12,15 @@ export interface Question {
 }
 
 /**
- * Gives each route a company of its own and calls it there, which leaves rows of every kind.
+ * Gives each guarded route a company of its own and calls it there, which leaves rows of every kind.
  * Returns the reads, to be asked again of another server.
  */
 export async function useEveryRoute(server: TestServer) {
   const questions: Question[] = [];
   for (const name of Object.keys(routes) as RouteName[]) {
     const probe = probes[name];
-    if (!probe) continue;
+    const { access }: RouteDefinition = routes[name];
+    if (!probe || access === 'public') continue;
     const company = await server.createCompany();
     const { as: person = company.hr, ...request } = await probe(company);
     if (name.startsWith('GET ')) questions.push({ name, token: person.token(), request });

@@ -1,3 +1,4 @@
+import { dateIn } from '@allone/domain/calendar';
 import type { Sent } from '@allone/domain/contract';
 import type { User } from '@allone/domain/staff';
 import { FIRST_GENERATION, startSession } from '#modules/accounts/index';
@@ -20,7 +21,7 @@ export interface Host {
   connect(token?: string): Promise<TestSocket>;
 }
 
-export type TestCompany = Awaited<ReturnType<typeof createTestCompany>>;
+export type TestCompany = Awaited<ReturnType<typeof enterCompany>>;
 export type TestPerson = Awaited<ReturnType<typeof signedIn>>;
 
 export async function createTestCompany(host: Host, code: string, timezone: string) {
@@ -31,6 +32,11 @@ export async function createTestCompany(host: Host, code: string, timezone: stri
     adminEmail: `hr@${code.toLowerCase()}.example`,
     adminName: 'Hana Reyes',
   });
+  return enterCompany(host, company, admin);
+}
+
+/** Signs in an HR admin of a company that is already there. */
+export async function enterCompany(host: Host, company: CompanyFacts, admin: User) {
   const hr = await signedIn(host, company, admin);
   const setStatus = (status: 'active' | 'suspended') =>
     host.services.unattended(company).write((change) => setContractStatus(change, status));
@@ -38,8 +44,9 @@ export async function createTestCompany(host: Host, code: string, timezone: stri
 
   return {
     id: company.id,
-    code,
+    code: company.code,
     zone: company.zone,
+    today: () => dateIn(company.zone, host.services.clock.now()),
     hr,
     /** Reads the company's tables, for what the API does not show. */
     db: () => host.services.readerOf(company.id),

@@ -1,14 +1,25 @@
+import {
+  addMonths,
+  MINUTE,
+  monthOf,
+  rangeOfMonth,
+  toIso,
+  type DateRange,
+} from '@allone/domain/calendar';
 import { addOffice, fixAt, OFFICE_WIFI } from '../places';
 import type { TestCompany } from '../test-company';
 import type { Probe, Probes } from './probe';
 
-// The test clock stands at 08:00 on 12 January 2027.
-const today = '2027-01-12';
-const thisMonth = { from: '2027-01-01', to: '2027-01-31' };
-const lastMonth = { from: '2026-12-01', to: '2026-12-31' };
+const onToday = ({ today }: TestCompany) => ({ date: today() });
+const inMonth = ({ today }: TestCompany) => ({ month: monthOf(today()) });
+const thisMonth = ({ today }: TestCompany) => rangeOfMonth(monthOf(today()));
+const lastMonth = ({ today }: TestCompany) => rangeOfMonth(addMonths(monthOf(today()), -1));
+
+type QueryOf = (company: TestCompany) => Record<string, string> | DateRange;
 
 async function atOffice(company: TestCompany) {
-  return { body: { ...fixAt(10), siteId: (await addOffice(company)).id } };
+  const body = { ...fixAt(10), siteId: (await addOffice(company)).id };
+  return { as: await company.hire(), body };
 }
 
 /** Somebody who is checked in, on a record that is flagged. */
@@ -20,38 +31,68 @@ async function atWork(company: TestCompany) {
 }
 
 const reading =
-  (query: Record<string, string> = {}): Probe =>
+  (queryOf?: QueryOf): Probe =>
   (company) =>
-    atWork(company).then(() => ({ query }));
+    atWork(company).then(() => ({ query: { ...queryOf?.(company) } }));
 
 const ofWorker =
-  (query: Record<string, string>): Probe =>
-  async (company) => ({ query: { ...query, userId: (await atWork(company)).worker.id } });
+  (queryOf: QueryOf): Probe =>
+  async (company) => ({
+    query: { ...queryOf(company), userId: (await atWork(company)).worker.id },
+  });
 
 async function correction(company: TestCompany) {
   const { worker, record } = await atWork(company);
-  const checkInAt = `${today}T07:30:00+07:00`;
+  const checkInAt = toIso(Date.parse(record.checkInAt) - 30 * MINUTE);
   return {
     as: worker,
     body: { userId: worker.id, recordId: record.id, checkInAt, reason: 'Queue' },
   };
 }
 
-const lockLastMonth = ({ hr }: TestCompany) =>
-  hr.call('POST /attendance/periods', { body: lastMonth });
+const locking = (company: TestCompany) => ({
+  body: { ...lastMonth(company), despiteUnresolved: true },
+});
+const reopening = ({ id }: { id: string }) => ({
+  params: { id },
+  body: { reason: 'A late timecard' },
+});
+
+async function standingLock({ hr }: TestCompany) {
+  return (await hr.call('GET /attendance/periods')).items.find(({ reopened }) => !reopened);
+}
+
+async function lockLastMonth(company: TestCompany) {
+  return (
+    (await standingLock(company)) ?? company.hr.call('POST /attendance/periods', locking(company))
+  );
+}
+
+async function unlock(company: TestCompany) {
+  const lock = await standingLock(company);
+  if (lock) await company.hr.call('POST /attendance/periods/:id/reopen', reopening(lock));
+}
 
 export const attendanceProbes: Probes = {
   'GET /attendance/status': async (company) => ({ as: (await atWork(company)).worker }),
-  'GET /attendance/records': async (company) => ({ as: (await atWork(company)).worker }),
+  async 'GET /attendance/records'(company) {
+    const { as, body } = await atOffice(company);
+    async function addRow() {
+      await as.call('POST /attendance/check-in', { body });
+      await as.call('POST /attendance/check-out', { body });
+    }
+    await addRow();
+    return { as, addRow };
+  },
   'POST /attendance/check-in': atOffice,
   async 'POST /attendance/check-out'(company) {
     const request = await atOffice(company);
-    await company.hr.call('POST /attendance/check-in', request);
+    await request.as.call('POST /attendance/check-in', request);
     return request;
   },
-  'GET /attendance/month': ofWorker({ month: '2027-01' }),
-  'GET /attendance/day': ofWorker({ date: today }),
-  'GET /attendance/team': reading({ date: today }),
+  'GET /attendance/month': ofWorker(inMonth),
+  'GET /attendance/day': ofWorker(onToday),
+  'GET /attendance/team': reading(onToday),
   'POST /attendance/corrections': correction,
   async 'POST /attendance/corrections/:id/withdraw'(company) {
     const { as, body } = await correction(company);
@@ -63,19 +104,19 @@ export const attendanceProbes: Probes = {
     ignoresUnknownIds: true,
   }),
   'GET /attendance/timesheet': async (company) => ({
-    query: { ...thisMonth, departmentId: (await atWork(company)).worker.departmentId },
+    query: { ...thisMonth(company), departmentId: (await atWork(company)).worker.departmentId },
   }),
   'GET /attendance/timesheet/departments': reading(thisMonth),
   async 'GET /attendance/timesheet/export'(company) {
     const { departmentId } = company.hr;
     const periodId = (await lockLastMonth(company)).id;
-    return { query: { ...lastMonth, format: 'csv', departmentId, periodId } };
+    return { query: { ...lastMonth(company), format: 'csv', departmentId, periodId } };
   },
   'GET /attendance/unresolved': reading(thisMonth),
-  'GET /attendance/periods': (company) => lockLastMonth(company).then(() => ({})),
-  'POST /attendance/periods': () => ({ body: lastMonth }),
-  'POST /attendance/periods/:id/reopen': async (company) => ({
-    params: { id: (await lockLastMonth(company)).id },
-    body: { reason: 'A late timecard' },
-  }),
+  async 'GET /attendance/periods'(company) {
+    await lockLastMonth(company);
+    return { addRow: () => unlock(company).then(() => lockLastMonth(company)) };
+  },
+  'POST /attendance/periods': (company) => unlock(company).then(() => locking(company)),
+  'POST /attendance/periods/:id/reopen': async (company) => reopening(await lockLastMonth(company)),
 };

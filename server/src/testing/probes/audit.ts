@@ -1,9 +1,14 @@
-import { noInput, type Probes } from './probe';
+import { addOffice } from '../places';
+import type { Probes } from './probe';
 
 export const auditProbes: Probes = {
-  'GET /audit': ({ hr }) => ({
+  'GET /audit': ({ hr, hire }) => ({
     query: { actorId: hr.id, subjectId: hr.id },
     ignoresUnknownIds: true,
+    addRow: hire,
   }),
-  'GET /audit/actions': noInput,
+  'GET /audit/actions'(company) {
+    const kindsOfChange = [() => company.hire(), () => addOffice(company)];
+    return { addRow: async () => kindsOfChange.pop()?.() };
+  },
 };

@@ -1,7 +1,7 @@
 import { chatAs, startGroup } from '../chat';
 import { upload } from '../files';
-import type { TestCompany } from '../test-company';
-import type { Probe, Probes } from './probe';
+import type { TestCompany, TestPerson } from '../test-company';
+import { unique, type Probe, type Probes } from './probe';
 
 /** A group of the HR admin's, with a colleague and one message. */
 async function addGroup(company: TestCompany) {
@@ -11,6 +11,13 @@ async function addGroup(company: TestCompany) {
   // The search index is filled here, and not by a timer while the walk compares rows.
   await company.hr.call('GET /messages', { query: { q: 'hello' } });
   return { id, memberId, messageId: message.id };
+}
+
+const thumbsUp = { emoji: '👍', on: true };
+
+async function addChangedMessage(person: TestPerson, conversationId: string) {
+  const { id } = await (await chatAs(person)).say({ id: conversationId }, 'And another thing');
+  await person.call('PUT /messages/:id/reactions', { params: { id }, body: thumbsUp });
 }
 
 type Group = Awaited<ReturnType<typeof addGroup>>;
@@ -38,7 +45,13 @@ export const chatProbes: Probes = {
     params: { id },
     body: { muted: true },
   })),
-  'GET /conversations/:id/members': ofGroup,
+  'GET /conversations/:id/members': inGroup(({ id }, { hr, hire }) => ({
+    params: { id },
+    async addRow() {
+      const body = { memberIds: [(await hire()).id] };
+      await hr.call('POST /conversations/:id/members', { params: { id }, body });
+    },
+  })),
   'POST /conversations/:id/members': inGroup(async ({ id }, company) => ({
     params: { id },
     body: { memberIds: [(await company.hire()).id] },
@@ -46,8 +59,15 @@ export const chatProbes: Probes = {
   'DELETE /conversations/:id/members/:userId': inGroup(({ id, memberId }) => ({
     params: { id, userId: memberId },
   })),
-  'GET /conversations/:id/messages': ofGroup,
-  'GET /conversations/:id/changes': inGroup(({ id }) => ({ params: { id }, query: { after: 0 } })),
+  'GET /conversations/:id/messages': inGroup(({ id }, { hr }) => ({
+    params: { id },
+    addRow: () => addChangedMessage(hr, id),
+  })),
+  'GET /conversations/:id/changes': inGroup(({ id }, { hr }) => ({
+    params: { id },
+    query: { after: 0 },
+    addRow: () => addChangedMessage(hr, id),
+  })),
   'GET /messages': inGroup(({ id }) => ({ query: { q: 'hello', conversationId: id } })),
   'GET /messages/:id': ofMessage,
   'PATCH /messages/:id': inGroup(({ messageId, memberId }) => ({
@@ -57,11 +77,11 @@ export const chatProbes: Probes = {
   'POST /messages/:id/recall': ofMessage,
   'PUT /messages/:id/reactions': inGroup(({ messageId }) => ({
     params: { id: messageId },
-    body: { emoji: '👍', on: true },
+    body: thumbsUp,
   })),
   'message:send': inGroup(async ({ id: conversationId, messageId, memberId }, { hr }) => ({
     body: {
-      tempId: 'reply',
+      tempId: unique('reply'),
       conversationId,
       text: '@Person 1',
       mentionIds: [memberId],

@@ -12,8 +12,10 @@ const addComment = async (company: TestCompany) =>
 
 export const commentProbes: Probes = {
   'GET /comments/:parentId': async (company) => {
-    const { parentType, parentId } = await addComment(company);
-    return { params: { parentId }, query: { parentType } };
+    const body = await newComment(company);
+    const addRow = () => company.hr.call('POST /comments', { body });
+    await addRow();
+    return { params: { parentId: body.parentId }, query: { parentType: body.parentType }, addRow };
   },
   'POST /comments': async (company) => ({ body: await newComment(company) }),
   'DELETE /comments/:id': async (company) => ({ params: { id: (await addComment(company)).id } }),

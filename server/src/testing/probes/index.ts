@@ -8,6 +8,7 @@ import { dashboardProbes } from './dashboard';
 import { documentProbes } from './documents';
 import { feedProbes } from './feed';
 import { homeProbes } from './home';
+import { leaveProbes } from './leave';
 import { libraryProbes } from './library';
 import { mediaProbes } from './media';
 import { notificationProbes } from './notifications';
@@ -29,6 +30,7 @@ export const probes: Probes = {
   ...documentProbes,
   ...feedProbes,
   ...homeProbes,
+  ...leaveProbes,
   ...libraryProbes,
   ...mediaProbes,
   ...notificationProbes,

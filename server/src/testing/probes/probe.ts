@@ -10,14 +10,24 @@ export interface ProbeRequest extends TestRequest {
   ignoresUnknownIds?: true;
   /** Other bodies, where one cannot hold every id. */
   variants?: unknown[];
+  /** Makes a list longer, where running its probe again does not. */
+  addRow?: () => Promise<unknown>;
 }
 
 /**
  * Sets up what one route or event needs in a company, and returns a request that fills every id
  * that it accepts. The walk then swaps each id in turn for another company's.
+ *
+ * The benchmark runs it again and again in one company, on the real clock, so it takes its dates
+ * from `company.today()` and works on what earlier runs left.
  */
 export type Probe = (company: TestCompany) => ProbeRequest | Promise<ProbeRequest>;
 
 export type Probes = Partial<Record<RouteName | ClientEventName, Probe>>;
+
+let named = 0;
+
+/** For a name that a company may have only once. */
+export const unique = (name: string) => `${name}-${++named}`;
 
 export const noInput: Probe = () => ({});

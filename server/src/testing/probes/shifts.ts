@@ -1,18 +1,20 @@
+import { addDays, weekOf } from '@allone/domain/calendar';
 import { addOffice } from '../places';
-import { addHoliday, addSlot, addTemplate, giveLeave, givePattern } from '../shifts';
-import type { TestCompany } from '../test-company';
-import { noInput, type Probe, type Probes } from './probe';
+import { addSlot, addTemplate, givePattern } from '../shifts';
+import type { TestCompany, TestPerson } from '../test-company';
+import type { Probe, Probes } from './probe';
 
-const date = '2027-01-20';
-const dates = { from: date, to: date };
-const at = ({ id }: { id: string }) => ({ params: { id } });
+/** Wednesday of next week. */
+export const day = (company: TestCompany) => addDays(weekOf(company.today()).from, 9);
+const week = (company: TestCompany) => weekOf(day(company));
+export const at = ({ id }: { id: string }) => ({ params: { id } });
 
 const withTemplate: Probe = async (company) => at(await addTemplate(company));
-const withSlot: Probe = async (company) => at(await addSlot(company, date));
+const withSlot: Probe = async (company) => at(await addSlot(company, day(company)));
 
 export async function pendingPlace(company: TestCompany) {
   const as = await company.hire();
-  const slot = await addSlot(company, date);
+  const slot = await addSlot(company, day(company));
   return { as, ...at(await as.call('POST /shifts/slots/:id/register', at(slot))) };
 }
 
@@ -22,13 +24,11 @@ async function approvedPlace(company: TestCompany) {
   return place;
 }
 
-async function invitation(company: TestCompany) {
-  const as = await company.hire();
-  const slot = await addSlot(company, date);
-  return {
-    as,
-    ...at(await company.hr.call('POST /shifts/slots/:id/cover', { ...at(slot), body: {} })),
-  };
+async function invitation(company: TestCompany, invited?: TestPerson) {
+  const as = invited ?? (await company.hire());
+  const slot = await addSlot(company, day(company));
+  const request = { ...at(slot), body: { userIds: [as.id] } };
+  return { as, ...at(await company.hr.call('POST /shifts/slots/:id/cover', request)) };
 }
 
 async function onPattern(company: TestCompany) {
@@ -51,17 +51,9 @@ const withPerson: Probe = async (company) => ({
 async function removal(company: TestCompany) {
   const { person } = await onPattern(company);
   const replacementId = (await company.hire()).id;
+  const date = day(company);
   const startsAt = `${date}T01:00:00.000Z`;
   return { body: { userId: person.id, date, startsAt, reason: 'Training', replacementId } };
-}
-
-async function teamLeave(company: TestCompany, query: object) {
-  const person = await company.hire();
-  await giveLeave(company, person, date);
-  return {
-    query: { ...query, departmentId: person.departmentId },
-    ignoresUnknownIds: true,
-  } as const;
 }
 
 export const shiftProbes: Probes = {
@@ -78,22 +70,25 @@ export const shiftProbes: Probes = {
   'DELETE /shifts/templates/:id': withTemplate,
 
   'GET /shifts/slots': async (company) => {
-    const { siteId } = await addSlot(company, date);
-    return { query: { ...dates, siteId }, ignoresUnknownIds: true };
+    const { siteId } = await addSlot(company, day(company));
+    return { query: { ...week(company), siteId }, ignoresUnknownIds: true };
   },
   'GET /shifts/slots/:id': withSlot,
   'POST /shifts/slots': async (company) => ({
-    body: { templateId: (await addTemplate(company)).id, date },
+    body: { templateId: (await addTemplate(company)).id, date: day(company) },
   }),
   'POST /shifts/slots/publish': async (company) => ({
-    body: { templateIds: [(await addTemplate(company)).id], ...dates, weekdays: [3] },
+    body: { templateIds: [(await addTemplate(company)).id], ...week(company), weekdays: [3] },
   }),
   'PATCH /shifts/slots/:id': async (company) => ({
     ...(await withSlot(company)),
     body: { capacity: 3 },
   }),
   'DELETE /shifts/slots/:id': withSlot,
-  'POST /shifts/slots/:id/register': withSlot,
+  'POST /shifts/slots/:id/register': async (company) => ({
+    ...(await withSlot(company)),
+    as: await company.hire(),
+  }),
   'POST /shifts/slots/:id/assign': withPerson,
   'POST /shifts/registrations/:id/approve': async (company) => ({
     params: (await pendingPlace(company)).params,
@@ -120,43 +115,40 @@ export const shiftProbes: Probes = {
   'POST /shifts/patterns/:id/assign': withPeople,
   'POST /shifts/patterns/:id/unassign': withPeople,
 
-  'GET /shifts/mine': (company) => givePattern(company, company.hr).then(() => ({ query: dates })),
+  async 'GET /shifts/mine'(company) {
+    const { person, pattern } = await onPattern(company);
+    async function addRow() {
+      const body = { userIds: [(await company.hire()).id] };
+      await company.hr.call('POST /shifts/patterns/:id/assign', { ...at(pattern), body });
+    }
+    return { as: person, query: { ...week(company) }, addRow };
+  },
   'GET /shifts/roster': async (company) => {
     const { id: userId, departmentId } = (await onPattern(company)).person;
-    return { query: { ...dates, userId, departmentId }, ignoresUnknownIds: true };
+    return { query: { ...week(company), userId, departmentId }, ignoresUnknownIds: true };
   },
   'POST /shifts/roster/copy': async (company) => ({
-    body: { date: '2027-01-27', departmentId: (await approvedPlace(company)).as.departmentId },
+    body: {
+      date: addDays(day(company), 7),
+      departmentId: (await approvedPlace(company)).as.departmentId,
+    },
   }),
   'POST /shifts/roster/remove': removal,
   'POST /shifts/roster/restore': async (company) => {
     const request = await removal(company);
     await company.hr.call('POST /shifts/roster/remove', request);
-    return { body: { userId: request.body.userId, date } };
+    return { body: { userId: request.body.userId, date: day(company) } };
   },
 
   'GET /shifts/slots/:id/free': (company) => company.hire().then(() => withSlot(company)),
   'POST /shifts/slots/:id/cover': withPerson,
   'POST /shifts/registrations/:id/offer': (company) =>
     company.hire().then(() => approvedPlace(company)),
-  'GET /shifts/covers': async (company) => ({ as: (await invitation(company)).as }),
+  async 'GET /shifts/covers'(company) {
+    const { as } = await invitation(company);
+    return { as, addRow: () => invitation(company, as) };
+  },
   'POST /shifts/covers/:id/accept': invitation,
   'POST /shifts/covers/:id/decline': invitation,
   'DELETE /shifts/covers/:id': async (company) => ({ params: (await invitation(company)).params }),
-
-  'GET /shifts/leave': noInput,
-  'GET /shifts/leave/cost': async (company) => ({
-    query: { ...dates, userId: (await company.hire()).id },
-  }),
-  'GET /shifts/leave/team': (company) => teamLeave(company, { date }),
-  'GET /shifts/leave/calendar': (company) => teamLeave(company, { month: '2027-01' }),
-  'POST /shifts/leave': async (company) => ({
-    body: { ...dates, type: 'paid', userId: (await company.hire()).id },
-  }),
-  'POST /shifts/leave/:id/withdraw': async (company) =>
-    at(await giveLeave(company, await company.hire(), date)),
-  'GET /shifts/holidays': (company) =>
-    addHoliday(company, date).then(() => ({ query: { year: 2027 } })),
-  'POST /shifts/holidays': () => ({ body: { name: 'Founding day', ...dates } }),
-  'DELETE /shifts/holidays/:id': async (company) => at(await addHoliday(company, date)),
 };

@@ -1,11 +1,14 @@
+import { addDays, monthOf } from '@allone/domain/calendar';
 import { chatAs, startGroup } from '../chat';
 import { upload } from '../files';
 import type { TestCompany } from '../test-company';
 import type { Probe, Probes } from './probe';
 
+const dueDate = (company: TestCompany) => addDays(company.today(), -1);
+
 export async function addOverdueTask(company: TestCompany) {
   const { id: assigneeId } = await company.hire();
-  const body = { title: 'Count the stock', assigneeId, dueAt: '2027-01-04' };
+  const body = { title: 'Count the stock', assigneeId, dueAt: dueDate(company) };
   return company.hr.call('POST /tasks', { body });
 }
 
@@ -13,21 +16,28 @@ const withTask = async (company: TestCompany) => ({
   params: { id: (await addOverdueTask(company)).id },
 });
 
-function withFilter(rest: object): Probe {
+function withFilter(restOf: (company: TestCompany) => object): Probe {
   return async (company) => {
     const { assigneeId } = await addOverdueTask(company);
-    const query = { assigneeId, departmentId: company.hr.departmentId, ...rest };
+    const query = { assigneeId, departmentId: company.hr.departmentId, ...restOf(company) };
     return { query, ignoresUnknownIds: true };
   };
 }
 
 export const taskProbes: Probes = {
-  'GET /tasks': withFilter({ q: 'stock' }),
+  'GET /tasks': withFilter(() => ({ q: 'stock' })),
   'GET /tasks/counts': (company) => addOverdueTask(company).then(() => ({})),
-  'GET /tasks/calendar': withFilter({ month: '2027-01' }),
+  'GET /tasks/calendar': withFilter((company) => ({ month: monthOf(dueDate(company)) })),
   'GET /tasks/workload': (company) => addOverdueTask(company).then(() => ({})),
   'GET /tasks/:id': withTask,
-  'GET /tasks/:id/timeline': withTask,
+  async 'GET /tasks/:id/timeline'(company) {
+    const { params } = await withTask(company);
+    async function addRow() {
+      const body = { assigneeId: (await company.hire()).id };
+      await company.hr.call('PATCH /tasks/:id', { params, body });
+    }
+    return { params, addRow };
+  },
   'POST /tasks': async (company) => {
     const colleague = await company.hire();
     const group = await startGroup(company.hr, [colleague]);
