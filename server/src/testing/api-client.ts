@@ -69,6 +69,6 @@ async function readReply(name: RouteName, response: Response): Promise<unknown> 
 
 function asForm({ name, bytes }: NonNullable<TestRequest['file']>) {
   const form = new FormData();
-  form.append('file', new Blob([bytes]), name);
+  form.append('file', new Blob([Buffer.from(bytes)]), name);
   return form;
 }
