@@ -34,7 +34,9 @@ export function waysToAsk(name: RouteName, probed: Query = {}): Way[] {
     label: key,
     query: { ...required, [key]: value },
   }));
-  const chosen = Object.entries(fields).flatMap(([key, field]) =>
+  // Beside a record's id, a required choice says what kind of record it is.
+  const free = Object.entries(fields).filter(([key]) => !(name.includes(':') && key in required));
+  const chosen = free.flatMap(([key, field]) =>
     choicesOf(field).map((value) => ({
       label: `${key}=${String(value)}`,
       query: { ...required, [key]: value },

@@ -1,4 +1,5 @@
 import { addOffice } from '../places';
+import { addTemplate } from '../shifts';
 import type { Probes } from './probe';
 
 export const auditProbes: Probes = {
@@ -8,7 +9,7 @@ export const auditProbes: Probes = {
     addRow: hire,
   }),
   'GET /audit/actions'(company) {
-    const kindsOfChange = [() => company.hire(), () => addOffice(company)];
+    const kindsOfChange = [() => addTemplate(company), () => addOffice(company)];
     return { addRow: async () => kindsOfChange.pop()?.() };
   },
 };
