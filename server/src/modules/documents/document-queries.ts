@@ -1,6 +1,6 @@
 import { can } from '@allone/domain/permissions';
 import type { Change, Reading } from '#platform/features/index';
-import { lockRows, type Db, type Row } from '#platform/database/index';
+import { lockRows, prepare, type Db, type Row } from '#platform/database/index';
 import { notFound } from '#platform/errors';
 
 export type DocumentRow = Row<'documents'>;
@@ -62,12 +62,13 @@ export function selectAwaiting(db: Db, signerId: string) {
     .where('status', '=', 'pending');
 }
 
+const findAwaiting = prepare((db, { id }: { id: string }) =>
+  selectAwaiting(db, id).select('documentId'),
+);
+
 /** How many documents wait for the actor's signature. */
 export async function countToSign({ db, actor }: Viewer) {
-  const { count } = await selectAwaiting(db, actor.id)
-    .select(({ fn }) => fn.countAll<number>().as('count'))
-    .executeTakeFirstOrThrow();
-  return count;
+  return (await findAwaiting(db, actor)).length;
 }
 
 export function markChanged(change: Change, { audience, requests }: StoredDocument) {

@@ -2,18 +2,22 @@ import { addDays, weekOf } from '@allone/domain/calendar';
 import { can } from '@allone/domain/permissions';
 import {
   busyObstacle,
+  heldOn,
   isRested,
   MAX_ASKED,
+  overlaps,
   scheduledMinutes,
   shiftsBeside,
   shortRestMinutes,
   type FreePerson,
+  type Shift,
 } from '@allone/domain/shifts';
-import { chunk, sortBy, sumBy, uniq } from 'es-toolkit';
+import { chunk, partition, sortBy, sumBy, uniq } from 'es-toolkit';
 import { peopleByIds, teamOf } from '#modules/staff/index';
 import type { Db } from '#platform/database/index';
 import type { Reading, Scope } from '#platform/features/index';
 import { commitmentsOf, holdsPlace } from '../places/commitments';
+import { schedulesOf } from '../schedule/schedules';
 import { slotShift, type SlotRow } from '../slots/slot-queries';
 
 /** A large company is searched in batches, until enough rested people are found. */
@@ -40,6 +44,13 @@ export function regularsOf(db: Db, slot: SlotRow) {
   return db.selectFrom('users').select(['id', 'departmentId']).where('id', 'in', userIds).execute();
 }
 
+/** Most people are at work during a day shift, and one date shows that for less than their week. */
+async function notAtWork(scope: Scope, { date, ...hours }: Shift, userIds: string[]) {
+  const schedules = await schedulesOf(scope, userIds, { from: date, to: date });
+  const heldBy = (userId: string) => schedules.daysOf(userId).flatMap(heldOn);
+  return userIds.filter((userId) => !heldBy(userId).some((held) => overlaps(held, hours)));
+}
+
 /** Those of the people who could take the slot: the rested first, then by the fewest hours. */
 export async function freeAmong(
   scope: Scope,
@@ -52,7 +63,9 @@ export async function freeAmong(
   const free: (Omit<FreePerson, 'person'> & { userId: string })[] = [];
 
   for (const batch of chunk(uniq(userIds), BATCH)) {
-    for (const [userId, person] of await commitmentsOf(scope, batch, week)) {
+    const candidates = await notAtWork(scope, shift, batch);
+    if (candidates.length === 0) continue;
+    for (const [userId, person] of await commitmentsOf(scope, candidates, week)) {
       if (holdsPlace(person, slot.id) || busyObstacle(shift, person)) continue;
       const others = shiftsBeside(shift, person);
       const thisWeek = others.filter(
@@ -101,10 +114,8 @@ export async function freeForManager(context: Reading, slot: SlotRow) {
     .where('id', 'not in', takenOff(db, slot))
     .$if(!can(actor, 'administer'), (all) => all.where('id', 'in', teamOf(db, actor.id)))
     .execute();
-  const likeliest = sortBy(people, [
-    ({ id }) => !regularIds.has(id),
-    ({ departmentId }) => !departmentIds.has(departmentId),
-  ]);
+  const [alike, others] = partition(people, ({ departmentId }) => departmentIds.has(departmentId));
+  const likeliest = [...partition(alike, ({ id }) => regularIds.has(id)).flat(), ...others];
   return freeAmong(
     context,
     slot,
