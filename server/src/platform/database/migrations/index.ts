@@ -15,6 +15,7 @@ import documents from './014-documents';
 import library from './015-library';
 import operations from './016-operations';
 import staffHistory from './017-staff-history';
+import listIndexes from './018-list-indexes';
 
 /** In the order in which they run. A released migration is never edited: add another. */
 export const migrations: Record<string, string> = {
@@ -35,4 +36,5 @@ export const migrations: Record<string, string> = {
   '015-library': library,
   '016-operations': operations,
   '017-staff-history': staffHistory,
+  '018-list-indexes': listIndexes,
 };
