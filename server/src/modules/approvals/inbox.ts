@@ -16,7 +16,8 @@ async function waitingFor({ db, actor }: Reading, reach: 'mine' | 'all') {
     .selectFrom('approvalRequests')
     .$if(!decidesOwn, (query) => query.where('userId', '!=', actor.id))
     .$if(reach === 'mine' && isAdmin, (query) =>
-      query.where('approver', 'in', [actor.id, ANY_ADMIN]),
+      // For a list, whose length it cannot know, SQLite would read every request.
+      query.where((row) => row('approver', '=', actor.id).or('approver', '=', ANY_ADMIN)),
     )
     .$if(reach === 'mine' && !isAdmin, (query) => query.where('approver', '=', actor.id))
     .$if(reach === 'all' && !isAdmin, (query) => query.where('userId', 'in', teamOf(db, actor.id)));

@@ -12,12 +12,14 @@ const LISTED = 100;
 
 function unsettledRecords(db: Db, { from, to }: DateRange) {
   const ids = db.selectFrom('attendanceRecords').select('id');
-  const unsettled = ids
+  const flagged = ids
     .where((row) => row.ref('needsReview'))
-    .union(ids.where((row) => row.ref('isOpen')));
-  return selectFullRecords(db)
-    .where('records.id', 'in', unsettled)
     .where((row) => row.between('date', from, to));
+  // No index fits this date, or the planner would read the whole period to find the few open ones.
+  const open = ids
+    .where((row) => row.ref('isOpen'))
+    .where((row) => row.between(sql<string>`date || ''`, from, to));
+  return selectFullRecords(db).where('records.id', 'in', flagged.union(open));
 }
 
 const waitingRequests = (db: Db, { from, to }: DateRange) =>
