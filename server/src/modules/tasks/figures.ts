@@ -6,17 +6,27 @@ import {
   type TaskFilter,
   type TaskStatus,
 } from '@allone/domain/tasks';
-import { wholeList } from '#platform/database/index';
+import { sql } from 'kysely';
+import { prepare, wholeList } from '#platform/database/index';
 import type { Input, Reading, Scope } from '#platform/features/index';
-import { filterTasks, membersOf } from './task-filter';
+import { filterTasks, hasDetails, membersOf, resolveFilter } from './task-filter';
+import { perShape, tasksOfShape, type Bounds } from './task-shapes';
+
+const howMany = sql<number>`count(*)`.as('count');
+
+const countOf = perShape((shape) =>
+  prepare((db, bounds: Bounds) => tasksOfShape(db, shape, bounds).select(howMany)),
+);
 
 /** How many tasks `listTasks` gives for the same filter. */
 export async function countTasks(context: Scope | Reading, filter: TaskFilter) {
-  const tasks = await filterTasks(context, filter);
-  const { count } = await tasks
-    .select(({ fn }) => fn.countAll<number>().as('count'))
-    .executeTakeFirstOrThrow();
-  return count;
+  if (hasDetails(filter)) {
+    const tasks = await filterTasks(context, filter);
+    return (await tasks.select(howMany).executeTakeFirstOrThrow()).count;
+  }
+  const { shape, bounds } = await resolveFilter(context, filter);
+  const [found] = await countOf(shape)(context.db, bounds);
+  return found?.count ?? 0;
 }
 
 /** Give `closedSince`, or this counts all of the company's history. */

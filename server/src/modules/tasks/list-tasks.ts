@@ -1,10 +1,9 @@
 import type { TaskFilter } from '@allone/domain/tasks';
-import { memoize } from 'es-toolkit';
 import { cutPage, fetchPage, prepare, type PageRequest } from '#platform/database/index';
 import type { Reading } from '#platform/features/index';
 import { filterTasks, hasDetails, resolveFilter } from './task-filter';
 import { presentTasks, taskColumns, type TaskRow } from './task-queries';
-import { tasksOfShape, type Bounds, type Shape } from './task-shapes';
+import { perShape, tasksOfShape, type Bounds } from './task-shapes';
 
 const columns = [...taskColumns, 'place'] as const;
 const keyOf = ({ place, id }: TaskRow & { place: number }) => [place, id];
@@ -26,16 +25,14 @@ async function fetchAnyPage(context: Reading, query: TaskFilter & PageRequest) {
   });
 }
 
-const firstPageOf = memoize(
-  (shape: Shape) =>
-    prepare((db, bounds: Required<Bounds>) =>
-      tasksOfShape(db, shape, bounds)
-        .select(columns)
-        .orderBy('place')
-        .orderBy('id')
-        .limit(bounds.limit),
-    ),
-  { getCacheKey: ({ whose, status }: Shape) => `${whose} ${status}` },
+const firstPageOf = perShape((shape) =>
+  prepare((db, bounds: Bounds & { limit: number }) =>
+    tasksOfShape(db, shape, bounds, bounds.limit)
+      .select(columns)
+      .orderBy('place')
+      .orderBy('id')
+      .limit(bounds.limit),
+  ),
 );
 
 /** What opening a list or the board asks for, and so nearly every call. */

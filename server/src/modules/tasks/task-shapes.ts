@@ -1,4 +1,5 @@
 import type { TaskStatus } from '@allone/domain/tasks';
+import { memoize } from 'es-toolkit';
 import { sql, type SqlBool } from 'kysely';
 import type { Db } from '#platform/database/index';
 
@@ -20,8 +21,6 @@ export interface Bounds {
   /** Places in the list, the first included and the second not. */
   from: number;
   to: number;
-  /** Given where only the start of the list is wanted, so that less is read. */
-  limit?: number;
 }
 
 // For a few people's tasks their own indexes are the short way, but the planner would rather walk
@@ -31,8 +30,15 @@ const anyStatus = sql<SqlBool>`status <> ''`;
 export const hasStatus = (status: TaskStatus) => sql<SqlBool>`status || '' = ${sql.lit(status)}`;
 const byPlace = sql`place + 0`;
 
-export function tasksOfShape(db: Db, { whose, status, isNarrowed }: Shape, bounds: Bounds) {
-  const { actorId, from, to, limit } = bounds;
+/** Builds a prepared query once for each shape. */
+export function perShape<Query>(build: (shape: Shape) => Query) {
+  return memoize(build, { getCacheKey: ({ whose, status }: Shape) => `${whose} ${status}` });
+}
+
+/** Give `limit` where only the start of the list is wanted, so that less is read. */
+export function tasksOfShape(db: Db, shape: Shape, bounds: Bounds, limit?: number) {
+  const { whose, status, isNarrowed } = shape;
+  const { actorId, from, to } = bounds;
   const inRange = db.selectFrom('tasks').where('place', '>=', from).where('place', '<', to);
   if (whose === 'company' && !isNarrowed) {
     return status ? inRange.where('status', '=', status) : inRange.where(anyStatus);
