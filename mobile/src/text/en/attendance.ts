@@ -90,6 +90,7 @@ export const attendance = {
     too_far_help: "Move within {{radius}} of it, or join the site's Wi-Fi.",
   },
   notifications: {
+    missing_check_out: 'You did not check out. Correct the day, so that its hours count',
     correction_approved: '{{actor}} approved an attendance correction',
     correction_rejected: '{{actor}} rejected an attendance correction',
     manual_entry_approved: '{{actor}} approved attendance entered by hand',

@@ -3,7 +3,7 @@ import { notificationSubjects } from '#modules/notifications/index';
 import { scheduleChanges } from '#modules/shifts/index';
 import { staffChanges } from '#modules/staff/index';
 import { write, type Feature } from '#platform/features/index';
-import { closeLapsedRecords } from './days/close-lapsed-records';
+import { closeLapsedRecords, lapsedSubjects } from './days/close-lapsed-records';
 import { followSchedule } from './days/follow-schedule';
 import { followStaff } from './days/follow-staff';
 import { getDayStory } from './history/day-story';
@@ -57,6 +57,7 @@ export const attendanceFeature: Feature = {
     scheduleChanges.provide(followSchedule),
     staffChanges.provide(followStaff),
     notificationSubjects.provide(decisionSubjects),
+    notificationSubjects.provide(lapsedSubjects),
     ...inboxKinds.map(requestKinds.provide),
   ],
 };

@@ -83,6 +83,21 @@ test('a retry returns the first result, even after a check-out', async () => {
   expect((await worker.call('GET /attendance/records')).items).toHaveLength(1);
 });
 
+test('whoever forgets to check out is told once, and led to that day', async () => {
+  const { server, worker, clock } = await atWork();
+  await worker.call(IN, here);
+  clock.set('2027-01-13T00:00:00+07:00');
+  await server.sweep();
+  await server.sweep();
+  const { items } = await worker.call('GET /notifications');
+  expect(items.filter(({ kind }) => kind.startsWith('attendance.'))).toMatchObject([
+    {
+      kind: 'attendance.missing_check_out',
+      subject: { date: '2027-01-12', path: '/attendance/day?date=2027-01-12' },
+    },
+  ]);
+});
+
 test.for([true, false])('a forgotten check-out closes at midnight (swept: %s)', async (swept) => {
   const { server, worker, clock } = await atWork();
   await worker.call(IN, here);
