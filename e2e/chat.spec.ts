@@ -1,6 +1,8 @@
+import { randomBytes } from 'node:crypto';
 import { range } from 'es-toolkit';
+import sharp from 'sharp';
 import { chatAs, startDirect, startGroup } from '../server/src/testing/chat';
-import { imageFile } from '../server/src/testing/files';
+import { imageFile, upload } from '../server/src/testing/files';
 import { expect, shot, test } from './support';
 import {
   actOn,
@@ -12,6 +14,7 @@ import {
   hireThree,
   inDialog,
   savedOnDevice,
+  watchCopies,
   write,
 } from './support/chat';
 
@@ -152,6 +155,41 @@ test('a group is made, used and managed, and leaves nothing with a removed membe
   await expect(chatRow(anas, 'Launch')).toBeHidden();
 });
 
+test('somebody removed and added again while offline keeps nothing from before', async ({
+  company,
+  signIn,
+}) => {
+  const [ana, ben] = await hireThree(company);
+  const group = await startGroup(ana, [ben]);
+  const page = await signIn(ben, { path: `/chat/${group.id}` });
+  await expect(composerOf(page)).toBeVisible();
+  const copies = await watchCopies(page);
+  const anas = await chatAs(ana);
+  await anas.say(group, { imageKey: await upload(ana) });
+  await anas.say(group, 'Secret plan');
+  await attach(page, 'Photos', await imageFile());
+  await button(page, 'Send').click();
+  await expect(page.getByText('Sent', { exact: true })).toBeVisible();
+  await expect(page.getByRole('article').locator('img')).toHaveCount(2);
+  await expect.poll(copies).toBe(2);
+  await actOn(page, 'Secret plan', 'Reply');
+  await composerOf(page).fill('My own words');
+
+  await page.context().setOffline(true);
+  await expect(page.getByText(/^Offline/)).toBeVisible();
+  const params = { id: group.id, userId: ben.id };
+  await ana.call('DELETE /conversations/:id/members/:userId', { params });
+  await ana.call('POST /conversations/:id/members', { params, body: { memberIds: [ben.id] } });
+  await anas.say(group, 'Welcome back');
+  await page.context().setOffline(false);
+
+  await expect(bubble(page, 'Welcome back')).toBeVisible();
+  await expect(page.getByText(/Secret plan|Replying/)).toHaveCount(0);
+  await expect.poll(copies).toBe(0);
+  await expect.poll(() => savedOnDevice(page)).not.toMatch(/Secret|photo\.jpg/);
+  await expect(composerOf(page)).toHaveValue('My own words');
+});
+
 test('long history keeps its place, and a search result opens at the message', async ({
   company,
   signIn,
@@ -225,6 +263,19 @@ test.describe('with a low rate limit', () => {
     await composerOf(page).clear();
     await attach(page, 'File', { name: 'film.mp4', bytes: Buffer.alloc(25 * 1024 * 1024 + 1) });
     await expect(page.getByText('The file is larger than 25 MB')).toBeVisible();
+
+    // A photo is shrunk first, so it takes a PNG of noise to stay over the limit.
+    const raw = { width: 1920, height: 1920, channels: 4 } as const;
+    const noise = sharp(randomBytes(1920 * 1920 * 4), { raw }).png({ compressionLevel: 0 });
+    const buffer = await noise.toBuffer();
+    await button(page, 'Attach').click();
+    const chooser = page.waitForEvent('filechooser');
+    await button(page, 'Photos').click();
+    await composerOf(page).fill('Here is the scan');
+    await (await chooser).setFiles({ name: 'scan.png', mimeType: 'image/png', buffer });
+    await expect(page.getByText('The image is larger than 10 MB')).toBeVisible();
+    await expect(composerOf(page)).toHaveValue('Here is the scan');
+    await expect(page.getByRole('button', { name: /^Remove/ })).toHaveCount(0);
 
     const elsewhere = await chatAs(ana);
     await Promise.all(range(60).map((number) => elsewhere.say(direct, `Flood ${number}`)));

@@ -47,6 +47,25 @@ export const queuedFileCount = (page: Page) =>
       }),
   );
 
+/** From now on, counts the images and files that the page holds in memory. */
+export async function watchCopies(page: Page) {
+  const held = await page.evaluateHandle(() => {
+    const addresses = new Set<string>();
+    const { createObjectURL, revokeObjectURL } = URL;
+    URL.createObjectURL = (blob) => {
+      const address = createObjectURL(blob);
+      addresses.add(address);
+      return address;
+    };
+    URL.revokeObjectURL = (address) => {
+      addresses.delete(address);
+      revokeObjectURL(address);
+    };
+    return addresses;
+  });
+  return () => held.evaluate(({ size }) => size);
+}
+
 export async function attach(
   page: Page,
   source: 'Photos' | 'File',

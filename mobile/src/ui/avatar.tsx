@@ -75,7 +75,13 @@ function Portrait({ name, source, size }: Face & { size: number }) {
         {tiny ? [...initials][0] : initials}
       </Text>
       {source && (
-        <Image source={source} alt="" style={{ position: 'absolute', width: size, height: size }} />
+        <Image
+          source={source}
+          alt=""
+          // A second copy on the disk would outlive sign-out.
+          cachePolicy="memory"
+          style={{ position: 'absolute', width: size, height: size }}
+        />
       )}
     </YStack>
   );

@@ -51,6 +51,7 @@ function createDevice(url, person) {
       emit,
       heldIds: () => [],
       onLeft() {},
+      onRejoined() {},
     });
 
     const line = {
@@ -138,6 +139,43 @@ test("only the server's own refusal makes a device drop a chat and what is unsen
   failure.code = 'not_found';
   await sync.refresh(id);
   expect(left).toEqual([id]);
+});
+
+test('a removal is noticed after a restart, also for a chat below the saved list', async () => {
+  const { company } = await setUp();
+  const [ana, ben] = [await company.hire(), await company.hire()];
+  const [gone, back] = [await startGroup(ana, [ben]), await startGroup(ana, [ben])];
+  const heard = [];
+  async function start(store) {
+    await createChatSync({
+      userId: ben.id,
+      store,
+      api: (route, input) =>
+        ben.call(route, input).catch(async () => {
+          throw Object.assign(new Error(), await ben.refusal(route, input));
+        }),
+      emit: () => true,
+      heldIds: () => [],
+      onLeft: (id) => heard.push(['left', id]),
+      onRejoined: (id) => heard.push(['rejoined', id]),
+    }).catchUp();
+    return store;
+  }
+  const { joinedSeqs } = snapshotOf((await start(createChatStore())).getState());
+
+  for (const { id } of [gone, back]) {
+    await ana.call('DELETE /conversations/:id/members/:userId', { params: { id, userId: ben.id } });
+  }
+  const body = { memberIds: [ben.id] };
+  await ana.call('POST /conversations/:id/members', { params: { id: back.id }, body });
+  const restarted = createChatStore();
+  restarted.setState({ joinedSeqs });
+  await start(await start(restarted));
+
+  expect(heard).toEqual([
+    ['rejoined', back.id],
+    ['left', gone.id],
+  ]);
 });
 
 test.for([1, 2])('devices agree after drops, lost acks and restarts (seed %i)', async (seed) => {

@@ -6,12 +6,18 @@ import { markStale } from '@/platform/query';
 import { useServerEvent } from '@/platform/socket';
 
 import { alertOf, withdrawAlert } from './alerts';
-import { dropFailedThatArrived, forgetRecalledMedia, heldIds, onLeft } from './leftovers';
+import {
+  dropFailedThatArrived,
+  forgetRecalledMedia,
+  heldIds,
+  onLeft,
+  onRejoined,
+} from './leftovers';
 import { onScreen, THE_LIST } from './on-screen';
 import { chat, syncWhileSignedIn } from './session';
 import { chatStore } from './store';
 
-syncWhileSignedIn({ heldIds, onLeft });
+syncWhileSignedIn({ heldIds, onLeft, onRejoined });
 chatStore.subscribe(dropFailedThatArrived);
 chatStore.subscribe(forgetRecalledMedia);
 

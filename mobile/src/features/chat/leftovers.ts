@@ -5,7 +5,7 @@ import { t } from '@/text';
 import { toast } from '@/ui/overlay/toast';
 
 import { withdrawAlert } from './alerts';
-import { allDrafts, removeDraft } from './drafts';
+import { allDrafts, changeDraft, removeDraft } from './drafts';
 import { messageQueue } from './message-queue';
 import type { ChatState } from './sync/state';
 
@@ -21,6 +21,16 @@ export function onLeft(id: string) {
   if (unsent.length > 0) toast.error(t('chat.unsentDropped'));
 
   removeDraft(id);
+  forgetFetched(id);
+}
+
+/** The person's own unsent words stay, since they may write there again. */
+export function onRejoined(id: string) {
+  changeDraft(id, { replyTo: undefined });
+  forgetFetched(id);
+}
+
+function forgetFetched(id: string) {
   withdrawAlert(id);
   forgetCachedMedia();
   queryClient.removeQueries({ queryKey: [`/conversations/${id}/members`] });

@@ -1,6 +1,6 @@
 import { SECOND } from '@allone/domain/calendar';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { throttle } from 'es-toolkit';
+import { pick, throttle } from 'es-toolkit';
 import Constants from 'expo-constants';
 
 import { api } from '@/platform/api';
@@ -29,7 +29,7 @@ async function restore(sync: ChatSync) {
   if (!saved || sync !== current || chatStore.getState().conversations) return;
   const { version, snapshot } = JSON.parse(saved) as { version?: string; snapshot: Snapshot };
   // Another version of the app may expect messages of another shape.
-  if (version === appVersion) chatStore.setState(snapshot);
+  chatStore.setState(version === appVersion ? snapshot : pick(snapshot, ['joinedSeqs']));
 }
 
 const save = throttle(() => {
@@ -39,7 +39,7 @@ const save = throttle(() => {
 }, SECOND);
 
 /** Opens a sync at each sign-in, keeps its copy on the device, and wipes that however it ends. */
-export function syncWhileSignedIn(leftovers: Pick<Device, 'heldIds' | 'onLeft'>) {
+export function syncWhileSignedIn(leftovers: Pick<Device, 'heldIds' | 'onLeft' | 'onRejoined'>) {
   let stopSaving: (() => void) | undefined;
 
   onSignIn(() => {

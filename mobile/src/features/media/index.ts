@@ -1,4 +1,5 @@
 // A `url` here is a record's `avatarUrl`, `imageUrl` or `Media['url']`, never a link.
+export { discardPicked } from '@/platform/device/files/picked';
 export type { PickedFile, PickedImage } from '@/platform/device/files/types';
 export { FileRow, formatFileSize } from './file-row';
 export { Gallery } from './gallery';

@@ -11,7 +11,8 @@ import {
   removeCachedCopies,
   removeCopies,
 } from '@/platform/device/files/copies';
-import { currentAccount, onSignOut } from '@/platform/session';
+import { discardAllPicked } from '@/platform/device/files/picked';
+import { onSignOut } from '@/platform/session';
 import { t } from '@/text';
 import { toast } from '@/ui/overlay/toast';
 
@@ -20,7 +21,13 @@ import { linkTo, type MediaSize } from './links';
 // A key's bytes never change, so a copy on the device is good for ever and needs no link.
 const nameOf = (url: string, size: MediaSize) => `${mediaKeyOf(url)}-${size}`;
 
-onSignOut(removeAllCopies);
+let wipes = 0;
+
+onSignOut(() => {
+  wipes += 1;
+  removeAllCopies();
+  discardAllPicked();
+});
 
 const downloads = new Map<string, Promise<string>>();
 
@@ -37,11 +44,13 @@ export async function localMedia(url: string, size: MediaSize = 'full'): Promise
   return started;
 }
 
-async function download(name: string, url: string, size: MediaSize) {
+async function download(name: string, url: string, size: MediaSize): Promise<string> {
+  const wipesBefore = wipes;
   const uri = await downloadCopy(name, await linkTo(mediaKeyOf(url), size)).catch(failDownload);
-  // It may arrive after a sign-out has wiped the others.
-  if (!currentAccount()) removeCopies([name]);
-  return uri;
+  if (wipes === wipesBefore) return uri;
+  // It missed a wipe, and only a new link shows that the person may still have it.
+  removeCopies([name]);
+  return download(name, url, size);
 }
 
 function failDownload(): never {
@@ -61,6 +70,7 @@ const noteRemoval = () => useRemovals.setState((count) => count + 1);
 
 /** Removes every copy that is not kept, for when the keys that must go are unknown. */
 export function forgetCachedMedia() {
+  wipes += 1;
   removeCachedCopies();
   noteRemoval();
 }

@@ -2,6 +2,7 @@ import { sizeProblem, type MediaKind } from '@allone/domain/media';
 
 import type { Upload } from '@/platform/api';
 import { chooseFiles, chooseImages } from '@/platform/device/files/choose';
+import { discardPicked } from '@/platform/device/files/picked';
 import { shrink } from '@/platform/device/files/shrink';
 import type { ImageOrigin, PickedFile, PickedImage } from '@/platform/device/files/types';
 import { t } from '@/text';
@@ -32,6 +33,7 @@ export async function prepareImages(
   const images = [];
   for (const file of firstOf(files, limit)) {
     const image = await shrink(file, longSide).catch(() => null);
+    discardPicked({ file });
     if (!image) toast.error(t('media.unreadableImage', { name: file.name }));
     else if (fits('image', image)) images.push(image);
   }

@@ -6,18 +6,20 @@ import { keepFile, openFile } from './kept-files';
 import type { KeptFile } from './types';
 
 // An item shows before its files have been copied.
-const beingCopied = new Map<string, Upload>();
+const beingCopied = new Map<string, Promise<void>>();
 
 const ownerId = () => currentAccount()?.user.id ?? '';
 
 export async function keepQueuedFile(file: KeptFile, source: Upload) {
-  beingCopied.set(file.id, source);
-  await keepFile(ownerId(), file, source).finally(() => beingCopied.delete(file.id));
+  const copying = keepFile(ownerId(), file, source);
+  beingCopied.set(file.id, copying);
+  await copying.finally(() => beingCopied.delete(file.id));
 }
 
 /** One of an item's `files`, ready to upload. */
 export async function openQueuedFile(file: KeptFile): Promise<Upload> {
-  return beingCopied.get(file.id) ?? openFile(ownerId(), file);
+  await beingCopied.get(file.id);
+  return openFile(ownerId(), file);
 }
 
 /** An address from which a queued picture can be shown. */

@@ -5,7 +5,7 @@ import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 
-import { PickedImages, type PickedImage } from '@/features/media';
+import { discardPicked, PickedImages, type PickedImage } from '@/features/media';
 import { messageOf } from '@/platform/api';
 import { emit } from '@/platform/socket';
 import { serverNow } from '@/platform/time';
@@ -137,12 +137,13 @@ export function Composer({ conversation: { id, type, memberCount }, onSend }: Pr
   );
 }
 
-function queueImage(conversationId: string, image: PickedImage, replyTo: Draft['replyTo']) {
+async function queueImage(conversationId: string, image: PickedImage, replyTo: Draft['replyTo']) {
   const { file, width, height } = image;
-  return queueMessage(
+  await queueMessage(
     { conversationId, replyTo, attachment: { kind: 'image', width, height } },
     file,
   );
+  discardPicked(image);
 }
 
 async function queueText(conversationId: string, { text, mentions, replyTo }: Draft) {

@@ -3,6 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 
 import {
+  discardPicked,
   formatFileSize,
   pickFiles,
   pickImages,
@@ -41,7 +42,8 @@ export function useAttachments(conversationId: string, onSend: () => void) {
 
   async function pick(source: Source) {
     if (source !== 'file') return addImages(await pickImages({ origin: source, limit }));
-    for (const picked of await pickFiles()) await sendFile(picked);
+    for (const picked of await pickFiles())
+      await sendFile(picked).finally(() => discardPicked(picked));
   }
 
   async function take(files: File[]) {

@@ -20,6 +20,12 @@ export function createChatSync(given: Device) {
     store: { ...given.store, setState: (state) => void (isClosed || given.store.setState(state)) },
     emit: (name, payload) => !isClosed && given.emit(name, payload),
     onLeft: (id) => void (isClosed || given.onLeft(id)),
+    onRejoined(id) {
+      if (isClosed) return;
+      given.onRejoined(id);
+      // It may be on screen. If this fails, the next catch-up fetches it.
+      sync(id).catch(() => undefined);
+    },
   };
   const { store, userId } = device;
   const list = createListSync(device);

@@ -1,5 +1,5 @@
 import type { Conversation, Message } from '@allone/domain/chat';
-import { difference, omit, uniq } from 'es-toolkit';
+import { difference, keyBy, mapValues, omit, uniq } from 'es-toolkit';
 
 import { takingTurns } from './in-turn';
 import { isNotFound, type Device } from './state';
@@ -8,13 +8,30 @@ import { afterChange, afterReading, isReadThrough } from './summary';
 const PAGE_SIZE = 200;
 
 /** Keeps the list of conversations, with their previews and unread counts. */
-export function createListSync({ userId, store, api, emit, heldIds, onLeft }: Device) {
+export function createListSync(device: Device) {
+  const { userId, store, api, emit, heldIds, onLeft, onRejoined } = device;
   const inTurn = takingTurns();
   const all = () => store.getState().conversations;
+  const knownIds = () => uniq([...Object.keys(store.getState().joinedSeqs), ...heldIds()]);
 
   function put(changed: Conversation[]) {
-    const entries = changed.map((conversation) => [conversation.id, conversation] as const);
-    store.setState({ conversations: { ...all(), ...Object.fromEntries(entries) } });
+    store.setState({ conversations: { ...all(), ...keyBy(changed, ({ id }) => id) } });
+  }
+
+  /** Whoever is added again sees a chat from then on, so what was held of it before must go. */
+  function putFetched(fetched: Conversation[]) {
+    const { timelines, readMarks, joinedSeqs } = store.getState();
+    const byId = keyBy(fetched.map(keepingOwnMark), ({ id }) => id);
+    const rejoined = fetched
+      .filter(({ id, joinedSeq }) => joinedSeq > (joinedSeqs[id] ?? joinedSeq))
+      .map(({ id }) => id);
+    store.setState({
+      conversations: { ...all(), ...byId },
+      joinedSeqs: { ...joinedSeqs, ...mapValues(byId, ({ joinedSeq }) => joinedSeq) },
+      timelines: omit(timelines, rejoined),
+      readMarks: omit(readMarks, rejoined),
+    });
+    for (const id of rejoined) onRejoined(id);
   }
 
   /** What was read without a connection is told to the server now. */
@@ -26,11 +43,12 @@ export function createListSync({ userId, store, api, emit, heldIds, onLeft }: De
   }
 
   function forget(id: string) {
-    const { conversations, timelines, readMarks } = store.getState();
-    const wasKnown = conversations?.[id] !== undefined || heldIds().includes(id);
+    const { conversations, timelines, joinedSeqs, readMarks } = store.getState();
+    const wasKnown = knownIds().includes(id);
     store.setState({
       conversations: conversations && omit(conversations, [id]),
       timelines: omit(timelines, [id]),
+      joinedSeqs: omit(joinedSeqs, [id]),
       readMarks: omit(readMarks, [id]),
     });
     if (wasKnown) onLeft(id);
@@ -38,7 +56,7 @@ export function createListSync({ userId, store, api, emit, heldIds, onLeft }: De
 
   async function fetchOne(id: string) {
     try {
-      put([keepingOwnMark(await api('GET /conversations/:id', { params: { id } }))]);
+      putFetched([await api('GET /conversations/:id', { params: { id } })]);
     } catch (error) {
       if (!isNotFound(error)) throw error;
       forget(id);
@@ -54,8 +72,8 @@ export function createListSync({ userId, store, api, emit, heldIds, onLeft }: De
       cursor = page.nextCursor ?? undefined;
     } while (cursor);
 
-    const known = uniq([...Object.keys(all() ?? {}), ...heldIds()]);
-    put(fetched.map(keepingOwnMark));
+    const known = knownIds();
+    putFetched(fetched);
     // One that moved between two pages is missing too, so ask before anything is thrown away.
     const listed = fetched.map(({ id }) => id);
     for (const id of difference(known, listed)) await fetchOne(id);

@@ -4,11 +4,11 @@ const SAVED_CONVERSATIONS = 100;
 const SAVED_MESSAGES = 30;
 const ROOM_FOR_MESSAGES = 300_000;
 
-export type Snapshot = Pick<ChatState, 'conversations' | 'timelines'>;
+export type Snapshot = Pick<ChatState, 'conversations' | 'timelines' | 'joinedSeqs'>;
 
 /** What is kept on the device: the top of the list, and the end of as many chats as fit. */
-export function snapshotOf({ conversations, timelines }: ChatState): Snapshot {
-  if (!conversations) return { conversations, timelines: {} };
+export function snapshotOf({ conversations, timelines, joinedSeqs }: ChatState): Snapshot {
+  if (!conversations) return { conversations, timelines: {}, joinedSeqs };
   const top = inListOrder(conversations).slice(0, SAVED_CONVERSATIONS);
   const ends: Record<string, Timeline> = {};
   let room = ROOM_FOR_MESSAGES;
@@ -22,5 +22,9 @@ export function snapshotOf({ conversations, timelines }: ChatState): Snapshot {
     const hasOlder = timeline.hasOlder || messages.length < timeline.messages.length;
     ends[id] = { ...timeline, messages, hasOlder };
   }
-  return { conversations: Object.fromEntries(top.map((one) => [one.id, one])), timelines: ends };
+  return {
+    conversations: Object.fromEntries(top.map((one) => [one.id, one])),
+    timelines: ends,
+    joinedSeqs,
+  };
 }

@@ -19,12 +19,19 @@ export interface ChatState {
   /** Undefined until the list has been fetched or restored. */
   conversations: Record<string, Conversation> | undefined;
   timelines: Record<string, Timeline>;
+  /** Where each membership began. Unlike the list, it is saved whole, so that no removal is missed. */
+  joinedSeqs: Record<string, number>;
   /** Others' read marks as the socket told them, by conversation and person. */
   readMarks: Record<string, Record<string, number>>;
 }
 
 export const createChatStore = () =>
-  createStore<ChatState>(() => ({ conversations: undefined, timelines: {}, readMarks: {} }));
+  createStore<ChatState>(() => ({
+    conversations: undefined,
+    timelines: {},
+    joinedSeqs: {},
+    readMarks: {},
+  }));
 
 export type ChatStore = ReturnType<typeof createChatStore>;
 
@@ -38,6 +45,8 @@ export interface Device {
   heldIds: () => string[];
   /** The person is no longer a member. */
   onLeft: (conversationId: string) => void;
+  /** The person was removed and added again, and the device heard of neither. */
+  onRejoined: (conversationId: string) => void;
 }
 
 /** By the code, since a proxy may answer 404 while the server is away. */

@@ -11,8 +11,10 @@ export async function shrink(source: Upload, longSide: number): Promise<PickedIm
   const original = await loading.renderAsync();
   const scale = Math.min(1, longSide / Math.max(original.width, original.height));
   const resizing = ImageManipulator.manipulate(original);
+  const scaled = (pixels: number) => Math.max(1, Math.round(pixels * scale));
+  // Given one side, iOS works out a fraction for the other, and leaves the last row half drawn.
   const smaller = await resizing
-    .resize({ width: Math.max(1, Math.round(original.width * scale)) })
+    .resize({ width: scaled(original.width), height: scaled(original.height) })
     .renderAsync();
 
   const png = source.type === 'image/png';
