@@ -1,5 +1,6 @@
 import { addDocument } from '../server/src/testing/documents';
 import { upload } from '../server/src/testing/files';
+import { signedPdfFile } from '../server/src/testing/signed-pdf';
 import { expect, test } from './support';
 import { button } from './support/controls';
 
@@ -43,6 +44,22 @@ test('the viewer draws a rotated scan, and reads text by its character map', asy
       colour: [...canvas.getContext('2d').getImageData(50, 50, 1, 1).data],
     }));
   await expect.poll(drawn).toEqual({ onItsSide: true, colour: [0, 0, 0, 255] });
+});
+
+test("the viewer draws an earlier signature's stamp, also with Safari's streams", async ({
+  company: { hr },
+  signIn,
+}) => {
+  const { id } = await addDocument(hr, { fileKey: await upload(hr, signedPdfFile(), 'pdf') });
+  const page = await signIn(hr, { path: '/documents' });
+  await page.addInitScript(() => delete ReadableStream.prototype[Symbol.asyncIterator]);
+  await page.goto(`/documents/${id}`);
+
+  const canvas = page.getByRole('img', { name: '1 / 1. Page 1' }).locator('canvas');
+  const atTheFoot = await canvas.evaluate((drawn: HTMLCanvasElement) => [
+    ...drawn.getContext('2d').getImageData(20, drawn.height - 20, 1, 1).data,
+  ]);
+  expect(atTheFoot).toEqual([0, 0, 255, 255]);
 });
 
 test('HR replaces a signer who left, and the new one declines', async ({ company, signIn }) => {

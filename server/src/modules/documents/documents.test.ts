@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { addDocument, drawing, signingBy } from '#testing/documents';
 import { imageFile, pdfFile, upload } from '#testing/files';
+import { signedPdfFile } from '#testing/signed-pdf';
 import { setUp } from '#testing/vitest';
 
 async function withTwoSigners() {
@@ -91,6 +92,24 @@ test('a stored file that was altered blocks signing', async () => {
   const refusal = await second.refusal('POST /documents/:id/sign', { params, body });
   expect(refusal).toMatchObject({ status: 409, code: 'file_changed' });
   expect(await read()).toEqual(before);
+});
+
+test('a PDF that was signed elsewhere is signed here, and its own signature still holds', async () => {
+  const { server, company, hr } = await setUp();
+  const signer = await company.hire();
+  const file = signedPdfFile();
+  const key = await upload(hr, file, 'pdf');
+  const { id } = await addDocument(hr, { fileKey: key, signerIds: [signer.id] });
+
+  expect(await sign(signer, { id })).toMatchObject({
+    status: 'completed',
+    pageCount: 1,
+    fileHash: createHash('sha256').update(file.bytes).digest('hex'),
+  });
+  const { url } = await signer.call('GET /media/:key/url', { params: { key } });
+  const stored = Buffer.from(await (await fetch(server.url + url)).arrayBuffer());
+  expect(file.signatureHoldsIn(stored)).toBe(true);
+  expect(file.signatureHoldsIn(Buffer.concat([stored, Buffer.from(' ')]))).toBe(false);
 });
 
 test('a decline needs a reason and ends the signing', async () => {

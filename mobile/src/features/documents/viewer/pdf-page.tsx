@@ -1,6 +1,8 @@
 import type { PDFDocumentProxy, RenderTask } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import { wordsOn } from './page-words';
+
 const A4 = 210 / 297;
 /** iOS leaves a larger canvas blank. */
 const MOST_PIXELS = 16_000_000;
@@ -50,8 +52,7 @@ export function PdfPage({ pdf, number, zoom, scroller, onFail }: PdfPageProps) {
 
       drawing = page.render({ canvas, viewport: page.getViewport({ scale }) });
       await drawing.promise;
-      const { items } = await page.getTextContent();
-      setWords(items.map((item) => ('str' in item ? item.str : '')).join(' '));
+      setWords(await wordsOn(page));
     }
 
     draw().catch(() => {
