@@ -6,10 +6,11 @@ import { imageFile, lockedPdfFile, pdfFile, upload } from '../server/src/testing
 import { giveShift } from '../server/src/testing/shifts';
 import { bringTo, taskTeam } from '../server/src/testing/task-team';
 import { checkIn, EVENING_BEFORE, playTenPeople } from '../server/src/testing/ten-people';
-import { addOffice, expect, fixAt, shot, submitSignInForm, test } from './support';
+import { addOffice, expect, fixAt, moveTo, shot, submitSignInForm, test } from './support';
 import { attach, bubble, chatRow, queuedFileCount, savedOnDevice, write } from './support/chat';
 import { button, tile } from './support/controls';
 import { choosePdf, drawAndConfirm, enterPassword } from './support/documents';
+import { passForPhoneOnWifi } from './support/phone';
 
 test('1. Disabled account', async ({ company, openApp }) => {
   const person = await company.hire();
@@ -50,8 +51,27 @@ test('3. Outside the site', async ({ company, signIn }) => {
   await shot(page, 'check-in-too-far');
 });
 
-// 4. Wi-Fi check-in needs a phone's Wi-Fi name, so it runs under jest-expo, in
-// mobile/src/features/attendance/check-in.test.tsx.
+// The phone's report of its network is stood in for. Its own Wi-Fi module runs in the app's
+// check-in.test.tsx, and docs/real-phone.md has the step for a real one.
+test('4. Wi-Fi check-in', async ({ company, page }) => {
+  await addOffice(company, { wifiNames: ['Office 5G'] });
+  const person = await company.hire();
+  await passForPhoneOnWifi(page, 'Office 5G');
+  await moveTo(page, null);
+  await page.goto('/');
+  await submitSignInForm(page, person.credentials);
+
+  await page.getByRole('button', { name: 'Check in' }).click();
+  await expect(page.getByText('Office 5G')).toBeVisible();
+  await expect(page.getByText('Confirmed by the Wi-Fi network.')).toBeVisible();
+  await shot(page, 'check-in-by-wifi');
+  await page.getByRole('button', { name: 'Check in' }).click();
+
+  await expect(page.getByRole('button', { name: 'Check out' })).toBeVisible();
+  expect((await person.call('GET /attendance/records')).items).toMatchObject([
+    { method: 'wifi', lat: null, lng: null },
+  ]);
+});
 
 test('5. Late check-in', async ({ server, company, signIn }) => {
   await company.hr.call('PATCH /company', { body: { browserCheckIn: true } });

@@ -18,7 +18,7 @@ async function openCheckIn(prepare) {
   return { worker, records };
 }
 
-test('acceptance 4: on a listed Wi-Fi with no GPS fix, check-in succeeds by Wi-Fi', async () => {
+test('on a listed Wi-Fi with no GPS fix, check-in succeeds by Wi-Fi', async () => {
   const { worker, records } = await openCheckIn(
     (site) => (phone.wifi = { ssid: site.wifiNames[0] }),
   );
