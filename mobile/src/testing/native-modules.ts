@@ -49,11 +49,16 @@ jest.mock('expo-location', () => {
     PermissionStatus: { UNDETERMINED: 'undetermined' },
     hasServicesEnabledAsync: async () => phone.locationOn,
     getForegroundPermissionsAsync: async () => phone.permission,
-    requestForegroundPermissionsAsync: async () => phone.permission,
-    async watchPositionAsync(_options, listener) {
+    async requestForegroundPermissionsAsync() {
+      phone.timesAsked += 1;
+      return (phone.permission = phone.answer ?? phone.permission);
+    },
+    async watchPositionAsync({ mayShowUserSettingsDialog = true }, listener) {
+      if (mayShowUserSettingsDialog && !phone.networkLocation) throw new Error('Declined');
       if (phone.fix) {
         const { lat: latitude, lng: longitude, accuracyM: accuracy, mocked } = phone.fix;
-        listener({ coords: { latitude, longitude, accuracy }, mocked, timestamp: Date.now() });
+        const { timestamp = Date.now() } = phone.fix;
+        listener({ coords: { latitude, longitude, accuracy }, mocked, timestamp });
       }
       return { remove() {} };
     },
