@@ -25,9 +25,11 @@ export async function startServer({ sample = false } = {}) {
     ...(await command('describe')()),
     setClock: command('setClock'),
     addOffice: command('addOffice'),
+    uploadImage: command('uploadImage'),
     hire: command('hire'),
     call: command('call'),
     async close() {
+      if (!child.connected) return;
       child.disconnect();
       await once(child, 'exit');
     },

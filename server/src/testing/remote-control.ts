@@ -1,5 +1,6 @@
 import type { RouteName, Sent } from '@allone/domain/contract';
 import type { TestRequest } from './api-client';
+import { imageFile, upload } from './files';
 import { addOffice } from './places';
 import { prepareTour } from './sample-tour';
 import { startTestServer } from './test-server';
@@ -20,6 +21,7 @@ const commands = {
   }),
   setClock: (time: string) => server.clock.set(time),
   addOffice: (fields?: object) => addOffice(company, fields),
+  uploadImage: async (colour: string) => upload(company.hr, await imageFile({ colour })),
   call: (personId: string, name: RouteName, request?: TestRequest) =>
     people.get(personId)?.call(name, request),
   async hire(fields?: Partial<Sent<'POST /users', 'body'>>) {
