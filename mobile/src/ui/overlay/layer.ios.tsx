@@ -6,6 +6,7 @@ import type { LayerProps } from './layer';
 /**
  * iOS drops a Modal that opens while another is open or closing, as a confirmation after an action
  * sheet would. Window overlays are plain views, which stack in the order in which they open.
+ * They also cover the system's pickers and dialogs, so close a layer before opening one of those.
  */
 export function Layer({ onClose, children }: LayerProps) {
   return (

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { Modal } from 'react-native';
 
+import { ToastInLayer } from './toast-host';
+
 export interface LayerProps {
   label: string;
   onClose: () => void;
@@ -18,6 +20,7 @@ export function Layer({ label, onClose, children }: LayerProps) {
       onRequestClose={onClose}
     >
       {children}
+      <ToastInLayer />
     </Modal>
   );
 }

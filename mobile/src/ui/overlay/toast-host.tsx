@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { toast as sonner, Toaster } from 'sonner-native';
 
+import { YStack } from '../stack';
 import { clearToast, useToastMessage } from './toast';
 import { ToastBubble } from './toast-bubble';
 
@@ -19,4 +20,22 @@ export function ToastHost() {
   }, [message]);
 
   return <Toaster position="center" positionerStyle={{ pointerEvents: 'none' }} />;
+}
+
+/** On Android a layer is a window of its own, which covers the host's toast. */
+export function ToastInLayer() {
+  const message = useToastMessage();
+  return (
+    message && (
+      <YStack
+        aria-hidden
+        position="absolute"
+        inset={0}
+        justifyContent="center"
+        pointerEvents="none"
+      >
+        <ToastBubble message={message} />
+      </YStack>
+    )
+  );
 }

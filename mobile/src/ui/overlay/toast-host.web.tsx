@@ -22,6 +22,9 @@ export function ToastHost() {
   );
 }
 
+/** A browser draws the host's toast above every layer. */
+export const ToastInLayer = () => null;
+
 const aboveDialogs = {
   position: 'fixed',
   inset: 0,

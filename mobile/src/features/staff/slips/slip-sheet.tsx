@@ -2,6 +2,7 @@ import type { Slip } from '@allone/domain/staff';
 import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import Printer from 'lucide-react-native/icons/printer';
+import { useState } from 'react';
 
 import { t } from '@/text';
 import { Button } from '@/ui/button';
@@ -16,6 +17,14 @@ import { useSlips } from './use-slips';
 export function SlipSheet({ slip, onClose }: { slip: Slip; onClose: () => void }) {
   const { linesOf, noteOf, print } = useSlips();
   const lines = linesOf(slip);
+  const [printing, setPrinting] = useState(false);
+
+  // On an iPhone the print dialog would open beneath the sheet.
+  async function printInstead() {
+    setPrinting(true);
+    await print([slip]);
+    setPrinting(false);
+  }
 
   async function copy() {
     const text = [...lines.map(({ label, value }) => `${label}: ${value}`), noteOf(slip)].join(
@@ -27,7 +36,7 @@ export function SlipSheet({ slip, onClose }: { slip: Slip; onClose: () => void }
 
   return (
     <Sheet
-      open
+      open={!printing}
       onClose={onClose}
       title={slip.fullName}
       action={{ label: t('common.done'), onPress: onClose }}
@@ -38,7 +47,7 @@ export function SlipSheet({ slip, onClose }: { slip: Slip; onClose: () => void }
             variant="quiet"
             icon={Printer}
             label={t('staff.slips.printOne')}
-            onPress={() => print([slip])}
+            onPress={printInstead}
           />
         </>
       }
