@@ -16,6 +16,11 @@ const config: ExpoConfig = {
     supportsTablet: true,
     // Without this entitlement iOS withholds the Wi-Fi name.
     entitlements: { 'com.apple.developer.networking.wifi-info': true },
+    infoPlist: {
+      // The share sheet's Save Image needs it.
+      NSPhotoLibraryAddUsageDescription:
+        'AllOne saves a picture to your photos when you ask it to.',
+    },
   },
   android: {
     package: 'com.allone.app',
@@ -26,6 +31,8 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: '#058844',
     },
+    // Without it Android 12 and later may hold a shift reminder back for up to an hour.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: [
       'android.permission.ACCESS_BACKGROUND_LOCATION',
       'android.permission.RECORD_AUDIO',
@@ -42,7 +49,8 @@ const config: ExpoConfig = {
           'AllOne uses your position and Wi-Fi name to confirm that you are at work when you check in or out.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // The library links Core Motion, and the App Store refuses a build that does not say why.
+        motionUsagePermission: 'AllOne never reads your motion or fitness activity.',
       },
     ],
     [
@@ -66,7 +74,10 @@ const config: ExpoConfig = {
       'react-native-maps',
       { androidGoogleMapsApiKey: androidMapsKey, iosGoogleMapsApiKey: iosMapsKey },
     ],
+    // Android draws only an icon's outline, so the app's own would be a blank disc.
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#058844' }],
     '@react-native-community/datetimepicker',
+    './plugins/keep-out-of-icloud',
   ],
   experiments: { reactCompiler: true },
   extra: {

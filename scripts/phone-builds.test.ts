@@ -17,7 +17,7 @@ const MAPS_KEY = 'com.google.android.geo.API_KEY';
 /** Generates the Android and iOS projects in a copy of the app, and reads their settings. */
 async function prebuild(androidKey, iosKey) {
   const app = mkdtempSync(path.join(scratch, 'app-'));
-  for (const name of ['app.config.ts', 'package.json', 'assets']) {
+  for (const name of ['app.config.ts', 'package.json', 'assets', 'plugins']) {
     cpSync(fromRoot('mobile', name), path.join(app, name), { recursive: true });
   }
   await runQuietly(
@@ -46,6 +46,7 @@ async function prebuild(androidKey, iosKey) {
     application: application.$,
     metadata: byName(application['meta-data'], 'android:value'),
     permissions: byName(manifest['uses-permission'], 'tools:node'),
+    appDelegate: readFileSync(path.join(app, 'ios/AllOne/AppDelegate.swift'), 'utf8'),
     info: readPlist('Info.plist'),
     entitlements: readPlist('AllOne.entitlements'),
   };
@@ -83,6 +84,22 @@ describe('native settings', () => {
       'android:fullBackupContent': '@xml/secure_store_backup_rules',
       'android:dataExtractionRules': '@xml/secure_store_data_extraction_rules',
     });
+  });
+
+  test('iOS keeps books and unsent files out of iCloud', () => {
+    expect(native.appDelegate).toMatch(/-> Bool \{[^}]*isExcludedFromBackup = true/);
+  });
+
+  test('iOS has the reasons that the App Store and the share sheet insist on', () => {
+    expect(native.info.NSMotionUsageDescription).toMatch(/never/);
+    expect(native.info.NSPhotoLibraryAddUsageDescription).toMatch(/saves/);
+  });
+
+  test("Android's reminders have an icon, and may come on time", () => {
+    expect(native.metadata).toHaveProperty([
+      'expo.modules.notifications.default_notification_icon',
+    ]);
+    expect(native.permissions['android.permission.SCHEDULE_EXACT_ALARM']).toBe('asked');
   });
 
   test('a release build uses no plain HTTP beyond the local network', () => {

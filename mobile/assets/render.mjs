@@ -10,6 +10,11 @@ const mark = () => sharp(path('mark.svg'));
 
 await mark().flatten({ background: GREEN }).toFile(path('icon.png'));
 
+await mark()
+  .extract({ left: 160, top: 160, width: 704, height: 704 })
+  .resize(96)
+  .toFile(path('notification-icon.png'));
+
 // Android's launcher masks all but the middle two thirds.
 const margin = 160;
 await mark()
