@@ -25,6 +25,18 @@ test('a failed write is undone, and those sent with it are kept', async () => {
   expect(await names()).toEqual(['General', 'a', 'c']);
 });
 
+test('while a restore is writing, reads go on and a write waits for its turn', async () => {
+  const { server, write, add, names } = await store({ onDisk: true });
+  let writing;
+  await server.app().database.load(async () => {
+    writing = write((db) => add(db, 'patient'));
+    expect(await server.client().refusal('GET /me')).toMatchObject({ status: 401 });
+    expect(await names()).toContain('General');
+  });
+  await writing;
+  expect(await names()).toEqual(['General', 'patient']);
+});
+
 test('a handle stops working when its transaction ends', async () => {
   const { write, add } = await store();
   const { db } = await write(async (db) => ({ db }));

@@ -1,6 +1,7 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import { SqliteAdapter } from 'kysely';
+import { outageOf } from '../outages';
 import { createCheckpointer } from './checkpoints';
 import { SqliteCompiler } from './compilers';
 import { lend, type Connection, type Engine } from './engine';
@@ -8,6 +9,7 @@ import { sqliteConnection } from './sqlite-connection';
 
 const MAX_WRITES_PER_COMMIT = 256;
 const CACHE_KB = 48 * 1024;
+const LOCK_PATIENCE_MS = 5000;
 const OPTIMIZE_EVERY_MS = 10 * 60_000;
 
 // What is loaded is whole and was checked beforehand. Checking each row again takes far longer.
@@ -29,6 +31,8 @@ export function openSqlite(file: string): Engine {
   writing.pragma(`cache_size = -${CACHE_KB}`);
   // Gives the space back after a backup or a restore has made the log long.
   writing.pragma(`journal_size_limit = ${64 * 1024 * 1024}`);
+  // SQLite's own wait for another process's lock would stop this whole process, reads included.
+  writing.pragma('busy_timeout = 0');
   const reading = writing.memory ? writing : new Sqlite(file, { readonly: true });
   reading.pragma('temp_store = MEMORY');
   const [writer, bystander] = [sqliteConnection(writing), sqliteConnection(reading)];
@@ -58,9 +62,19 @@ export function openSqlite(file: string): Engine {
     draining = null;
   }
 
+  async function begin() {
+    for (const until = performance.now() + LOCK_PATIENCE_MS; ; await sleep(2)) {
+      try {
+        return writer.runNow('begin immediate');
+      } catch (error) {
+        if (outageOf(error) !== 'unreachable' || performance.now() > until) throw error;
+      }
+    }
+  }
+
   async function commitTogether(writes: Write[]) {
     try {
-      writer.runNow('begin immediate');
+      await begin();
       const answers: (() => void)[] = [];
       for (const write of writes) answers.push(await attempt(write));
       writer.runNow('commit');
