@@ -12,7 +12,8 @@ import { runQuietly, start, stop } from './lib/run';
 
 async function install(source) {
   const cwd = await temporaryFolder();
-  await writeFile(path.join(cwd, 'package.json'), '{}');
+  const project = { allowScripts: { 'better-sqlite3': true } };
+  await writeFile(path.join(cwd, 'package.json'), JSON.stringify(project));
   // Where no prebuilt SQLite driver can be fetched, JOBS has it compiled on all cores.
   await runQuietly('npm', ['install', '--loglevel=error', '--prefix', cwd, source], {
     cwd,

@@ -59,15 +59,21 @@ export async function startSeaweedFs() {
     service: 's3',
   });
 
+  function untilAccepted(url: string, request: RequestInit) {
+    async function send() {
+      const response = await client.fetch(url, request);
+      if (!response.ok) throw new Failure(`SeaweedFS answered ${await response.text()}`);
+    }
+    return retry(send, { retries: 300, delay: 200 });
+  }
+
   return {
     /** The settings of a new, empty bucket. It waits for the store to come up. */
     async createBucket() {
       const url = `http://127.0.0.1:${settings['s3.port']}/${randomUUID()}`;
-      async function create() {
-        const response = await client.fetch(url, { method: 'PUT' });
-        if (!response.ok) throw new Failure(`SeaweedFS answered ${await response.text()}`);
-      }
-      await retry(create, { retries: 300, delay: 200 });
+      await untilAccepted(url, { method: 'PUT' });
+      // It makes buckets before it has a volume to store their files in.
+      await untilAccepted(`${url}/trial`, { method: 'PUT', body: randomUUID().repeat(1000) });
       return { S3_BUCKET_URL: url, S3_ACCESS_KEY_ID: accessKey, S3_SECRET_ACCESS_KEY: secretKey };
     },
 
