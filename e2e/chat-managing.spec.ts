@@ -45,7 +45,7 @@ test('a group is renamed, added to and handed over, with a dropped file and a co
   await shot(page, 'chat-handed-over');
 });
 
-test('a pinned chat stays on top, and the tab leads to unread chats', async ({
+test('a pinned chat stays on top, the tab leads to unread chats, and search to a new one', async ({
   server,
   company,
   signIn,
@@ -71,4 +71,10 @@ test('a pinned chat stays on top, and the tab leads to unread chats', async ({
   await expect(chatRow(page, 'Ben Carter')).toBeInViewport();
   await expect(chatRow(page, 'Ben Carter')).toHaveAccessibleName(/Pinned/);
   await shot(page, 'chat-pinned');
+
+  await button(page, 'Search').click();
+  await page.getByRole('searchbox').fill('cleo');
+  await button(page, 'Cleo Park').click();
+  await expect(composerOf(page)).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Cleo Park' })).toBeVisible();
 });

@@ -17,6 +17,7 @@ import { YStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
 import { ConversationAvatar } from './conversation-avatar';
+import { MatchingPeople, useMatchingPeople } from './matching-people';
 import { useChat, useConversation } from './store';
 import { inListOrder } from './sync/state';
 import { useStamp } from './use-stamp';
@@ -41,6 +42,8 @@ export function SearchScreen() {
   const chats = inListOrder(conversations)
     .filter((one) => !conversationId && q !== '' && matchesQuery(titleOf(one), q))
     .slice(0, MAX_CHATS);
+  const people = useMatchingPeople(conversationId ? '' : typed, chats);
+  const foundByName = chats.length + people.length > 0;
   const title = t(conversationId ? 'chat.searchHere' : 'chat.search');
 
   return (
@@ -60,10 +63,11 @@ export function SearchScreen() {
               items={messages}
               keyOf={(message) => message.id}
               renderItem={(message) => <FoundMessage message={message} query={q} />}
+              header={people.length > 0 ? <MatchingPeople people={people} /> : undefined}
               paging={found}
               inset={68}
               rowHeight={64}
-              empty={chats.length > 0 ? undefined : <EmptyState message={t('common.noMatches')} />}
+              empty={foundByName ? undefined : <EmptyState message={t('common.noMatches')} />}
             />
           )}
         </Loaded>

@@ -131,6 +131,7 @@ export const chat = {
 
   search: 'Search chats',
   searchHere: 'Search this chat',
-  searchHelp: 'Find a chat by its name, or a message by its words.',
+  searchHelp: 'Find a chat or a colleague by name, or a message by its words.',
   chats: 'Chats',
+  people: 'People',
 } as const;
