@@ -115,7 +115,7 @@ test('a month of three kinds of work ends in a locked timesheet and its export',
     await shot(page, 'month-calendar');
     await page.getByRole('button', { name: /^Tuesday 12 January, Missing check-out/ }).click();
     await press(page, 'Request correction');
-    await press(page, 'Change 08:00 – ?');
+    await press(page, 'Add the check-out to 08:00 – ?');
     await page.getByLabel('Out at', { exact: true }).fill('07:00');
     await page.getByLabel('Reason').fill('I forgot as I left');
     await press(page, 'Send for approval');
@@ -163,7 +163,7 @@ test('a month of three kinds of work ends in a locked timesheet and its export',
     await shot(page, 'lock');
 
     await page.goto('/attendance/exceptions');
-    await press(page, 'All');
+    await press(page, 'Select all');
     await shot(page, 'exceptions');
     await press(page, "Check out at the shift's end");
     await press(page, 'Check out');

@@ -57,7 +57,7 @@ function Pattern() {
       <Loaded query={query}>
         {(pattern) => (
           <>
-            {!isInUse(pattern) && <NoticeBar message={t('shifts.patterns.unused')} />}
+            {!isInUse(pattern) && <NoticeBar flush message={t('shifts.patterns.unused')} />}
             <Overview pattern={pattern} />
             <Group>
               <Row

@@ -29,7 +29,7 @@ export const attendanceRecords = {
     sick: 'Sick leave',
     unpaid: 'Unpaid leave',
     business_trip: 'Business trip',
-    remote: 'Remote',
+    remote: 'Remote work',
   },
   halfLeave: { morning: '{{leave}}, morning', afternoon: '{{leave}}, afternoon' },
   kinds: { correction: 'Correction', manual_entry: 'Manual entry', extra_time: 'Extra time' },
@@ -108,7 +108,7 @@ export const attendanceRecords = {
     late: 'Late by {{duration}}: the first check-in was more than 5 minutes after {{start}}.',
     early: 'Left {{duration}} early: the last check-out was more than 5 minutes before {{end}}.',
     missing_check_out: 'Nobody checked out, so this record has no minutes until it is corrected.',
-    corrected: 'The corrected times count. The punches stay as they were made.',
+    corrected: 'The corrected times count. The original ones stay on the record.',
     doubleShift: "It began the day before. Only the time from this day's shift on counts here.",
   },
   details: {
@@ -134,8 +134,9 @@ export const attendanceRecords = {
     request: 'Request correction',
     enter: 'Enter attendance',
     change: 'Change {{span}}',
+    addCheckOut: 'Add the check-out to {{span}}',
     addMissing: 'Add a missing record',
-    help: 'Change only what is wrong. The punches are kept beside the correction.',
+    help: 'Change only what is wrong. The original times are kept beside the correction.',
     unverifiedHelp:
       'This is when your phone tried. The server never saw it, so it is marked "Unverified".',
     noCheckOutHelp: 'Leave the time empty if the work has not ended.',

@@ -17,7 +17,7 @@ export const attendanceTimesheet = {
   },
   exceptions: {
     title: 'Exceptions',
-    all: 'All',
+    all: 'Select all',
     firstAttempt: 'First attempt at {{time}}',
     openDay: 'Open the day of {{name}}',
     empty: 'Nothing to look at',

@@ -16,7 +16,10 @@ export function useCorrect({ person, date, records }: DayStory) {
     const actions = [
       ...records.map((record) => ({
         value: record.id,
-        label: t('attendance.correction.change', { span: recordSpan(record) }),
+        label: t(
+          `attendance.correction.${record.flags.includes('missing_check_out') ? 'addCheckOut' : 'change'}`,
+          { span: recordSpan(record) },
+        ),
       })),
       { value: MISSING, label: t('attendance.correction.addMissing') },
     ];

@@ -3,21 +3,24 @@ import { router } from 'expo-router';
 import { t } from '@/text';
 import { Group } from '@/ui/group';
 import { Row } from '@/ui/row';
+import { YStack } from '@/ui/stack';
 
 /** A template alone puts nobody to work, so the list leads on to its two uses. */
 export function NextSteps() {
   return (
-    <Group title={t('shifts.templates.use')}>
-      <Row
-        title={t('shifts.templates.forPattern')}
-        subtitle={t('shifts.templates.forPatternHelp')}
-        onPress={() => router.push('/shifts/patterns/new')}
-      />
-      <Row
-        title={t('shifts.publish.title')}
-        subtitle={t('shifts.templates.forSlotsHelp')}
-        onPress={() => router.push('/shifts/publish')}
-      />
-    </Group>
+    <YStack paddingBottom="$sm">
+      <Group title={t('shifts.templates.use')}>
+        <Row
+          title={t('shifts.templates.forPattern')}
+          subtitle={t('shifts.templates.forPatternHelp')}
+          onPress={() => router.push('/shifts/patterns/new')}
+        />
+        <Row
+          title={t('shifts.publish.title')}
+          subtitle={t('shifts.templates.forSlotsHelp')}
+          onPress={() => router.push('/shifts/publish')}
+        />
+      </Group>
+    </YStack>
   );
 }
