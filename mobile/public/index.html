@@ -39,7 +39,7 @@
         scrollbar-width: thin;
       }
 
-      /* Text inputs show the focus by their caret, and everything else by a ring. */
+      /* Text inputs show the focus by their caret, a form's by a line too, and all else by a ring. */
       :focus-visible {
         outline: 2px solid var(--text);
         outline-offset: -2px;
@@ -48,6 +48,14 @@
       textarea:focus-visible {
         outline: none;
         caret-color: var(--brand);
+      }
+      input[aria-invalid]:focus-visible,
+      textarea[aria-invalid]:focus-visible {
+        box-shadow: inset 0 -2px var(--brand);
+      }
+      /* A screen's title takes the focus only so that Tab starts there. */
+      [aria-level='1']:focus-visible {
+        outline: none;
       }
       button {
         text-align: inherit;

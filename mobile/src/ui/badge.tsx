@@ -34,7 +34,7 @@ export function Badged({ count = 0, children }: { count?: number; children: Reac
         <XStack
           position="absolute"
           top={-7}
-          right={-32}
+          right={-28}
           width={64}
           justifyContent="center"
           pointerEvents="none"

@@ -1,5 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 
+import { haptics } from '@/platform/device/haptics';
+
 import type { Action } from './action';
 import { Icon, type Glyph } from './icon';
 import { Pressable } from './pressable';
@@ -34,7 +36,10 @@ export function Button({
 
   return (
     <Pressable
-      onPress={onPress}
+      onPress={() => {
+        haptics.selection();
+        onPress();
+      }}
       disabled={disabled || busy}
       busy={busy}
       reach={small ? 6 : undefined}
@@ -44,7 +49,7 @@ export function Button({
       gap="$sm"
       minHeight={small ? 32 : 48}
       paddingVertical="$xs"
-      paddingHorizontal={small ? '$md' : '$xl'}
+      paddingHorizontal={small ? '$md' : '$lg'}
       borderRadius={small ? '$sm' : '$md'}
       backgroundColor={`$${ground}`}
     >

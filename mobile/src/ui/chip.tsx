@@ -1,11 +1,12 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 
 import { Icon, type Glyph } from './icon';
 import { Pressable } from './pressable';
+import { SideScroller } from './side-scroller';
 import { XStack } from './stack';
 import { Text } from './text';
+import { TOUCH_TARGET } from './theme/metrics';
 
 interface ChipProps {
   label: string;
@@ -27,13 +28,16 @@ export function Chip({ label, onPress, selected = false, icon, menu }: ChipProps
       flexDirection="row"
       alignItems="center"
       gap="$xs"
+      justifyContent="center"
+      minWidth={TOUCH_TARGET}
+      maxWidth={280}
       minHeight={32}
       paddingHorizontal="$md"
       borderRadius="$sm"
       backgroundColor={selected ? '$brandFill' : '$fill'}
     >
       {icon && <Icon icon={icon} size={16} color={ink} />}
-      <Text variant="detail" color={`$${ink}`} numberOfLines={1}>
+      <Text variant="detail" color={`$${ink}`} numberOfLines={1} flexShrink={1}>
         {label}
       </Text>
       {menu && <Icon icon={ChevronDown} size={14} color={ink} />}
@@ -43,15 +47,10 @@ export function Chip({ label, onPress, selected = false, icon, menu }: ChipProps
 
 export function ChipBar({ children }: { children: ReactNode }) {
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={{ flexGrow: 0, flexShrink: 0 }}
-    >
+    <SideScroller>
       <XStack gap="$sm" paddingHorizontal="$md" paddingVertical={6}>
         {children}
       </XStack>
-    </ScrollView>
+    </SideScroller>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 
 import { t } from '@/text';
 
+import { Corners } from './corners';
 import { Hairline } from './hairline';
 import { LoadingState } from './loading-state';
 import { NoticeBar } from './notice-bar';
@@ -67,7 +68,9 @@ export function List<Item>({
               <Hairline inset={inset} />
             </YStack>
           )}
-          {renderItem(item, index)}
+          <Corners top={index === 0} bottom={index === items.length - 1}>
+            {renderItem(item, index)}
+          </Corners>
         </>
       )}
       // Rows are cached by item, so a change in what renders them has to be announced.
@@ -76,16 +79,20 @@ export function List<Item>({
       estimatedItemSize={rowHeight}
       onEndReached={loadMore}
       ListHeaderComponent={header}
-      ListEmptyComponent={empty && <YStack paddingVertical={48}>{empty}</YStack>}
+      ListEmptyComponent={empty && <YStack flexGrow={1}>{empty}</YStack>}
       ListFooterComponent={
         <ListEnd paging={paging} countText={items.length > 0 ? countText : undefined} />
       }
       keyboardShouldPersistTaps="handled"
       style={{ flex: 1 }}
+      contentContainerStyle={items.length === 0 ? fillsTheList : undefined}
       {...pull}
     />
   );
 }
+
+/** Centres the empty state, as on screens without a list. In a browser the box is not flex. */
+const fillsTheList = { display: 'flex', flexDirection: 'column', minHeight: '100%' } as const;
 
 function ListEnd({ paging, countText }: { paging?: Paging; countText?: string }) {
   if (paging?.isFetchNextPageError && !paging.isFetchingNextPage) {

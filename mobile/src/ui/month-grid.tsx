@@ -3,8 +3,9 @@ import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 
+import { InsetGroups } from './group';
 import { Pressable } from './pressable';
 import { XStack, YStack } from './stack';
 import { Text } from './text';
@@ -23,13 +24,14 @@ interface MonthGridProps {
 }
 
 export function MonthGrid(props: MonthGridProps) {
+  const rounded = use(InsetGroups);
   const start = parseISO(props.month);
   const weeks = eachWeekOfInterval({ start, end: endOfMonth(start) }, { weekStartsOn: 1 }).map(
     (monday) => Array.from({ length: 7 }, (_, offset) => addDays(monday, offset)),
   );
 
   return (
-    <YStack padding="$sm" backgroundColor="$surface">
+    <YStack padding="$sm" borderRadius={rounded ? '$md' : 0} backgroundColor="$surface">
       <XStack aria-hidden paddingVertical="$xs">
         {weeks[0]?.map((day) => (
           <Text

@@ -10,6 +10,7 @@ import { XStack, YStack } from './stack';
 import { Text } from './text';
 import { TOUCH_TARGET } from './theme/metrics';
 import { tones, type Tone } from './theme/tone';
+import { useLargeText } from './use-text-scale';
 
 const icons: Record<Tone, Glyph> = {
   neutral: Info,
@@ -31,17 +32,19 @@ interface NoticeBarProps {
 
 export function NoticeBar({ message, title, tone = 'info', icon, action, flush }: NoticeBarProps) {
   const { ink, soft } = tones[tone];
+  const stacked = useLargeText();
   return (
     <XStack
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live="polite"
-      alignItems="center"
+      flexDirection={stacked ? 'column' : 'row'}
+      alignItems={stacked ? 'stretch' : 'center'}
       paddingLeft="$lg"
       paddingRight={action ? '$xs' : '$lg'}
       borderRadius={flush ? 0 : '$md'}
       backgroundColor={`$${soft}`}
     >
-      <XStack flex={1} gap="$sm" paddingVertical="$md">
+      <XStack flex={stacked ? undefined : 1} gap="$sm" paddingVertical="$md">
         <Icon icon={icon ?? icons[tone]} size={20} color={ink} />
         <YStack flex={1}>
           {title ? (
@@ -56,7 +59,8 @@ export function NoticeBar({ message, title, tone = 'info', icon, action, flush }
         <Pressable
           onPress={action.onPress}
           disabled={action.disabled}
-          maxWidth="40%"
+          maxWidth={stacked ? '100%' : '40%'}
+          alignSelf={stacked ? 'flex-end' : 'center'}
           minHeight={TOUCH_TARGET}
           paddingHorizontal="$md"
           justifyContent="center"

@@ -9,6 +9,7 @@ import { XStack, YStack } from './stack';
 import { Text } from './text';
 import { ROW_HEIGHT } from './theme/metrics';
 import type { Tone } from './theme/tone';
+import { useLargeText } from './use-text-scale';
 
 interface RowProps {
   title: string;
@@ -36,11 +37,23 @@ interface RowProps {
   children?: ReactNode;
 }
 
+/** With large text, what would squeeze the title drops below it. Icons and switches still fit. */
+const keepsItsWidth = { flexGrow: 1, flexShrink: 1, flexBasis: '70%', minWidth: 150 } as const;
+const wrappedControl = {
+  flexWrap: 'wrap',
+  flexShrink: 1,
+  justifyContent: 'flex-end',
+  alignContent: 'center',
+  marginLeft: 'auto',
+  paddingVertical: '$sm',
+} as const;
+
 export function Row(props: RowProps) {
   const { onPress, onLongPress, checked, selected, disabled, label, control } = props;
   const role = props.role ?? (checked === undefined ? 'button' : 'checkbox');
+  const large = useLargeText();
   const layout = {
-    flex: 1,
+    ...(large ? keepsItsWidth : { flex: 1 }),
     flexDirection: 'row',
     alignItems: 'center',
     gap: '$md',
@@ -49,10 +62,13 @@ export function Row(props: RowProps) {
     paddingLeft: props.leading ? '$md' : '$lg',
     paddingRight: control ? '$sm' : '$lg',
   } as const;
-  const content = <RowContent {...props} role={role} />;
+  const content = <RowContent {...props} role={role} large={large} />;
 
   return (
-    <XStack backgroundColor={selected ? '$brandSoft' : '$surface'}>
+    <XStack
+      flexWrap={large ? 'wrap' : undefined}
+      backgroundColor={selected ? '$brandSoft' : '$surface'}
+    >
       {onPress || onLongPress ? (
         <Pressable
           {...layout}
@@ -64,7 +80,7 @@ export function Row(props: RowProps) {
         <XStack {...layout}>{content}</XStack>
       )}
       {control && (
-        <XStack alignItems="center" gap="$sm" paddingRight="$md">
+        <XStack {...(large && wrappedControl)} alignItems="center" gap="$sm" paddingRight="$md">
           {control}
         </XStack>
       )}
@@ -72,8 +88,8 @@ export function Row(props: RowProps) {
   );
 }
 
-function RowContent(props: RowProps) {
-  const { title, subtitle, value, icon, role, checked, danger, disabled, lines } = props;
+function RowContent(props: RowProps & { large: boolean }) {
+  const { icon, role, checked, danger, large } = props;
   const chevron =
     props.chevron ?? (!!props.onPress && role === 'button' && !danger && !props.control);
 
@@ -86,7 +102,30 @@ function RowContent(props: RowProps) {
           <IconTile icon={icon} tone={danger ? 'danger' : props.tone} size={36} />
         </YStack>
       )}
-      <YStack flex={1}>
+      {large ? (
+        <XStack flex={1} flexWrap="wrap" alignItems="center" columnGap="$sm" rowGap="$xs">
+          <RowText {...props} />
+        </XStack>
+      ) : (
+        <RowText {...props} />
+      )}
+      {role === 'radio' && checked && <Icon icon={Check} color="brand" />}
+      {chevron && (
+        <YStack marginHorizontal={-4}>
+          <Icon icon={ChevronRight} size={18} color="disabled" />
+        </YStack>
+      )}
+    </>
+  );
+}
+
+function RowText(props: RowProps & { large: boolean }) {
+  const { title, subtitle, value, danger, disabled, large } = props;
+  const lines = large && props.lines ? 2 * props.lines : props.lines;
+
+  return (
+    <>
+      <YStack {...(large ? keepsItsWidth : { flex: 1 })}>
         <Text color={disabled ? '$disabled' : danger ? '$danger' : '$text'} numberOfLines={lines}>
           {title}
         </Text>
@@ -98,20 +137,18 @@ function RowContent(props: RowProps) {
         {props.children}
       </YStack>
       {value ? (
-        <Text tone="secondary" textAlign="right" maxWidth="55%">
+        <Text
+          tone="secondary"
+          textAlign={large ? 'left' : 'right'}
+          maxWidth={large ? '100%' : '55%'}
+        >
           {value}
         </Text>
       ) : null}
       {props.trailing && (
-        <XStack alignItems="center" gap="$sm">
+        <XStack alignItems="center" gap="$sm" maxWidth="100%">
           {props.trailing}
         </XStack>
-      )}
-      {role === 'radio' && checked && <Icon icon={Check} color="brand" />}
-      {chevron && (
-        <YStack marginHorizontal={-4}>
-          <Icon icon={ChevronRight} size={18} color="disabled" />
-        </YStack>
       )}
     </>
   );

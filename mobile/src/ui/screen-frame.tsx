@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '@/text';
 
+import { useScreenFocus } from './focus';
 import { goBack } from './go-back';
 import { HeaderBar, type HeaderAction } from './header-bar';
 import { IconButton } from './icon-button';
@@ -35,6 +36,7 @@ export function ScreenFrame({
   const insets = useSafeAreaInsets();
   const banner = use(ScreenBanner);
   const pane = use(PaneContext);
+  const focusRef = useScreenFocus();
   usePageTitle(pane.detailOpen ? undefined : title);
 
   const backButton = back !== false && back !== pane.visibleList && (
@@ -42,7 +44,7 @@ export function ScreenFrame({
   );
 
   return (
-    <YStack flex={1} backgroundColor="$page" paddingTop={insets.top}>
+    <YStack ref={focusRef} flex={1} backgroundColor="$page" paddingTop={insets.top}>
       {!hideHeader && (
         <YStack width="100%" maxWidth={maxWidth} alignSelf="center">
           <HeaderBar title={title} leading={backButton} actions={actions} />

@@ -35,6 +35,7 @@ export function Screen({
   const column = { width: '100%', maxWidth: contentWidths[width], alignSelf: 'center' } as const;
   const pane = use(PaneContext);
   const roomy = useIsWide() && !pane.isList;
+  const inset = roomy && (scroll || width !== 'full');
   // On a tab, the tab bar is what keeps clear of the home bar.
   const bottomInset = frame.back === false ? 0 : insets.bottom;
 
@@ -45,6 +46,8 @@ export function Screen({
         {scroll ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
+            // A desktop's main button follows the content, where a phone's stays under the thumb.
+            style={roomy && footer ? { flexGrow: 0 } : undefined}
             contentContainerStyle={{ flexGrow: 1 }}
             refreshControl={pull && <RefreshControl {...pull} />}
           >
@@ -52,19 +55,24 @@ export function Screen({
               {...column}
               flexGrow={1}
               gap="$sm"
-              paddingHorizontal={roomy ? '$md' : 0}
-              paddingBottom="$xl"
+              paddingHorizontal={inset ? '$md' : 0}
+              paddingBottom={footer ? '$sm' : '$xl'}
             >
-              <InsetGroups value={roomy}>{children}</InsetGroups>
+              <InsetGroups value={inset}>{children}</InsetGroups>
             </YStack>
           </ScrollView>
         ) : (
-          <YStack {...column} flex={1}>
-            {children}
+          <YStack {...column} flex={1} paddingHorizontal={inset ? '$md' : 0}>
+            <InsetGroups value={inset}>{children}</InsetGroups>
           </YStack>
         )}
         {footer && (
-          <YStack {...column} gap="$sm" paddingHorizontal="$lg" paddingVertical="$md">
+          <YStack
+            {...column}
+            gap="$sm"
+            paddingHorizontal={inset ? '$md' : '$lg'}
+            paddingVertical="$md"
+          >
             {footer}
           </YStack>
         )}

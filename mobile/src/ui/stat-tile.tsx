@@ -7,6 +7,10 @@ import { Pressable } from './pressable';
 import { XStack, YStack } from './stack';
 import { Text } from './text';
 import type { Tone } from './theme/tone';
+import { useLargeText } from './use-text-scale';
+
+/** Leaves two tiles to a line on a phone. */
+const LARGE_TEXT_TILE_WIDTH = 170;
 
 interface StatGridProps {
   minTileWidth?: number;
@@ -15,6 +19,7 @@ interface StatGridProps {
 
 /** As many tiles to a line as fit, parted by hairlines. It goes inside a `Group`. */
 export function StatGrid({ minTileWidth = 112, children }: StatGridProps) {
+  const tileWidth = useLargeText() ? LARGE_TEXT_TILE_WIDTH : minTileWidth;
   return (
     <YStack overflow="hidden" backgroundColor="$surface">
       <XStack flexWrap="wrap" marginRight={-HAIRLINE} marginBottom={-HAIRLINE}>
@@ -22,7 +27,7 @@ export function StatGrid({ minTileWidth = 112, children }: StatGridProps) {
           <YStack
             key={isValidElement(tile) ? tile.key : index}
             flexGrow={1}
-            flexBasis={minTileWidth}
+            flexBasis={tileWidth}
             borderRightWidth={HAIRLINE}
             borderBottomWidth={HAIRLINE}
             borderColor="$hairline"

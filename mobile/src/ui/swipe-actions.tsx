@@ -2,9 +2,11 @@ import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import type { Action } from './action';
+import { mayAnimate } from './motion';
 import { Pressable } from './pressable';
 import { XStack, YStack } from './stack';
 import { Text } from './text';
+import { BAR_TEXT_SCALE } from './theme/metrics';
 import { tones, type Tone } from './theme/tone';
 
 const ACTION_WIDTH = 80;
@@ -20,7 +22,7 @@ export function SwipeActions({ actions, children }: SwipeActionsProps) {
   const scroller = useRef<ScrollView>(null);
   const [width, setWidth] = useState<number>();
   const run = (action: Action) => {
-    scroller.current?.scrollTo({ x: 0 });
+    scroller.current?.scrollTo({ x: 0, animated: mayAnimate() });
     action.onPress();
   };
 
@@ -51,7 +53,7 @@ export function SwipeActions({ actions, children }: SwipeActionsProps) {
             justifyContent="center"
             backgroundColor={tones[action.tone].solid}
           >
-            <Text variant="detail" color="$white">
+            <Text variant="detail" color="$white" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
               {action.label}
             </Text>
           </Pressable>

@@ -6,16 +6,19 @@ import { List, type Paging } from './list';
 import { Pressable } from './pressable';
 import { XStack, YStack } from './stack';
 import { Text } from './text';
-import { TOUCH_TARGET } from './theme/metrics';
+import { BAR_TEXT_SCALE, TOUCH_TARGET } from './theme/metrics';
+import { useTextScale } from './use-text-scale';
 
 export interface TableColumn<Item> {
   key: string;
   title: string;
   /** The least width. Spare room is shared out in the same proportions. */
   width: number;
-  align?: 'left' | 'right';
+  align?: 'left' | 'center' | 'right';
   /** For the first column: it stays in view while the others scroll under it. */
   pinned?: boolean;
+  /** Marks the heading, as for today. */
+  current?: boolean;
   render: (row: Item) => ReactNode;
 }
 
@@ -33,12 +36,13 @@ export function Table<Item>({
   label,
   rows,
   keyOf,
-  columns,
+  columns: atNormalSize,
   onRowPress,
   empty,
   paging,
 }: TableProps<Item>) {
   const [scrolled] = useState(() => new Animated.Value(0));
+  const columns = widened(atNormalSize, useTextScale());
   if (rows.length === 0 && empty) return empty;
   const width = columns.reduce((sum, column) => sum + column.width, 0);
 
@@ -93,11 +97,22 @@ export function Table<Item>({
   );
 }
 
+/** Columns grow with the text. The first grows less, or it would fill a phone's screen. */
+function widened<Item>(columns: readonly TableColumn<Item>[], textScale: number) {
+  return columns.map((column, index) => ({
+    ...column,
+    width: column.width * (index === 0 ? Math.min(textScale, BAR_TEXT_SCALE) : textScale),
+  }));
+}
+
 const rowLayout = {
   flexDirection: 'row',
   minHeight: TOUCH_TARGET,
   backgroundColor: '$surface',
 } as const;
+
+const currentHeading = { tone: 'brand', weight: 'bold' } as const;
+const justified = { left: 'flex-start', center: 'center', right: 'flex-end' } as const;
 
 interface CellProps<Item> {
   column: TableColumn<Item>;
@@ -108,7 +123,7 @@ interface CellProps<Item> {
 }
 
 function Cell<Item>({
-  column: { width, align, pinned },
+  column: { width, align, pinned, current },
   content,
   heading,
   scrolled,
@@ -120,7 +135,7 @@ function Cell<Item>({
       role={heading ? 'columnheader' : 'cell'}
       {...(pinned ? { flexGrow: 1, backgroundColor: heading ? '$bar' : '$surface' } : share)}
       alignItems="center"
-      justifyContent={align === 'right' ? 'flex-end' : 'flex-start'}
+      justifyContent={justified[align ?? 'left']}
       gap="$sm"
       paddingHorizontal="$md"
       paddingVertical="$sm"
@@ -129,6 +144,7 @@ function Cell<Item>({
         <Text
           variant="detail"
           tone={heading ? 'secondary' : 'neutral'}
+          {...(heading && current && currentHeading)}
           textAlign={align}
           flexShrink={1}
         >

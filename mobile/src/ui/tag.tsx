@@ -13,9 +13,10 @@ export function Tag({ label, tone = 'neutral', icon }: TagProps) {
   const { ink, soft } = tones[tone];
   // The outer row keeps the tint to the label's size in a column too.
   return (
-    <XStack alignItems="center">
+    <XStack alignItems="center" flexShrink={1}>
       <XStack
         alignItems="center"
+        flexShrink={1}
         gap="$xs"
         paddingHorizontal={6}
         paddingVertical={2}
@@ -23,7 +24,7 @@ export function Tag({ label, tone = 'neutral', icon }: TagProps) {
         backgroundColor={`$${soft}`}
       >
         {icon && <Icon icon={icon} size={12} color={ink} />}
-        <Text variant="caption" weight="medium" color={`$${ink}`}>
+        <Text variant="caption" weight="medium" color={`$${ink}`} flexShrink={1}>
           {label}
         </Text>
       </XStack>

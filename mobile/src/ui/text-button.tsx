@@ -8,6 +8,7 @@ export function TextButton({ label, onPress, disabled }: Action) {
     <Pressable
       onPress={onPress}
       disabled={disabled}
+      minWidth={TOUCH_TARGET}
       minHeight={TOUCH_TARGET}
       paddingHorizontal="$md"
       borderRadius="$md"

@@ -1,7 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { t } from '@/text';
 
@@ -10,7 +9,8 @@ import { IconButton } from '../icon-button';
 import { Pressable } from '../pressable';
 import { XStack, YStack } from '../stack';
 import { Text } from '../text';
-import { BAR_TEXT_SCALE, ROW_HEIGHT } from '../theme/metrics';
+import { ROW_HEIGHT } from '../theme/metrics';
+import { useLargeText } from '../use-text-scale';
 import { FieldNote } from './field-note';
 
 const LABEL_WIDTH = 124;
@@ -33,8 +33,7 @@ interface FieldRowProps {
 
 export function FieldRow(props: FieldRowProps) {
   const { label, error, hint, onPress, value, placeholder = t('common.choose'), onClear } = props;
-  const { fontScale } = useWindowDimensions();
-  const stacked = props.stacked || fontScale > BAR_TEXT_SCALE;
+  const stacked = useLargeText() || props.stacked;
 
   const layout = {
     flex: 1,

@@ -6,6 +6,7 @@ import { t } from '@/text';
 import { Hairline, HAIRLINE } from '../hairline';
 import { XStack, YStack } from '../stack';
 import { Text } from '../text';
+import { useLargeText } from '../use-text-scale';
 import type { Confirmation } from './ask';
 import { ChoiceButton } from './choice-button';
 import { Panel } from './panel';
@@ -28,6 +29,9 @@ export function Dialog({
   confirmDisabled,
   children,
 }: DialogProps) {
+  const stacked = useLargeText();
+  const half = stacked ? undefined : 1;
+
   return (
     <Panel shape="dialog" label={title} onClose={onCancel} dismissible={false}>
       <ScrollView keyboardShouldPersistTaps="handled" style={{ flexGrow: 0 }}>
@@ -44,13 +48,18 @@ export function Dialog({
         </YStack>
       </ScrollView>
       <Hairline />
-      <XStack>
+      <XStack flexDirection={stacked ? 'column-reverse' : 'row'}>
         {cancelLabel !== null && (
-          <YStack flex={1} borderRightWidth={HAIRLINE} borderColor="$hairline">
+          <YStack
+            flex={half}
+            borderRightWidth={stacked ? 0 : HAIRLINE}
+            borderTopWidth={stacked ? HAIRLINE : 0}
+            borderColor="$hairline"
+          >
             <ChoiceButton label={cancelLabel} onPress={onCancel} />
           </YStack>
         )}
-        <YStack flex={1}>
+        <YStack flex={half}>
           <ChoiceButton
             label={confirmLabel}
             tone={danger ? 'danger' : 'brand'}

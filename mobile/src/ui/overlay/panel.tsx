@@ -1,9 +1,11 @@
 import { useEffect, useLayoutEffect, useState } from 'react';
-import { AccessibilityInfo, Animated, Easing, Keyboard, Platform } from 'react-native';
+import { Animated, Easing, Keyboard, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useFocusReturn } from '../focus';
 import { InsetGroups } from '../group';
 import { AboveKeyboard } from '../keyboard';
+import { mayAnimate } from '../motion';
 import { YStack } from '../stack';
 import { contentWidths, radius, space } from '../theme/metrics';
 import { useColors } from '../theme/use-colors';
@@ -23,6 +25,7 @@ export function Panel({ shape, dismissible = true, label, onClose, children }: P
   const insets = useSafeAreaInsets();
   const centred = useIsWide() || shape === 'dialog';
   const entrance = useEntrance();
+  useFocusReturn();
   // The keyboard of the screen below would cover a sheet. A dialog may bring its own field.
   useLayoutEffect(() => {
     if (shape !== 'dialog') Keyboard.dismiss();
@@ -69,14 +72,12 @@ export function Panel({ shape, dismissible = true, label, onClose, children }: P
 function useEntrance() {
   const [progress] = useState(() => new Animated.Value(0));
   useEffect(() => {
-    const enter = (reduceMotion: boolean) =>
-      Animated.timing(progress, {
-        toValue: 1,
-        duration: reduceMotion ? 0 : 200,
-        easing: Easing.out(Easing.cubic),
-        useNativeDriver: Platform.OS !== 'web',
-      }).start();
-    void AccessibilityInfo.isReduceMotionEnabled().then(enter);
+    Animated.timing(progress, {
+      toValue: 1,
+      duration: mayAnimate() ? 200 : 0,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: Platform.OS !== 'web',
+    }).start();
   }, [progress]);
   return progress;
 }

@@ -9,7 +9,7 @@ export const typeScale = {
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const radius = { xs: 4, sm: 6, md: 8, lg: 12, full: 999 };
-export const contentWidths = { narrow: 440, regular: 720, full: undefined };
+export const contentWidths = { narrow: 440, regular: 720, wide: 1080, full: undefined };
 
 export const TOUCH_TARGET = 44;
 export const ROW_HEIGHT = 56;

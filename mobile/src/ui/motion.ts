@@ -1,0 +1,15 @@
+import { AccessibilityInfo } from 'react-native';
+
+let reduced = false;
+
+function remember(reduceMotion: boolean) {
+  reduced = reduceMotion;
+}
+
+void AccessibilityInfo.isReduceMotionEnabled().then(remember);
+AccessibilityInfo.addEventListener('reduceMotionChanged', remember);
+
+/** False where the system asks for less motion. Pass it as `animated` to whatever scrolls. */
+export function mayAnimate(): boolean {
+  return !reduced;
+}
