@@ -71,6 +71,7 @@ export function RequestRow({
       </PersonRow>
       {!isWide && (
         <XStack
+          flexWrap="wrap"
           justifyContent="flex-end"
           alignItems="center"
           gap="$sm"

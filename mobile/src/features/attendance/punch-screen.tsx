@@ -11,6 +11,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { Loaded } from '@/ui/loaded';
 import { NoticeBar } from '@/ui/notice-bar';
 import { Screen } from '@/ui/screen';
+import { useLargeText } from '@/ui/use-text-scale';
 
 import { CountsFor } from './punch/counts-for';
 import { EligibilityNotice } from './punch/eligibility-notice';
@@ -89,13 +90,21 @@ function Punch({ direction, sites, status }: PunchProps) {
     return <EligibilityNotice {...whereabouts} />;
   }
 
+  // In large text these could fill the screen, so they scroll and the button alone is pinned.
+  const noticesScroll = useLargeText();
+  const notices = (
+    <>
+      {failure && <MissedNotice status={status} />}
+      {notice()}
+    </>
+  );
+
   return (
     <Screen
       title={title}
       footer={
         <>
-          {failure && <MissedNotice status={status} />}
-          {notice()}
+          {!noticesScroll && notices}
           <Button
             label={title}
             busy={busy}
@@ -105,6 +114,7 @@ function Punch({ direction, sites, status }: PunchProps) {
         </>
       }
     >
+      {noticesScroll && notices}
       {direction === 'in' && !needless && <CountsFor {...ahead} replaces={record} />}
       <Evidence {...whereabouts} />
     </Screen>

@@ -6,6 +6,7 @@ import { nameOf, PersonAvatar } from '@/features/staff';
 import { useApiMutation } from '@/platform/query';
 import { useCompanyTime } from '@/platform/time';
 import { t } from '@/text';
+import { Group } from '@/ui/group';
 import { IconButton } from '@/ui/icon-button';
 import { confirm } from '@/ui/overlay/ask';
 import { toast } from '@/ui/overlay/toast';
@@ -29,36 +30,32 @@ export function PostCard({ post, onComments, onDeleted }: PostCardProps) {
   const { dateTime } = useCompanyTime();
 
   return (
-    <YStack
-      role="article"
-      gap="$sm"
-      paddingTop="$md"
-      paddingHorizontal="$lg"
-      backgroundColor="$surface"
-    >
-      <XStack alignItems="center">
-        <Pressable
-          onPress={() => router.push(`/people/${author.id}`)}
-          flex={1}
-          flexDirection="row"
-          alignItems="center"
-          gap="$md"
-        >
-          <PersonAvatar person={author} />
-          <YStack flex={1}>
-            <Text weight="medium">{nameOf(author)}</Text>
-            <Text variant="caption" tone="secondary">
-              {dateTime(post.createdAt)}
-            </Text>
-          </YStack>
-        </Pressable>
-        {post.actions.includes('delete') && <DeleteButton id={post.id} onDeleted={onDeleted} />}
-      </XStack>
-      {honoree && <RecognitionBadge honoree={honoree} title={recognitionTitle ?? ''} />}
-      {text ? <RichText text={text} /> : null}
-      {imageUrls.length > 0 && <PostImages urls={imageUrls} />}
-      <ReactionBar post={post} onComments={onComments} />
-    </YStack>
+    <Group>
+      <YStack role="article" gap="$sm" paddingTop="$md" paddingHorizontal="$lg">
+        <XStack alignItems="center">
+          <Pressable
+            onPress={() => router.push(`/people/${author.id}`)}
+            flex={1}
+            flexDirection="row"
+            alignItems="center"
+            gap="$md"
+          >
+            <PersonAvatar person={author} />
+            <YStack flex={1}>
+              <Text weight="medium">{nameOf(author)}</Text>
+              <Text variant="caption" tone="secondary">
+                {dateTime(post.createdAt)}
+              </Text>
+            </YStack>
+          </Pressable>
+          {post.actions.includes('delete') && <DeleteButton id={post.id} onDeleted={onDeleted} />}
+        </XStack>
+        {honoree && <RecognitionBadge honoree={honoree} title={recognitionTitle ?? ''} />}
+        {text ? <RichText text={text} /> : null}
+        {imageUrls.length > 0 && <PostImages urls={imageUrls} />}
+        <ReactionBar post={post} onComments={onComments} />
+      </YStack>
+    </Group>
   );
 }
 

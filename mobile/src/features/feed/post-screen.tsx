@@ -11,6 +11,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { goBack } from '@/ui/go-back';
 import { AboveKeyboard } from '@/ui/keyboard';
 import { Loaded } from '@/ui/loaded';
+import { mayAnimate } from '@/ui/motion';
 import { Screen } from '@/ui/screen';
 import { YStack } from '@/ui/stack';
 
@@ -40,7 +41,10 @@ export function PostScreen() {
                   <Comments parent={parent} />
                 </YStack>
               </ScrollView>
-              <CommentComposer parent={parent} onQueued={() => scroller.current?.scrollToEnd()} />
+              <CommentComposer
+                parent={parent}
+                onQueued={() => scroller.current?.scrollToEnd({ animated: mayAnimate() })}
+              />
             </AboveKeyboard>
           )}
         </Loaded>

@@ -31,7 +31,7 @@ function Workspace() {
     <XStack flex={1} backgroundColor="$page">
       <Background />
       {wide && <Rail />}
-      <YStack flex={1}>
+      <YStack role="main" flex={1}>
         <ScreenBanner value={banner}>
           <Stack screenOptions={{ headerShown: false }} />
         </ScreenBanner>

@@ -12,10 +12,15 @@ import { t } from '@/text';
 export function useTabs(): NavItem[] {
   const unread = useUnreadCount();
   return [
-    { href: '/', label: t('shell.home'), icon: House },
+    {
+      href: '/',
+      label: t('shell.home'),
+      icon: House,
+      covers: ['/check-in', '/check-out', '/notifications'],
+    },
     { href: '/chat', label: t('shell.chat'), icon: MessageCircle, badge: unread },
     { href: '/tasks', label: t('shell.tasks'), icon: SquareCheck },
-    { href: '/feed', label: t('shell.feed'), icon: Newspaper },
-    { href: '/more', label: t('shell.more'), icon: LayoutGrid },
+    { href: '/feed', label: t('shell.feed'), icon: Newspaper, covers: ['/posts'] },
+    { href: '/more', label: t('shell.more'), icon: LayoutGrid, covers: [''] },
   ];
 }

@@ -1,13 +1,18 @@
+import { useIsFocused } from 'expo-router';
+
 import { CheckInCard, HistoryRow } from '@/features/attendance';
 import { DashboardTile } from '@/features/dashboard';
 import { useNotificationBell } from '@/features/notifications';
+import { NextTasks } from '@/features/tasks';
 import { refreshAll } from '@/platform/query';
 import { useCan } from '@/platform/session';
 import { useCompanyTime } from '@/platform/time';
 import { t } from '@/text';
+import { Columns } from '@/ui/columns';
 import { Group } from '@/ui/group';
 import { Loaded } from '@/ui/loaded';
 import { Screen } from '@/ui/screen';
+import { useIsWide } from '@/ui/use-is-wide';
 
 import { Greeting } from './greeting';
 import { SetUpList } from './set-up-list';
@@ -22,23 +27,44 @@ export function HomeScreen() {
   const { today } = useCompanyTime();
 
   return (
-    <Screen title={t('shell.home')} back={false} actions={[bell]} onRefresh={refreshAll}>
+    <Screen
+      title={t('shell.home')}
+      back={false}
+      actions={[bell]}
+      onRefresh={refreshAll}
+      width="wide"
+    >
       <Greeting />
       <Loaded query={query}>
         {(home) => (
-          <>
-            {home.setUp && <SetUpList done={home.setUp} />}
-            {/* A cached reply can be yesterday's. */}
-            {home.attendance.date === today && <TodayShifts today={home.shifts} />}
-            <CheckInCard status={home.attendance} />
-            {overseesCompany && <DashboardTile />}
-            <Waiting home={home} />
-            <Group>
-              <HistoryRow />
-            </Group>
-          </>
+          <Columns
+            first={
+              <>
+                {home.setUp && <SetUpList done={home.setUp} />}
+                {/* A cached reply can be yesterday's. */}
+                {home.attendance.date === today && <TodayShifts today={home.shifts} />}
+                <CheckInCard status={home.attendance} />
+                {overseesCompany && <DashboardTile />}
+              </>
+            }
+            second={
+              <>
+                <Waiting home={home} />
+                <DesktopTasks />
+                <Group>
+                  <HistoryRow />
+                </Group>
+              </>
+            }
+          />
         )}
       </Loaded>
     </Screen>
   );
+}
+
+/** A phone's Home stays one request, and a hidden one follows no list. */
+function DesktopTasks() {
+  const inFront = useIsFocused();
+  return useIsWide() && inFront && <NextTasks />;
 }

@@ -14,7 +14,7 @@ export function TodayShifts({ today: { shifts, next, leave, holiday } }: { today
     router.push(slotId ? `/shifts/slots/${slotId}` : '/shifts');
 
   return (
-    <Group inset={68}>
+    <Group title={t('home.today')} inset={68}>
       {shifts.map((shift) => (
         <Row
           key={shift.startsAt}

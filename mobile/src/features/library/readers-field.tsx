@@ -3,6 +3,7 @@ import { xor } from 'es-toolkit';
 import { useDepartments } from '@/features/staff';
 import { t } from '@/text';
 import { Group } from '@/ui/group';
+import { Loaded } from '@/ui/loaded';
 import { Row } from '@/ui/row';
 
 interface ReadersFieldProps {
@@ -11,7 +12,7 @@ interface ReadersFieldProps {
 }
 
 export function ReadersField({ departmentIds, onChange }: ReadersFieldProps) {
-  const { departments } = useDepartments();
+  const { query, departments } = useDepartments();
   return (
     <Group title={t('library.readers')} footer={t('library.readersHelp')}>
       <Row
@@ -27,6 +28,7 @@ export function ReadersField({ departmentIds, onChange }: ReadersFieldProps) {
           onPress={() => onChange(xor(departmentIds, [id]))}
         />
       ))}
+      {!query.data && <Loaded query={query}>{() => null}</Loaded>}
     </Group>
   );
 }

@@ -3,9 +3,10 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 
 import { askToSignOut } from '@/features/accounts';
-import { placeSections, type Place } from '@/features/shell';
+import type { Place } from '@/features/shell';
 import { t } from '@/text';
 import { Badge } from '@/ui/badge';
+import { Columns } from '@/ui/columns';
 import { Group } from '@/ui/group';
 import { Pressable } from '@/ui/pressable';
 import { Row } from '@/ui/row';
@@ -21,17 +22,34 @@ const sectionTones = { work: 'brand', company: 'info', admin: 'warning' } as con
 
 export function MoreScreen() {
   const places = usePlaces();
+  const menu = (section: Place['section']) => (
+    <Menu section={section} places={places.filter((place) => place.section === section)} />
+  );
 
   return (
-    <Screen title={t('shell.more')} back={false}>
+    <Screen title={t('shell.more')} back={false} width="wide">
       <AccountCard />
-      {placeSections.map((section) => (
-        <Menu
-          key={section}
-          section={section}
-          places={places.filter((place) => place.section === section)}
-        />
-      ))}
+      <Columns
+        first={
+          <>
+            {menu('work')}
+            {menu('company')}
+          </>
+        }
+        second={
+          <>
+            {menu('admin')}
+            <AccountMenu />
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+function AccountMenu() {
+  return (
+    <>
       <Group title={t('more.account')} inset={68}>
         <ThemeRow />
         <Row
@@ -54,7 +72,7 @@ export function MoreScreen() {
           </Text>
         </Pressable>
       </Group>
-    </Screen>
+    </>
   );
 }
 

@@ -25,7 +25,7 @@ export function NavRail({ items, extras = [] }: NavRailProps) {
       key={item.href}
       item={item}
       active={item === active}
-      minHeight={60}
+      minHeight={52}
       paddingTop="$xs"
       borderRadius="$md"
     />
@@ -33,6 +33,7 @@ export function NavRail({ items, extras = [] }: NavRailProps) {
 
   return (
     <YStack
+      role="navigation"
       width={84 + insets.left}
       paddingTop={insets.top}
       paddingBottom={insets.bottom}
@@ -44,7 +45,7 @@ export function NavRail({ items, extras = [] }: NavRailProps) {
       <YStack alignItems="center" paddingVertical="$md">
         <Logo size={32} />
       </YStack>
-      <ScrollView showsVerticalScrollIndicator={false}>
+      <ScrollView>
         <YStack role="tablist" aria-label={t('shell.navigation')} gap={2} padding="$xs">
           {items.map(renderItem)}
           {extras.length > 0 && (

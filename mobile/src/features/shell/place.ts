@@ -2,11 +2,9 @@ import type { Ability } from '@allone/domain/permissions';
 
 import type { NavItem } from './nav-item';
 
-export const placeSections = ['work', 'company', 'admin'] as const;
-
 /** A row of More's menu. */
 export interface Place extends NavItem {
-  section: (typeof placeSections)[number];
+  section: 'work' | 'company' | 'admin';
   /** Who sees it. Left out, everyone does. */
   ability?: Ability;
   /** On a wide screen it is in the rail too. */

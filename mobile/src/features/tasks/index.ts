@@ -1,2 +1,3 @@
 export { useTaskBackground } from './background';
+export { NextTasks } from './lists/next-tasks';
 export { TaskRow } from './lists/task-row';

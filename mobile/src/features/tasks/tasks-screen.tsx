@@ -12,6 +12,7 @@ import { useSearchText } from '@/platform/use-search-text';
 import { t } from '@/text';
 import { Badge } from '@/ui/badge';
 import { EmptyState } from '@/ui/empty-state';
+import { Group } from '@/ui/group';
 import { HAIRLINE } from '@/ui/hairline';
 import { PaneContext } from '@/ui/pane';
 import { Row } from '@/ui/row';
@@ -116,14 +117,17 @@ function ReviewRow() {
   if (count === 0) return null;
   return (
     <YStack paddingBottom="$sm">
-      <Row
-        icon={ClipboardCheck}
-        tone="warning"
-        title={t('tasks.review.title')}
-        label={`${t('tasks.review.title')}: ${count}`}
-        trailing={<Badge count={count} />}
-        onPress={() => router.push('/tasks/review')}
-      />
+      <Group>
+        {' '}
+        <Row
+          icon={ClipboardCheck}
+          tone="warning"
+          title={t('tasks.review.title')}
+          label={`${t('tasks.review.title')}: ${count}`}
+          trailing={<Badge count={count} />}
+          onPress={() => router.push('/tasks/review')}
+        />
+      </Group>
     </YStack>
   );
 }

@@ -3,6 +3,7 @@ export const home = {
   afternoon: 'Good afternoon',
   evening: 'Good evening',
 
+  today: 'Today',
   todaysShift: 'Today’s shift: {{times}}',
   lastNightsShift: 'Last night’s shift: {{times}}',
   halfDayLeave: 'Half a day of leave',

@@ -78,6 +78,7 @@ export const shifts = {
     askedBy: '{{name}} asks for cover',
     accept: 'Accept',
     decline: 'Decline',
+    declineQuestion: 'Decline this shift?',
     accepted: 'The shift is yours',
     offer: 'Offer this shift to colleagues',
     offerQuestion: 'Offer this shift?',

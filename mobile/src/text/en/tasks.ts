@@ -11,6 +11,7 @@ export const tasks = {
   view: 'View',
   views: { mine: 'Mine', assigned: 'Assigned by me', board: 'Board', calendar: 'Calendar' },
   any: 'Any',
+  next: 'Your next tasks',
 
   title: 'Title',
   description: 'Description',

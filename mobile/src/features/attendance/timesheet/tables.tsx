@@ -33,6 +33,14 @@ const durations = [
 ] as const satisfies FigureName[];
 const counts = ['timesLate', 'timesEarly', 'unresolved'] as const satisfies FigureName[];
 
+/** For long titles. All the columns together fit a laptop that is 1,280 wide. */
+const widths: Partial<Record<FigureName, number>> = {
+  extraApproved: 88,
+  extraUnapproved: 88,
+  scheduled: 96,
+  unresolved: 100,
+};
+
 function figureColumn(
   name: (typeof durations | typeof counts)[number],
   format: (value: number) => string,
@@ -40,7 +48,7 @@ function figureColumn(
   return {
     key: name,
     title: t(`attendance.figures.${name}`),
-    width: name === 'unresolved' || name === 'scheduled' ? 100 : 86,
+    width: widths[name] ?? 80,
     align: 'right',
     render: ({ figures }: { figures: Figures }) => (
       <Text
@@ -64,6 +72,7 @@ const personColumns: TableColumn<TimesheetRow>[] = [
     key: 'person',
     title: t('attendance.timesheet.person'),
     width: 170,
+    pinned: true,
     render: (row) => <PersonCell {...row} />,
   },
   ...figureColumns,
@@ -74,6 +83,7 @@ const departmentColumns: TableColumn<DepartmentTotals>[] = [
     key: 'name',
     title: t('attendance.timesheet.department'),
     width: 130,
+    pinned: true,
     render: ({ name }) => name,
   },
   {

@@ -9,6 +9,7 @@ import { t } from '@/text';
 import { AboveKeyboard } from '@/ui/keyboard';
 import type { ListRef } from '@/ui/list';
 import { Loaded } from '@/ui/loaded';
+import { mayAnimate } from '@/ui/motion';
 import { NoticeBar } from '@/ui/notice-bar';
 import { ScreenFrame } from '@/ui/screen-frame';
 import { YStack } from '@/ui/stack';
@@ -61,7 +62,8 @@ function OpenConversation(props: { conversation: Conversation; opening: Opening 
     jumpTo,
     show: (what, message) => setOverlay({ what, seq: message.seq }),
   };
-  const showLatest = () => (timeline?.hasNewer ? jumpToEnd() : void list.current?.scrollToEnd());
+  const showLatest = () =>
+    timeline?.hasNewer ? jumpToEnd() : void list.current?.scrollToEnd({ animated: mayAnimate() });
   const leaver = type === 'direct' && faces[0]?.status === 'disabled' && faces[0];
   const title = titleOf(conversation);
   const shownAt = (timeline || unsent.length > 0) && position ? position : undefined;

@@ -3,6 +3,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { t } from '@/text';
 import { EmptyState } from '@/ui/empty-state';
 import { HAIRLINE } from '@/ui/hairline';
+import { PaneContext } from '@/ui/pane';
 import { XStack, YStack } from '@/ui/stack';
 import { useIsWide } from '@/ui/use-is-wide';
 
@@ -14,7 +15,9 @@ export function ChatListScreen() {
   return (
     <XStack flex={1} backgroundColor="$page">
       <YStack width={320} borderRightWidth={HAIRLINE} borderColor="$hairline">
-        <ChatList />
+        <PaneContext value={{ isList: true }}>
+          <ChatList />
+        </PaneContext>
       </YStack>
       <EmptyState icon={MessageCircle} message={t('chat.choose')} />
     </XStack>

@@ -3,6 +3,7 @@ import { useRef } from 'react';
 
 import { useTabPressedAgain } from '@/platform/tab-press';
 import type { ListRef } from '@/ui/list';
+import { mayAnimate } from '@/ui/motion';
 
 /** Each further press of the Chat tab brings the next unread chat to the top of the list. */
 export function useScrollToUnread(conversations: Conversation[] = []) {
@@ -13,8 +14,9 @@ export function useScrollToUnread(conversations: Conversation[] = []) {
     const unread = conversations.filter(({ unreadCount, muted }) => unreadCount > 0 && !muted);
     const next = unread[unread.findIndex(({ id }) => id === shownId.current) + 1] ?? unread[0];
     shownId.current = next?.id;
-    if (next) void list.current?.scrollToIndex({ index: conversations.indexOf(next) });
-    else void list.current?.scrollToOffset({ offset: 0 });
+    const animated = mayAnimate();
+    if (next) void list.current?.scrollToIndex({ index: conversations.indexOf(next), animated });
+    else void list.current?.scrollToOffset({ offset: 0, animated });
   });
   return list;
 }

@@ -9,6 +9,7 @@ import { XStack, YStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { TOUCH_TARGET } from '@/ui/theme/metrics';
 import type { ColorName } from '@/ui/theme/palette';
+import { useLargeText } from '@/ui/use-text-scale';
 
 import { RingChart } from '../charts/ring-chart';
 import { Swatch } from '../charts/swatch';
@@ -24,6 +25,7 @@ const colors: Record<TaskStatus, ColorName> = {
 };
 
 export function Tasks({ figures: { tasks }, view }: SectionProps) {
+  const stacked = useLargeText();
   const shares = taskStatuses.map((status) => ({
     status,
     label: t(`tasks.statuses.${status}`),
@@ -37,9 +39,16 @@ export function Tasks({ figures: { tasks }, view }: SectionProps) {
       title={t('dashboard.tasks')}
       footer={t('dashboard.closedNote', { days: CLOSED_TASK_DAYS })}
     >
-      <XStack alignItems="center" gap="$lg" paddingLeft="$lg" paddingVertical="$xs">
+      <XStack
+        flexWrap="wrap"
+        justifyContent="center"
+        alignItems="center"
+        gap="$lg"
+        paddingLeft="$lg"
+        paddingVertical="$xs"
+      >
         <RingChart shares={shares} unit={unit} />
-        <YStack flex={1}>
+        <YStack flexGrow={1} flexBasis={stacked ? 280 : 0}>
           {shares.map(({ status, label, color, value }) => (
             <Pressable
               key={status}

@@ -9,6 +9,7 @@ import { useCan } from '@/platform/session';
 import { useCompanyTime } from '@/platform/time';
 import { t } from '@/text';
 import { ChipBar } from '@/ui/chip';
+import { Corners } from '@/ui/corners';
 import { EmptyState } from '@/ui/empty-state';
 import { Hairline } from '@/ui/hairline';
 import { List } from '@/ui/list';
@@ -66,7 +67,11 @@ export function WeekCalendar({ startDate }: { startDate?: string }) {
             items={items}
             keyOf={({ id }) => id}
             renderItem={(slot, index) => (
-              <SlotRow slot={slot} startsDay={slot.date !== items[index - 1]?.date} />
+              <SlotRow
+                slot={slot}
+                startsDay={slot.date !== items[index - 1]?.date}
+                endsDay={slot.date !== items[index + 1]?.date}
+              />
             )}
             header={<Invitations />}
             empty={<NothingPublished from={from} />}
@@ -81,7 +86,13 @@ export function WeekCalendar({ startDate }: { startDate?: string }) {
   );
 }
 
-function SlotRow({ slot, startsDay }: { slot: CalendarSlot; startsDay: boolean }) {
+interface SlotRowProps {
+  slot: CalendarSlot;
+  startsDay: boolean;
+  endsDay: boolean;
+}
+
+function SlotRow({ slot, startsDay, endsDay }: SlotRowProps) {
   const timesOf = useShiftTimes();
   const { id, mine, obstacle } = slot;
   const left = slot.capacity - slot.approvedCount;
@@ -89,29 +100,31 @@ function SlotRow({ slot, startsDay }: { slot: CalendarSlot; startsDay: boolean }
   return (
     <YStack role="group">
       {startsDay && <DayHeading date={slot.date} />}
-      <YStack backgroundColor="$surface">
-        {!startsDay && <Hairline inset={16} />}
-        <Row
-          title={slot.name}
-          subtitle={dotted(timesOf(slot), slot.siteName)}
-          onPress={() => router.push(`/shifts/slots/${id}`)}
-          control={<SlotButton small slot={slot} />}
-        >
-          <XStack alignItems="center" flexWrap="wrap" columnGap="$sm" paddingTop={2}>
-            {mine && <StatusTag status={mine.status} />}
-            {left > 0 && (
-              <Text variant="detail" tone="secondary">
-                {t('shifts.calendar.placesLeft', { count: left })}
-              </Text>
-            )}
-            {obstacle && (
-              <Text variant="detail" tone="warning" flexShrink={1}>
-                {obstacle.message}
-              </Text>
-            )}
-          </XStack>
-        </Row>
-      </YStack>
+      <Corners top={startsDay} bottom={endsDay}>
+        <YStack backgroundColor="$surface">
+          {!startsDay && <Hairline inset={16} />}
+          <Row
+            title={slot.name}
+            subtitle={dotted(timesOf(slot), slot.siteName)}
+            onPress={() => router.push(`/shifts/slots/${id}`)}
+            control={<SlotButton small slot={slot} />}
+          >
+            <XStack alignItems="center" flexWrap="wrap" columnGap="$sm" paddingTop={2}>
+              {mine && <StatusTag status={mine.status} />}
+              {left > 0 && (
+                <Text variant="detail" tone="secondary">
+                  {t('shifts.calendar.placesLeft', { count: left })}
+                </Text>
+              )}
+              {obstacle && (
+                <Text variant="detail" tone="warning" flexShrink={1}>
+                  {obstacle.message}
+                </Text>
+              )}
+            </XStack>
+          </Row>
+        </YStack>
+      </Corners>
     </YStack>
   );
 }

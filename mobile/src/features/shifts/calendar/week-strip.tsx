@@ -4,6 +4,7 @@ import { formatDate, useCompanyTime } from '@/platform/time';
 import { Pressable } from '@/ui/pressable';
 import { XStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { BAR_TEXT_SCALE } from '@/ui/theme/metrics';
 
 import { weekdayName } from '../wording';
 
@@ -41,10 +42,14 @@ export function WeekStrip({ week, selected, onSelect }: WeekStripProps) {
             borderRadius="$md"
             backgroundColor={isSelected ? '$brandFill' : '$surface'}
           >
-            <Text variant="caption" color={ink} numberOfLines={1}>
+            <Text variant="caption" color={ink} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
               {weekdayName(date)}
             </Text>
-            <Text color={ink} weight={date === today ? 'bold' : undefined}>
+            <Text
+              color={ink}
+              weight={date === today ? 'bold' : undefined}
+              maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            >
               {Number(date.slice(8))}
             </Text>
           </Pressable>

@@ -46,7 +46,7 @@ export function LeaveRow({ leave, isOwn }: { leave: LeaveRequest; isOwn?: boolea
       />
     ),
     children: (
-      <XStack alignItems="center" gap="$sm" paddingTop={2}>
+      <XStack flexWrap="wrap" alignItems="center" columnGap="$sm" paddingTop={2}>
         <StatusTag status={leave.status} />
         <Text variant="detail" tone="secondary" flexShrink={1}>
           {leave.status !== 'withdrawn' && dotted(decider, decisionNote)}

@@ -5,6 +5,7 @@ import { useApiQuery } from '@/platform/query';
 import { t } from '@/text';
 import { Button } from '@/ui/button';
 import { Group } from '@/ui/group';
+import { confirm } from '@/ui/overlay/ask';
 import { Row } from '@/ui/row';
 import { XStack, YStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
@@ -32,6 +33,16 @@ function Invitation({ id, slot, askedBy, isOffer, obstacle }: CoverInvitation) {
   const decline = useShiftWrite('POST /shifts/covers/:id/decline');
   const params = { id };
 
+  async function askToDecline() {
+    const confirmed = await confirm({
+      title: t('shifts.cover.declineQuestion'),
+      message: shiftTitle(slot),
+      confirmLabel: t('shifts.cover.decline'),
+      danger: true,
+    });
+    if (confirmed) decline.mutate({ params });
+  }
+
   return (
     <YStack backgroundColor="$surface">
       <Row
@@ -52,7 +63,7 @@ function Invitation({ id, slot, askedBy, isOffer, obstacle }: CoverInvitation) {
           variant="quiet"
           label={t('shifts.cover.decline')}
           busy={decline.isPending}
-          onPress={() => decline.mutate({ params })}
+          onPress={askToDecline}
         />
         <Button
           small

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 
 import { t } from '@/text';
 import { Group } from '@/ui/group';
+import { Loaded } from '@/ui/loaded';
 import { NoticeBar } from '@/ui/notice-bar';
 import { Row } from '@/ui/row';
 
@@ -17,7 +18,7 @@ interface TemplateChecklistProps {
 }
 
 export function TemplateChecklist({ value, onChange, help, error }: TemplateChecklistProps) {
-  const { templates, describe } = useTemplates();
+  const { query, templates, describe } = useTemplates();
   const toggle = (pressed: string) =>
     onChange(templates.map(({ id }) => id).filter((id) => value.includes(id) !== (id === pressed)));
 
@@ -33,7 +34,8 @@ export function TemplateChecklist({ value, onChange, help, error }: TemplateChec
             onPress={() => toggle(template.id)}
           />
         ))}
-        {templates.length === 0 && (
+        {!query.data && <Loaded query={query}>{() => null}</Loaded>}
+        {query.data?.items.length === 0 && (
           <Row
             icon={Plus}
             tone="brand"

@@ -2,6 +2,7 @@ import { t } from '@/text';
 import { Pressable } from '@/ui/pressable';
 import { XStack, YStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { BAR_TEXT_SCALE } from '@/ui/theme/metrics';
 
 import { useTemplates } from '../parts/use-templates';
 
@@ -10,11 +11,17 @@ interface DayGridProps {
   onPress?: (index: number) => void;
 }
 
+const cellText = {
+  variant: 'caption',
+  textAlign: 'center',
+  maxFontSizeMultiplier: BAR_TEXT_SCALE,
+} as const;
+
 /** Days in rows of seven, each with its shift's hours. */
 export function DayGrid({ days, onPress }: DayGridProps) {
   const { templates } = useTemplates();
   return (
-    <XStack flexWrap="wrap" padding="$sm" backgroundColor="$surface">
+    <XStack flexWrap="wrap" paddingVertical="$sm" paddingHorizontal={2} backgroundColor="$surface">
       {days.map(({ label, templateId }, index) => {
         const template = templates.find(({ id }) => id === templateId);
         const name = `${label}: ${template?.name ?? t('shifts.dayOff')}`;
@@ -27,10 +34,10 @@ export function DayGrid({ days, onPress }: DayGridProps) {
         } as const;
         const content = (
           <>
-            <Text variant="caption" tone="secondary" numberOfLines={1}>
+            <Text {...cellText} tone="secondary" numberOfLines={1}>
               {label}
             </Text>
-            <Text variant="caption" weight="medium" textAlign="center">
+            <Text {...cellText} weight="medium">
               {template ? `${template.startTime}\n${template.endTime}` : t('shifts.patterns.off')}
             </Text>
           </>

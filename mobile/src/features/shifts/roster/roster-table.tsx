@@ -3,7 +3,7 @@ import type { RosterRow, ShiftSlot } from '@allone/domain/shifts';
 import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 
-import { formatDate, formatDuration } from '@/platform/time';
+import { formatDate, formatDuration, useCompanyTime } from '@/platform/time';
 import { t } from '@/text';
 import { EmptyState } from '@/ui/empty-state';
 import type { Paging } from '@/ui/list';
@@ -29,6 +29,7 @@ interface RosterTableProps {
 
 /** People by days, under a line of the slots that still have places. */
 export function RosterTable({ range, rows, gaps, paging, onOpen }: RosterTableProps) {
+  const { today } = useCompanyTime();
   const columns: TableColumn<Line>[] = [
     {
       key: 'person',
@@ -47,6 +48,8 @@ export function RosterTable({ range, rows, gaps, paging, onOpen }: RosterTablePr
       key: date,
       title: formatDate(date, 'weekday'),
       width: 112,
+      align: 'center' as const,
+      current: date === today,
       render: (line: Line) =>
         line === GAPS ? (
           <GapCell date={date} gaps={gaps.filter((slot) => slot.date === date)} />
@@ -79,7 +82,7 @@ const cellLayout = {
   gap: 2,
   minHeight: 44,
   justifyContent: 'center',
-  marginHorizontal: -10,
+  marginHorizontal: -8,
   marginVertical: -6,
 } as const;
 

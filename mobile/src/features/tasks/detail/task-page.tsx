@@ -9,8 +9,10 @@ import { ScrollView } from 'react-native';
 import { CommentComposer } from '@/features/comments';
 import { createAccountStore } from '@/platform/session';
 import { t } from '@/text';
+import { Columns } from '@/ui/columns';
 import { AboveKeyboard } from '@/ui/keyboard';
 import { Loaded } from '@/ui/loaded';
+import { mayAnimate } from '@/ui/motion';
 import { Screen } from '@/ui/screen';
 import { YStack } from '@/ui/stack';
 
@@ -46,22 +48,31 @@ export function TaskPage({ id, onClose }: { id: string; onClose?: () => void }) 
       actions={actions}
       toolbar={<RefusedNotice taskId={id} />}
       scroll={false}
+      width="wide"
     >
       <Loaded query={query}>
         {(task) => (
           <AboveKeyboard>
             <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
-              <YStack gap="$sm" paddingBottom="$sm">
-                <Summary task={task} />
-                <Particulars task={task} />
-                <TaskChecklist task={task} />
-                <Attachments task={task} />
-                <Timeline taskId={id} isStored={query.isStored} />
+              <YStack paddingBottom="$sm">
+                <Columns
+                  first={
+                    <>
+                      <Summary task={task} />
+                      <Particulars task={task} />
+                      <TaskChecklist task={task} />
+                      <Attachments task={task} />
+                    </>
+                  }
+                  second={<Timeline taskId={id} isStored={query.isStored} />}
+                />
               </YStack>
             </ScrollView>
             <CommentComposer
               parent={{ parentType: 'task', parentId: id }}
-              onQueued={() => setTimeout(() => scroller.current?.scrollToEnd())}
+              onQueued={() =>
+                setTimeout(() => scroller.current?.scrollToEnd({ animated: mayAnimate() }))
+              }
             />
           </AboveKeyboard>
         )}

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { refreshAll } from '@/platform/query';
 import { List } from '@/ui/list';
 import { Loaded } from '@/ui/loaded';
-import { YStack } from '@/ui/stack';
 
 import { useTaskList } from '../sync/use-tasks';
 import { TaskRow } from './task-row';
@@ -24,11 +23,7 @@ export function TaskList({ filter, header, empty }: TaskListProps) {
       keyOf={(task) => task.id}
       renderItem={(task) => <TaskRow task={task} />}
       header={header}
-      empty={
-        <YStack>
-          <Loaded query={tasks}>{() => empty}</Loaded>
-        </YStack>
-      }
+      empty={<Loaded query={tasks}>{() => empty}</Loaded>}
       paging={tasks}
       onRefresh={refreshAll}
       inset={68}
