@@ -75,10 +75,10 @@ export function personDay<Record extends WorkRecord>(
   const leave = (isEmployed && planned?.leave) || [];
 
   const records = recordsOn(date, facts, now);
-  const shifts = mergeShifts(
-    records.flatMap(({ attended }) => attended),
-    (isExpected && planned?.shifts) || [],
-  )
+  // `flatMap` would take a twentieth of an export's time.
+  const attended: ShiftCopy[] = [];
+  for (const entry of records) attended.push(...entry.attended);
+  const shifts = mergeShifts(attended, (isExpected && planned?.shifts) || [])
     .filter((shift) => shift.date === date)
     .map((shift) => judgeShift(shift, records, isExpected, now));
 
@@ -106,13 +106,16 @@ function recordsOn<Record extends WorkRecord>(
   now: Instant,
 ): DayRecord<Record>[] {
   const isOfDay = (dated: { date: CalendarDate }) => dated.date === date;
-  return records
-    .filter((record) => isOfDay(record) || record.shifts.some(isOfDay))
-    .map((record) => {
-      const attended = shiftsAttendedBy(record, schedule, now);
-      return { record, attended, shift: attended.find(isOfDay) ?? null, late: false, early: false };
-    })
-    .filter(({ record, shift }) => isOfDay(record) || shift !== null);
+  const entries: DayRecord<Record>[] = [];
+  for (const record of records) {
+    // A record's shifts are of its own date or the next, so the last one tells.
+    if (record.date !== date && record.shifts[record.shifts.length - 1]?.date !== date) continue;
+    const attended = shiftsAttendedBy(record, schedule, now);
+    const shift = attended.find(isOfDay) ?? null;
+    if (shift || isOfDay(record))
+      entries.push({ record, attended, shift, late: false, early: false });
+  }
+  return entries;
 }
 
 /** Also marks the shift's first record as late and its last as early, where they are. */
@@ -145,11 +148,12 @@ function standingOf(shifts: DayShift[], records: DayRecord[], leave: DayLeave[])
 }
 
 function nextChange(shifts: DayShift[], records: DayRecord[], now: Instant): Instant | null {
-  const ahead = shifts
-    .filter(({ outcome }) => outcome === 'not_due')
+  const ahead: Instant[] = [];
+  for (const { shift, outcome } of shifts) {
     // Just after the start, an open record from any date may run into the shift.
-    .flatMap(({ shift }) => [shift.startsAt + 1, shift.startsAt + PAST_GRACE]);
+    if (outcome === 'not_due') ahead.push(shift.startsAt + 1, shift.startsAt + PAST_GRACE);
+  }
   for (const { record } of records) if (isOpenAt(record, now)) ahead.push(record.closesAt);
-  const next = Math.min(...ahead.filter((instant) => instant > now));
-  return Number.isFinite(next) ? next : null;
+  const coming = ahead.filter((instant) => instant > now);
+  return coming.length > 0 ? Math.min(...coming) : null;
 }

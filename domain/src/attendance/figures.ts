@@ -39,7 +39,11 @@ export function noFigures(): Figures {
 
 export function sumFigures(all: Iterable<Figures>): Figures {
   const sum = noFigures();
-  for (const figures of all) for (const name of figureNames) sum[name] += figures[name];
+  for (const figures of all) {
+    // Most figures are zero, and `in` reads them several times faster than a list of names does.
+    let name: FigureName;
+    for (name in figures) if (figures[name] !== 0) sum[name] += figures[name];
+  }
   return sum;
 }
 
@@ -50,7 +54,9 @@ export function figuresBetween(before: Figures, after: Figures): Figures {
 }
 
 export function isBlank(figures: Figures): boolean {
-  return figureNames.every((name) => figures[name] === 0);
+  let name: FigureName;
+  for (name in figures) if (figures[name] !== 0) return false;
+  return true;
 }
 
 /** For somebody who may know that a person is on leave, but not of which type. */

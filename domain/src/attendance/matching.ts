@@ -25,12 +25,12 @@ const byStart = (first: Interval, second: Interval) => first.startsAt - second.s
 /** The shifts that a record has attended so far. */
 export function shiftsAttendedBy(record: WorkRecord, schedule: ScheduleDay[], now: Instant) {
   const reach = reachOf(record, now);
-  return record.shifts
-    .flatMap((copy) => followingLeave(copy, schedule))
-    .filter(
-      ({ startsAt }, index) =>
-        reach > startsAt || (index === 0 && record.checkInAt >= startsAt - CHECK_IN_LEAD),
-    );
+  const shifts: ShiftCopy[] = [];
+  for (const copy of record.shifts) shifts.push(...followingLeave(copy, schedule));
+  return shifts.filter(
+    ({ startsAt }, index) =>
+      reach > startsAt || (index === 0 && record.checkInAt >= startsAt - CHECK_IN_LEAD),
+  );
 }
 
 /** Leave may be approved or withdrawn after the check-in. Nothing else overrules a copy. */
@@ -51,7 +51,7 @@ export function mergeShifts(attended: ShiftCopy[], scheduled: ShiftCopy[]): Know
   const add = (shift: ShiftCopy, isAttended: boolean) => {
     if (known.some((other) => overlaps(other, shift))) return;
     const { date, name, siteId, startsAt, endsAt, breakStartsAt, breakEndsAt, besideLeave } = shift;
-    known.push({
+    const copy: KnownShift = {
       date,
       name,
       siteId,
@@ -59,13 +59,14 @@ export function mergeShifts(attended: ShiftCopy[], scheduled: ShiftCopy[]): Know
       endsAt,
       breakStartsAt,
       breakEndsAt,
-      ...(besideLeave && { besideLeave }),
       attended: isAttended,
-    });
+    };
+    if (besideLeave) copy.besideLeave = true;
+    known.push(copy);
   };
   for (const shift of attended) add(shift, true);
   for (const shift of scheduled) add(shift, false);
-  return known.sort(byStart);
+  return known.length > 1 ? known.sort(byStart) : known;
 }
 
 export function knownShifts({ schedule, records }: WorkFacts, now: Instant): KnownShift[] {

@@ -1,4 +1,3 @@
-import { sumBy } from 'es-toolkit';
 import {
   addDays,
   endOfDay,
@@ -6,6 +5,7 @@ import {
   MINUTE,
   startOfDay,
   type CalendarDate,
+  type Instant,
   type Zone,
 } from '../calendar';
 import type { Interval } from '../shifts';
@@ -39,31 +39,35 @@ export function companyDate(zone: Zone, date: CalendarDate, holidays: CalendarDa
 
 export const wholeMinutes = (milliseconds: number) => Math.floor(milliseconds / MINUTE);
 
-const lengthOf = (intervals: Interval[]) =>
-  sumBy(intervals, ({ startsAt, endsAt }) => endsAt - startsAt);
+// A large company's month runs these a million times, so they build no lists on the way.
 
-/** The parts of the intervals that lie inside the others. */
-function partsInside(intervals: Interval[], others: Interval[]): Interval[] {
-  const parts: Interval[] = [];
-  for (const interval of intervals) {
-    for (const other of others) {
-      const startsAt = Math.max(interval.startsAt, other.startsAt);
-      const endsAt = Math.min(interval.endsAt, other.endsAt);
-      if (startsAt < endsAt) parts.push({ startsAt, endsAt });
-    }
+/** How much of the time from one instant to another lies inside the intervals. */
+function lengthInside(from: Instant, to: Instant, intervals: Interval[]): number {
+  let length = 0;
+  for (const { startsAt, endsAt } of intervals) {
+    length += Math.max(0, Math.min(to, endsAt) - Math.max(from, startsAt));
   }
-  return parts;
+  return length;
 }
 
-function breaksOf(shifts: ShiftCopy[]): Interval[] {
-  return shifts.flatMap(({ breakStartsAt: startsAt, breakEndsAt: endsAt }) =>
-    startsAt === null || endsAt === null ? [] : [{ startsAt, endsAt }],
-  );
+/** How much of the work lies both in the shifts' breaks and inside the intervals. */
+function breaksInside(work: Interval, shifts: ShiftCopy[], intervals: Interval[]): number {
+  let length = 0;
+  for (const { breakStartsAt, breakEndsAt } of shifts) {
+    if (breakStartsAt === null || breakEndsAt === null) continue;
+    const from = Math.max(work.startsAt, breakStartsAt);
+    length += lengthInside(from, Math.min(work.endsAt, breakEndsAt), intervals);
+  }
+  return length;
 }
 
 /** The shifts' length, less their unpaid breaks. */
 export function paidMinutesOf(shifts: ShiftCopy[]): number {
-  return wholeMinutes(lengthOf(shifts) - lengthOf(breaksOf(shifts)));
+  let length = 0;
+  for (const { startsAt, endsAt, breakStartsAt, breakEndsAt } of shifts) {
+    length += endsAt - startsAt - ((breakEndsAt ?? 0) - (breakStartsAt ?? 0));
+  }
+  return wholeMinutes(length);
 }
 
 /**
@@ -76,12 +80,13 @@ export function divideMinutes(
   shifts: ShiftCopy[],
   day: CompanyDate,
 ) {
-  const inShifts = lengthOf(partsInside([work], shifts));
-  const inBreaks = partsInside([work], breaksOf(shifts));
+  const inShifts = lengthInside(work.startsAt, work.endsAt, shifts);
   const tagged = (hours: Interval[]) =>
-    wholeMinutes(lengthOf(partsInside([work], hours)) - lengthOf(partsInside(inBreaks, hours)));
+    wholeMinutes(
+      lengthInside(work.startsAt, work.endsAt, hours) - breaksInside(work, shifts, hours),
+    );
 
-  const payable = wholeMinutes(inShifts - lengthOf(inBreaks));
+  const payable = wholeMinutes(inShifts - breaksInside(work, shifts, [work]));
   const unpaidBreak = wholeMinutes(inShifts) - payable;
   return {
     payable,

@@ -1,11 +1,14 @@
+import { pipeline } from 'node:stream/promises';
+import { crc32, createDeflateRaw } from 'node:zlib';
 import { escape } from 'es-toolkit';
-import { AsyncZipDeflate, Zip, ZipDeflate } from 'fflate';
+import { Zip, ZipDeflate, type ZipInputFile } from 'fflate';
 import type { Cell, Column, Sheet } from './sheet';
 import { BOLD, MAIN, TEXT, workbookParts, XML } from './xlsx-parts';
 
 // The libraries that write this format build every cell in memory first, which for a large
 // company's month takes half a minute and gigabytes. Plain rows are simple enough to stream.
 
+const DEFLATE = 8;
 const utf8 = new TextEncoder();
 
 export async function writeXlsx(sheets: Sheet[]): Promise<Buffer> {
@@ -23,12 +26,7 @@ export async function writeXlsx(sheets: Sheet[]): Promise<Buffer> {
     zip.add(part);
     part.push(utf8.encode(xml), true);
   }
-  try {
-    for (const [index, sheet] of sheets.entries()) await addSheet(zip, index + 1, sheet);
-  } catch (error) {
-    zip.terminate();
-    throw error;
-  }
+  for (const [index, sheet] of sheets.entries()) await addSheet(zip, index + 1, sheet);
   zip.end();
 
   const error = await finished;
@@ -36,26 +34,40 @@ export async function writeXlsx(sheets: Sheet[]): Promise<Buffer> {
   return Buffer.concat(chunks);
 }
 
-async function addSheet(zip: Zip, number: number, { columns, batches }: Sheet) {
-  // This kind compresses in a thread of its own.
-  const part = new AsyncZipDeflate(`xl/worksheets/sheet${number}.xml`, { level: 2 });
+/** Node's own checksum and compression are native, and the latter runs beside the main thread. */
+async function addSheet(zip: Zip, number: number, sheet: Sheet) {
+  const filename = `xl/worksheets/sheet${number}.xml`;
+  const part: ZipInputFile = { filename, size: 0, crc: 0, compression: DEFLATE };
   zip.add(part);
+
+  async function* counted() {
+    for await (const xml of sheetXml(sheet)) {
+      const bytes = Buffer.from(xml);
+      part.size += bytes.length;
+      part.crc = crc32(bytes, part.crc);
+      yield bytes;
+    }
+  }
+  const deflate = createDeflateRaw({ level: 2, chunkSize: 256 * 1024 });
+  await pipeline(counted, deflate, async (chunks: AsyncIterable<Buffer<ArrayBuffer>>) => {
+    for await (const chunk of chunks) part.ondata?.(null, chunk, false);
+  });
+  part.ondata?.(null, new Uint8Array(), true);
+}
+
+async function* sheetXml({ columns, batches }: Sheet) {
   const letters = columns.map((_, index) => lettersOf(index));
   let rowNumber = 0;
   function rowXml(cells: Cell[], textStyle: number) {
-    let xml = `<row r="${++rowNumber}">`;
-    for (const [index, cell] of cells.entries()) {
-      xml += cellXml(`${letters[index]}${rowNumber}`, cell, textStyle);
-    }
-    return `${xml}</row>`;
+    const number = String(++rowNumber);
+    const xml = cells.map((cell, index) => cellXml(`${letters[index]}${number}`, cell, textStyle));
+    return `<row r="${number}">${xml.join('')}</row>`;
   }
 
   const titles = columns.map(({ title }) => title);
-  part.push(utf8.encode(sheetStart(columns) + rowXml(titles, BOLD)));
-  for await (const rows of batches) {
-    part.push(utf8.encode(rows.map((cells) => rowXml(cells, TEXT)).join('')));
-  }
-  part.push(utf8.encode('</sheetData></worksheet>'), true);
+  yield sheetStart(columns) + rowXml(titles, BOLD);
+  for await (const rows of batches) yield rows.map((cells) => rowXml(cells, TEXT)).join('');
+  yield '</sheetData></worksheet>';
 }
 
 function sheetStart(columns: Column[]) {

@@ -1,6 +1,7 @@
 import {
   companyDate,
   personDay,
+  type CompanyDate,
   type DayFacts,
   type PersonDay,
   type WorkRecord,
@@ -8,6 +9,7 @@ import {
 import { datesIn, type CalendarDate, type DateRange } from '@allone/domain/calendar';
 import { withNeighbours } from '@allone/domain/shifts';
 import { groupBy, memoize } from 'es-toolkit';
+import { LRUCache } from 'lru-cache';
 import { schedulesOf } from '#modules/shifts/index';
 import { prepare } from '#platform/database/index';
 import { notFound } from '#platform/errors';
@@ -36,19 +38,33 @@ const inOrder = <Record extends WorkRecord>(records: Record[]) =>
     (first, second) => first.checkInAt - second.checkInAt || (first.id < second.id ? -1 : 1),
   );
 
+/** An export asks for the same dates at each of its thousand steps. */
+const companyDates = new LRUCache<string, CompanyDate, () => CompanyDate>({
+  max: 2000,
+  memoMethod: (_key, _stale, { context: make }) => make(),
+});
+
+function datesOfCompany({ company }: Scope, holidays: CalendarDate[]) {
+  const calendar = [company.timezone, ...holidays].join();
+  return memoize((date: CalendarDate) =>
+    companyDates.memo(`${date} ${calendar}`, {
+      context: () => companyDate(company.zone, date, holidays),
+    }),
+  );
+}
+
 async function assemble<Record extends StoredRecord>(
   scope: Scope,
   userIds: string[],
   around: DateRange,
   records: Record[],
 ): Promise<Timeline<Record>[]> {
-  const { db, company, now } = scope;
+  const { db, now } = scope;
   const people = await employmentsOf(db, userIds);
   const schedules = await schedulesOf(scope, userIds, around);
   const requests = groupBy(await requestsOf(db, { ...around, userIds }), ({ userId }) => userId);
   const recordsByPerson = groupBy(records, ({ userId }) => userId);
-  const holidays = [...schedules.holidays.keys()];
-  const on = memoize((date: CalendarDate) => companyDate(company.zone, date, holidays));
+  const on = datesOfCompany(scope, [...schedules.holidays.keys()]);
 
   return [...people].map(([userId, person]) => {
     const timeline: Timeline<Record> = {

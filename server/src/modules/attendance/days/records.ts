@@ -1,6 +1,7 @@
-import { exceptionsOf, type WorkRecord } from '@allone/domain/attendance';
+import { exceptionsOf, type ShiftCopy, type WorkRecord } from '@allone/domain/attendance';
 import type { DateRange } from '@allone/domain/calendar';
 import type { InferResult } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import { prepare, type Db, type Row } from '#platform/database/index';
 import type { Change } from '#platform/features/index';
 
@@ -9,21 +10,35 @@ const selectRecords = (db: Db) =>
   db
     .selectFrom('attendanceRecords as records')
     .select(['records.id', 'userId', 'date', 'checkInAt', 'checkOutAt', 'closesAt', 'isOpen'])
-    .select(['siteId', 'method', 'shifts', 'flags', 'review']);
+    .select(['siteId', 'method', 'flags', 'review']);
 
 export const selectFullRecords = (db: Db) =>
   selectRecords(db)
     .leftJoin('sites', 'sites.id', 'records.siteId')
-    .select(['checkIn', 'checkOut', 'sites.name as siteName']);
+    .select(['shifts', 'checkIn', 'checkOut', 'sites.name as siteName']);
 
-export type StoredRecord = InferResult<ReturnType<typeof selectRecords>>[number];
 export type FullRecord = InferResult<ReturnType<typeof selectFullRecords>>[number];
+export type StoredRecord = Omit<FullRecord, 'checkIn' | 'checkOut' | 'siteName'>;
 
-export const recordsOfPeople = prepare((db, asked: DateRange & { userIds: string[] }) =>
+type Asked = DateRange & { userIds: string[] };
+
+const rowsOfPeople = prepare((db, asked: Asked) =>
   selectRecords(db)
+    .select(({ cast }) => cast<string>('shifts', 'text').as('shifts'))
     .where('userId', 'in', asked.userIds)
     .where((row) => row.between('date', asked.from, asked.to)),
 );
+
+/** A whole crew has the same copy of a day's shifts, so each text is parsed once and shared. */
+const parsedShifts = new LRUCache<string, ShiftCopy[]>({
+  max: 2000,
+  memoMethod: (text) => JSON.parse(text) as ShiftCopy[],
+});
+
+export async function recordsOfPeople(db: Db, asked: Asked): Promise<StoredRecord[]> {
+  const rows = await rowsOfPeople(db, asked);
+  return rows.map((row) => ({ ...row, shifts: parsedShifts.memo(row.shifts) }));
+}
 
 export const fullRecordsOf = prepare((db, asked: DateRange & { userId: string }) =>
   selectFullRecords(db)

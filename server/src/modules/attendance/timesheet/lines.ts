@@ -1,6 +1,6 @@
 import { isBlank, noFigures, type Figures } from '@allone/domain/attendance';
 import { datesIn, type CalendarDate, type DateRange, type Instant } from '@allone/domain/calendar';
-import { groupBy, pickBy, sortBy } from 'es-toolkit';
+import { groupBy, pickBy } from 'es-toolkit';
 import { prepare } from '#platform/database/index';
 import type { StoredLine } from '#platform/database/tables/attendance';
 import type { Scope } from '#platform/features/index';
@@ -52,6 +52,12 @@ export async function liveLines(scope: Scope, userIds: string[], range: DateRang
   ];
 }
 
+/** By date, with a day before its adjustments. */
+function inOrder(first: Line, second: Line) {
+  if (first.date !== second.date) return first.date < second.date ? -1 : 1;
+  return (first.adjusts ?? '') < (second.adjusts ?? '') ? -1 : 1;
+}
+
 export function toStored(line: Line): StoredLine {
   return { ...line, figures: pickBy(line.figures, (value) => value !== 0) };
 }
@@ -60,7 +66,8 @@ export function toStored(line: Line): StoredLine {
 export async function sheetsOf(scope: Scope, people: PersonRow[], range: DateRange, locks: Lock[]) {
   const userIds = people.map(({ id }) => id);
   const periodIds = locks.map(({ id }) => id);
-  const stored = groupBy(await storedFor(scope.db, { periodIds, userIds }), (row) => row.userId);
+  const rows = locks.length > 0 ? await storedFor(scope.db, { periodIds, userIds }) : [];
+  const stored = groupBy(rows, (row) => row.userId);
   const isAllStored = datesIn(range).every((date) => lockOn(locks, date)?.isStored);
   const live = isAllStored ? () => [] : await liveLines(scope, userIds, range);
 
@@ -81,7 +88,7 @@ export async function sheetsOf(scope: Scope, people: PersonRow[], range: DateRan
     const { departmentId, department } = (isAllStored && own[0]) || person;
     return {
       person: { ...person, departmentId, department },
-      lines: sortBy(lines, [({ date }) => date, ({ adjusts }) => adjusts ?? '']),
+      lines: lines.sort(inOrder),
     };
   });
 }
