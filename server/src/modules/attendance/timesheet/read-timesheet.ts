@@ -22,7 +22,7 @@ import { sheetsOf, type PersonSheet } from './lines';
 import { lockOn, locksIn, type Lock } from './locks';
 
 /** A few milliseconds of work, after which check-ins get their turn. */
-const PERSON_DAYS_PER_STEP = 512;
+const PERSON_DAYS_PER_STEP = 320;
 const PEOPLE_PER_PAGE = 500;
 
 /** All of these people by name, a few at a time. */
