@@ -26,14 +26,11 @@ export function Panel({ shape, dismissible = true, label, onClose, children }: P
   const centred = useIsWide() || shape === 'dialog';
   const entrance = useEntrance();
   useFocusReturn();
-  // The keyboard of the screen below would cover a sheet. A dialog may bring its own field.
-  useLayoutEffect(() => {
-    if (shape !== 'dialog') Keyboard.dismiss();
-  }, [shape]);
   const rise = entrance.interpolate({ inputRange: [0, 1], outputRange: [centred ? 8 : 64, 0] });
 
   return (
     <Layer label={label} onClose={onClose}>
+      {shape !== 'dialog' && <PutAwayKeyboard />}
       <Animated.View
         aria-hidden
         style={[styles.scrim, { backgroundColor: colors.scrim, opacity: entrance }]}
@@ -67,6 +64,14 @@ export function Panel({ shape, dismissible = true, label, onClose, children }: P
       </AboveKeyboard>
     </Layer>
   );
+}
+
+/** The keyboard below would cover a sheet. As the first child, it spares a sheet's own field. */
+function PutAwayKeyboard() {
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+  return null;
 }
 
 function useEntrance() {
