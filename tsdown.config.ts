@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { globSync } from 'tinyglobby';
 import { defineConfig } from 'tsdown';
+import { withSharedShapes } from './scripts/build/shared-shapes';
 
 // Every file lands in dist itself, so `./name.worker.js` is right from whichever chunk asks.
 const workers = globSync('server/src/**/*.worker.ts').map((file) => [
@@ -16,6 +17,7 @@ export default defineConfig({
   fixedExtension: false,
   clean: ['dist/*.js'],
   dts: false,
+  plugins: [{ name: 'shared-shapes', renderChunk: withSharedShapes }],
   // Only our own code is bundled: a library that package.json does not list fails the build.
   deps: { onlyBundle: [] },
 });

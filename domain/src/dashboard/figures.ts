@@ -17,23 +17,18 @@ const figureOfStanding = {
   off: 'off',
 } as const satisfies Record<Standing, PeopleFigure>;
 
-/** The one definition behind each attendance tile and its list. */
+/** Who is on the list behind an attendance tile. */
 export function countsAs(mark: Mark, figure: PeopleFigure): boolean {
   return figure === 'late' ? mark.late : figureOfStanding[mark.standing] === figure;
 }
 
 export function countPeople(marks: readonly Mark[]): PeopleCounts {
-  const count = (figure: PeopleFigure) =>
-    marks.reduce((sum, mark) => sum + Number(countsAs(mark, figure)), 0);
-  return {
-    headcount: marks.length,
-    present: count('present'),
-    late: count('late'),
-    absent: count('absent'),
-    notDue: count('notDue'),
-    onLeave: count('onLeave'),
-    off: count('off'),
-  };
+  const counts = { present: 0, late: 0, absent: 0, notDue: 0, onLeave: 0, off: 0 };
+  for (const { standing, late } of marks) {
+    counts[figureOfStanding[standing]] += 1;
+    if (late) counts.late += 1;
+  }
+  return { headcount: marks.length, ...counts };
 }
 
 /** A whole percentage, or null out of nothing. Only none is 0, and only all is 100. */
@@ -49,10 +44,12 @@ const MOST_ARRIVAL_STEPS = 24;
 
 /** First check-ins in equal steps from the earliest to the latest: finer while they are close. */
 export function countArrivals(marks: readonly Mark[], dayStart: Instant) {
-  const arrivals = marks.flatMap(({ arrivedAt, late }) =>
+  const arrivals: { minute: number; late: boolean }[] = [];
+  for (const { arrivedAt, late } of marks) {
+    if (arrivedAt === null) continue;
     // A double shift may have begun the day before.
-    arrivedAt === null ? [] : { minute: Math.max(arrivedAt - dayStart, 0) / MINUTE, late },
-  );
+    arrivals.push({ minute: Math.max(arrivedAt - dayStart, 0) / MINUTE, late });
+  }
   if (arrivals.length === 0) return [];
   const earliest = arrivals.reduce((least, { minute }) => Math.min(least, minute), Infinity);
   const latest = arrivals.reduce((most, { minute }) => Math.max(most, minute), 0);

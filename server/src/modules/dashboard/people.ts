@@ -17,21 +17,22 @@ import { keyOf, type Named, type View } from './view';
 
 type Part = 'day' | 'night';
 
+interface Row {
+  member: Member;
+  mark: Mark;
+}
+
 /** Who a filter takes in, by name. Every count and list of people starts from this. */
-function rowsOf({ filter }: View, members: Member[], roll: Roll, part: Part) {
+function* rowsOf({ filter }: View, members: Member[], roll: Roll, part: Part): Iterable<Row> {
   const { siteId, departmentId } = filter;
-  const rows: { member: Member; mark: Mark }[] = [];
   for (const member of members) {
     if (departmentId && member.departmentId !== departmentId) continue;
     const mark = roll.entryOf(member.id)?.[part];
-    if (mark && (!siteId || mark.siteId === siteId)) rows.push({ member, mark });
+    if (mark && (!siteId || mark.siteId === siteId)) yield { member, mark };
   }
-  return rows;
 }
 
-type Row = ReturnType<typeof rowsOf>[number];
-
-const marksIn = (rows: Row[]) => rows.map(({ mark }) => mark);
+const marksIn = (rows: Iterable<Row>) => [...rows].map(({ mark }) => mark);
 
 export function turnoutOf(view: View, members: Member[], roll: Roll, part: Part) {
   return roll.derive(members, `turnout ${part} ${keyOf({ ...view.filter, date: undefined })}`, () =>
@@ -49,14 +50,15 @@ export async function attendanceFigures(view: View) {
   const { eve, day, members } = await readDayAndEve(view);
   const key = `day ${keyOf(view.filter)}`;
   const { counts, arrivals, bySite, byDepartment } = day.derive(members, key, () => {
-    const rows = rowsOf(view, members, day, 'day');
+    const rows = [...rowsOf(view, members, day, 'day')];
+    const marks = marksIn(rows);
     const countBy = (idOf: (row: Row) => string) =>
       new Map(
         Object.entries(groupBy(rows, idOf)).map(([id, own]) => [id, countPeople(marksIn(own))]),
       );
     return {
-      counts: countPeople(marksIn(rows)),
-      arrivals: countArrivals(marksIn(rows), startOfDay(view.company.zone, view.date)),
+      counts: countPeople(marks),
+      arrivals: countArrivals(marks, startOfDay(view.company.zone, view.date)),
       bySite: countBy(({ mark }) => mark.siteId ?? ''),
       byDepartment: countBy(({ member }) => member.departmentId),
     };
@@ -82,12 +84,14 @@ export async function listPeople(view: View, query: Input<'GET /dashboard/lists/
   const { eve, day, members } = await readDayAndEve(view);
   const [roll, part] = query.lastNight ? ([eve, 'night'] as const) : ([day, 'day'] as const);
   const words = fold(query.search ?? '').split(/\s+/);
-  const matching = rowsOf(view, members, roll, part).filter(
-    ({ member, mark }) =>
-      countsAs(mark, query.figure) && words.every((word) => member.sortName.includes(word)),
-  );
+  function* matching() {
+    for (const row of rowsOf(view, members, roll, part)) {
+      const isNamed = (word: string) => row.member.sortName.includes(word);
+      if (countsAs(row.mark, query.figure) && words.every(isNamed)) yield row;
+    }
+  }
 
-  const { rows, nextCursor } = pageOf(matching, query, ({ member }) => member.rank);
+  const { rows, nextCursor } = pageOf(matching(), query, ({ member }) => member.rank);
   const people = await peopleByIds(
     view.db,
     rows.map(({ member }) => member.id),

@@ -1,6 +1,7 @@
 import type { CalendarDate, Instant } from '@allone/domain/calendar';
 import type { Mark } from '@allone/domain/dashboard';
 import { withNeighbours } from '@allone/domain/shifts';
+import { isEqual } from 'es-toolkit';
 import type { Member } from './members';
 
 export interface Entry {
@@ -32,9 +33,10 @@ export function createRoll(date: CalendarDate, userIds: string[]) {
     changesAt: () => (outdated.size > 0 ? -Infinity : changesAt),
 
     put(userId: string, entry: Entry) {
+      // A check-in outdates the days on either side too, and seldom changes them.
+      if (derived.size > 0 && !isEqual(entries.get(userId), entry)) derived.clear();
       entries.set(userId, entry);
       outdated.delete(userId);
-      derived.clear();
       changesAt = Math.min(changesAt, entry.changesAt ?? Infinity);
     },
 
