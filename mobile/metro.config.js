@@ -13,4 +13,8 @@ config.cacheVersion = JSON.stringify([
 // The PDF viewer's image decoders, character maps and standard fonts.
 config.resolver.assetExts.push('wasm', 'bcmap', 'pfb');
 
+config.transformer.minifierPath = require.resolve('./metro-minifier');
+// A slow pass that shortens a few names, which the minifier does anyway.
+config.transformer.unstable_disableNormalizePseudoGlobals = true;
+
 module.exports = config;

@@ -10,7 +10,7 @@ import { compressFolder, sharedScriptKilobytes } from './compress';
 import { writeServiceWorker } from './service-worker';
 import { buildIfStale } from './stamps';
 
-/** A quick build leaves out tree shaking and compression, which take most of the time. */
+/** A quick build leaves out the compressed copies. */
 export type WebMode = 'release' | 'quick';
 
 export const WEB_FOLDER = fromRoot('dist/web');
@@ -18,13 +18,11 @@ export const WEB_FOLDER = fromRoot('dist/web');
 const INPUTS = [
   'domain/{src/**,package.json}',
   'mobile/{src,assets,public}/**',
-  'mobile/{package.json,tsconfig.json,.env*,{app,babel,metro,tamagui}.config.*}',
+  'mobile/{package.json,tsconfig.json,.env*,app.config.ts,metro*.js}',
   '!mobile/src/testing/**',
   'package-lock.json',
   'scripts/{build,service-worker}/**',
 ];
-
-const TREE_SHAKING = { EXPO_UNSTABLE_TREE_SHAKING: '1', EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1' };
 
 /** The settings that the app's configuration and code can read while it is built. */
 function appSettings() {
@@ -49,7 +47,7 @@ async function exportWeb(mode: WebMode) {
   try {
     await runQuietly('expo', ['export', '--platform', 'web', '--output-dir', folder], {
       cwd: fromRoot('mobile'),
-      env: { ...EXPO_ENV, NODE_ENV: 'production', ...(mode === 'release' && TREE_SHAKING) },
+      env: { ...EXPO_ENV, NODE_ENV: 'production' },
     });
     await rm(path.join(folder, 'metadata.json'), { force: true });
     await writeServiceWorker(folder);
