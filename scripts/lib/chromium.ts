@@ -11,6 +11,24 @@ export function chromiumPath(): string {
   return process.env.CHROMIUM_PATH ?? onPath ?? chromium.executablePath();
 }
 
+const UNWANTED_FEATURES = [
+  // Each window would load the address bar's menus as pages, which costs as much as the app does.
+  'WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup,PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  // Playwright's own choices, which this flag replaces. The last line keeps Chromium from Google.
+  'AvoidUnnecessaryBeforeUnloadCheckSync,AvoidCorsURLLoaderRestartOnRedirect,PaintHolding',
+  'DestroyProfileOnBrowserClose,HttpsUpgrades,HttpsFirstBalancedModeAutoEnable,LensOverlay',
+  'MediaRouter,SuppressFullscreenFromUnfocusedView,ThirdPartyStoragePartitioning',
+  'OptimizationHints,NetworkTimeServiceQuerying,AimEnabled,PreconnectToSearch',
+];
+
+export function launchOptions() {
+  return {
+    executablePath: chromiumPath(),
+    args: [`--disable-features=${UNWANTED_FEATURES.join()}`],
+  };
+}
+
 export async function ensureChromium() {
   if (existsSync(chromiumPath())) return;
   if (process.env.CHROMIUM_PATH !== undefined) {
