@@ -4,6 +4,7 @@ import { gunzipSync, gzipSync } from 'node:zlib';
 import { DAY } from '@allone/domain/calendar';
 import { once } from 'es-toolkit';
 import { expect, test } from 'vitest';
+import { copyBetween } from '#platform/database/copy-rows';
 import { eraseCompany } from '#platform/erase-company';
 import { backupOf, backUpTo, contentsOf, emptyServer, restoreInto } from '#testing/backups';
 import { answersTo, useEveryRoute } from '#testing/every-route';
@@ -77,10 +78,11 @@ test("one company joins another server, with its passwords and without the first
 test('a backup shows one moment, whatever is written meanwhile', async () => {
   const { server, hr } = await setUp({ onDisk: true });
   const count = async (db) => (await db.selectFrom('departments').selectAll().execute()).length;
-  await server.app().database.snapshot(async (db) => {
-    expect(await count(db)).toBe(1);
+  const copy = await emptyServer(ON_SQLITE);
+  await copyBetween(server.app().database, copy.app().database, async ({ from }) => {
+    expect(await count(from)).toBe(1);
     await hr.call('POST /departments', { body: { name: 'Later' } });
-    expect(await count(db)).toBe(1);
+    expect(await count(from)).toBe(1);
   });
 });
 

@@ -9,6 +9,12 @@ import { OperatorError } from '../errors';
 /** The last entry: a SHA-256 of every name and byte before it. */
 const CHECKSUM = 'checksum';
 
+/** Each chunk is a trip to another thread and back, so Node's small ones are slow. */
+const CHUNK_BYTES = 512 * 1024;
+
+export const readInChunks = (file: string) =>
+  createReadStream(file, { highWaterMark: CHUNK_BYTES });
+
 export interface Entry {
   name: string;
   size: number;
@@ -53,7 +59,7 @@ export async function writeArchive(file: string, entries: AsyncIterable<Entry>) 
   fill().catch((error: Error) => tar.destroy(error));
   await pipeline(
     tar,
-    createGzip({ level: constants.Z_BEST_SPEED }),
+    createGzip({ level: constants.Z_BEST_SPEED, chunkSize: CHUNK_BYTES }),
     createWriteStream(file, { mode: 0o600, flush: true }),
   );
 }
@@ -86,8 +92,9 @@ export async function readArchive(
     }
   }
 
-  const source = createReadStream(file).on('data', (chunk) => onBytes(chunk.length));
-  await Promise.all([pipeline(source, createGunzip(), tar), empty()]).catch(
+  const gunzip = createGunzip({ chunkSize: CHUNK_BYTES });
+  const source = readInChunks(file).on('data', (chunk) => onBytes(chunk.length));
+  await Promise.all([pipeline(source, gunzip, tar), empty()]).catch(
     (error: NodeJS.ErrnoException) => {
       const unreadable =
         error.code?.startsWith('Z_') || /tar header|end of data/i.test(error.message);

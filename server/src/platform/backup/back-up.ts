@@ -1,4 +1,4 @@
-import { createReadStream, existsSync, renameSync } from 'node:fs';
+import { existsSync, renameSync } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
@@ -9,7 +9,7 @@ import { countRows } from '../database/whole-company';
 import { OperatorError } from '../errors';
 import { storedNames, type MediaStore } from '../media';
 import { syncFolder } from '../sync-folder';
-import { entryOf, writeArchive } from './archive';
+import { entryOf, readInChunks, writeArchive } from './archive';
 import {
   FILES_AT_ONCE,
   inScratchFolder,
@@ -67,7 +67,7 @@ async function write(archive: string, dataDir: string, request: BackupRequest) {
   async function* entries() {
     const store = join(dataDir, STORE_ENTRY);
     const { size } = await stat(store);
-    const content = reporting(createReadStream(store), progress('Packing rows, in bytes', size));
+    const content = reporting(readInChunks(store), progress('Packing rows, in bytes', size));
     yield { name: STORE_ENTRY, size, content };
 
     const advance = progress('Copying files', stored.length);
@@ -112,8 +112,7 @@ async function copyStore({ from, to, copyRows }: Copying, { companyId, progress 
 
   const ids = companies.map(({ id }) => id);
   const rows = await countRows(from, ids);
-  const advance = progress('Copying rows', rows);
-  for (const id of ids) await copyRows(id, advance);
+  await copyRows(ids, progress('Copying rows', rows));
 
   // One company's backup may be handed to that company, so it holds none of the server's secrets.
   if (!companyId) {

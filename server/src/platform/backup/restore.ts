@@ -32,7 +32,7 @@ export async function restore(backup: Backup, request: RestoreRequest) {
     const replaced = await companiesToReplace(to, request);
     for (const { id } of replaced) await deleteRows(to, id);
     const tookSecrets = ids.length === backup.companies.length && (await takeSecrets(from, to));
-    for (const id of ids) await copyRows(id, advance);
+    await copyRows(ids, advance);
     return { rows, needsRestart: tookSecrets || replaced.length > 0 };
   });
 }

@@ -1,28 +1,22 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { sql, type SqlBool } from 'kysely';
+import { batchesOf, type Batch } from './batches';
 import { companyTables, type CompanyTable } from './catalogue';
 import type { Database } from './database';
 import type { Connection, Engine } from './engine';
 import { unscopedHandle, type UnscopedDb } from './handle';
 import { toSqlName } from './names';
-import { untyped, type AnyRow } from './whole-company';
-
-/** Fewer than either engine takes in one statement. */
-const VALUES_PER_BATCH = 16_000;
-
-/** SQLite's page cache while it copies, in kB. Rows reach most indexes out of order. */
-const COPY_CACHE = 128 * 1024;
+import { untyped } from './whole-company';
 
 export interface Copying {
   from: UnscopedDb;
   to: UnscopedDb;
-  copyRows(companyId: string, onCopied: (rows: number) => void): Promise<void>;
+  copyRows(companyIds: string[], onCopied: OnCopied): Promise<void>;
 }
 
-type Selection = ReturnType<typeof rowsOf>;
+type OnCopied = (rows: number) => void;
 
 /** Stores the selected rows, and says how many they were. */
-type Insert = (table: CompanyTable, rows: Selection) => Promise<number>;
+type Insert = (table: CompanyTable, rows: Batch) => Promise<number>;
 
 /** Lends one store as it was at one moment, and one transaction on the other. */
 export function copyBetween<Result>(
@@ -32,14 +26,27 @@ export function copyBetween<Result>(
 ) {
   return engine.load(async (connection) => {
     const to = unscopedHandle(engine, connection);
-    const workOn = (from: UnscopedDb, insert: Insert) =>
-      work({ from, to, copyRows: (id, onCopied) => copyRows(from, insert, id, onCopied) });
 
-    if (engine.name === 'sqlite') await connection.script(`pragma cache_size = -${COPY_CACHE}`);
-    const result =
-      source.engine.name === 'sqlite' && engine.name === 'sqlite'
-        ? await workOn(await attach(source.engine, connection, to), insertInPlace(to))
-        : await source.snapshot((from) => workOn(from, insertValues(connection, engine)));
+    async function inPlace() {
+      const from = await attach(source.engine, connection, to);
+      const copyRows: Copying['copyRows'] = async (ids, onCopied) =>
+        (await countCompanies(to)) === 0 && (await countCompanies(from)) === ids.length
+          ? copyTables(from, to, onCopied)
+          : copyBatches(from, insertInPlace(to), ids, onCopied);
+      return work({ from, to, copyRows });
+    }
+
+    function throughValues(from: UnscopedDb) {
+      const insert = insertValues(connection, engine);
+      return work({
+        from,
+        to,
+        copyRows: (ids, onCopied) => copyBatches(from, insert, ids, onCopied),
+      });
+    }
+
+    const bothSqlite = source.engine.name === 'sqlite' && engine.name === 'sqlite';
+    const result = await (bothSqlite ? inPlace() : source.snapshot(throughValues));
     await gatherStatistics(engine, connection);
     return result;
   });
@@ -51,6 +58,25 @@ async function attach(source: Engine, connection: Connection, to: UnscopedDb) {
   const [main] = rows as { file: string }[];
   await connection.run({ sql: 'attach ? as source', parameters: [main?.file] });
   return to.withSchema('source');
+}
+
+async function countCompanies(db: UnscopedDb) {
+  return (await db.selectFrom('companies').select('id').execute()).length;
+}
+
+/** SQLite copies a whole table into an empty one as it lies, indexes too, which is far quicker. */
+async function copyTables(from: UnscopedDb, to: UnscopedDb, onCopied: OnCopied) {
+  for (const { name } of await companyTables()) {
+    const all = untyped(from).selectFrom(name).selectAll();
+    const result = await untyped(to).insertInto(name).expression(all).executeTakeFirstOrThrow();
+    await report(Number(result.numInsertedOrUpdatedRows), onCopied);
+  }
+}
+
+async function report(rows: number, onCopied: OnCopied) {
+  if (rows > 0) onCopied(rows);
+  // Queries on SQLite never yield, and a signal must get through.
+  await nextTurn();
 }
 
 function insertInPlace(to: UnscopedDb): Insert {
@@ -85,53 +111,17 @@ function insertValues(connection: Connection, engine: Engine): Insert {
   };
 }
 
-function rowsOf(db: UnscopedDb, { name, owner }: CompanyTable, companyId: string) {
-  return untyped(db).selectFrom(name).where(owner, '=', companyId).$castTo<AnyRow>();
-}
-
-/** Consecutive ranges of the primary key, with columns that either engine can insert. */
-async function* batchesOf(all: Selection, table: CompanyTable) {
-  const columns = table.columns.map(({ name, type }) =>
-    (type === 'json' ? sql`cast(${sql.ref(name)} as text)` : sql.ref(name)).as(name),
-  );
-  // With the company in the comparison too, each batch would be searched for from the first row on.
-  const names = table.primaryKey.filter((name) => name !== table.owner);
-  if (names.length === 0) {
-    yield all.select(columns);
-    return;
-  }
-
-  const key = sql.join(names.map((name) => sql.ref(name)));
-  const keyIs = (operator: '>' | '<=', row: AnyRow) =>
-    sql<SqlBool>`(${key}) ${sql.raw(operator)} (${sql.join(names.map((name) => row[name]))})`;
-  const size = Math.floor(VALUES_PER_BATCH / columns.length);
-
-  let rest = all.orderBy(key);
-  for (;;) {
-    const last = await rest
-      .select(names)
-      .limit(1)
-      .offset(size - 1)
-      .executeTakeFirst();
-    if (!last) break;
-    yield rest.where(keyIs('<=', last)).select(columns);
-    rest = all.orderBy(key).where(keyIs('>', last));
-  }
-  yield rest.select(columns);
-}
-
-async function copyRows(
+async function copyBatches(
   from: UnscopedDb,
   insert: Insert,
-  companyId: string,
-  onCopied: (rows: number) => void,
+  companyIds: string[],
+  onCopied: OnCopied,
 ) {
   for (const table of await companyTables()) {
-    for await (const batch of batchesOf(rowsOf(from, table, companyId), table)) {
-      const copied = await insert(table, batch);
-      if (copied > 0) onCopied(copied);
-      // Queries on SQLite never yield, and a signal must get through.
-      await nextTurn();
+    for (const companyId of companyIds) {
+      for await (const batch of batchesOf(from, table, companyId)) {
+        await report(await insert(table, batch), onCopied);
+      }
     }
   }
 }

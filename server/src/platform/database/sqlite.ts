@@ -13,7 +13,8 @@ const LOCK_PATIENCE_MS = 5000;
 const OPTIMIZE_EVERY_MS = 10 * 60_000;
 
 // What is loaded is whole and was checked beforehand. Checking each row again takes far longer.
-const LOAD = 'pragma foreign_keys = OFF; pragma synchronous = FULL; begin immediate';
+const LOAD = `pragma foreign_keys = OFF; pragma synchronous = FULL;
+  pragma cache_size = -${2 * CACHE_KB}; begin immediate`;
 
 interface Write {
   work(connection: Connection): Promise<unknown>;
