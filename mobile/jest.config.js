@@ -12,12 +12,7 @@ const project = (platform) => ({
     '^axios$': require.resolve('axios'),
     '^ws$': require.resolve('ws', { paths: [require.resolve('engine.io-client')] }),
   },
-  transform: {
-    '\\.m?[jt]sx?$': [
-      'babel-jest',
-      { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
-    ],
-  },
+  transform: { '\\.m?[jt]sx?$': ['<rootDir>/jest-transform.js', { platform }] },
   transformIgnorePatterns: [`node_modules/(?!.*(${untranspiled}))`],
 });
 

@@ -8,18 +8,20 @@ import { signOut } from '@/platform/session';
 import { startPlatform } from '@/platform/start';
 
 import { resetPhone } from './phone';
-import { startServer } from './server';
+import { forkServer } from './server';
 
 // Long, because it only has to catch a hang on a busy machine.
 configure({ asyncUtilTimeout: 60_000 });
 
 /** Gives each test of the file a real server, and leaves the phone signed out afterwards. */
-export function withServer(options) {
+export function withServer(options = {}) {
   const server = {};
+  beforeAll(() => void Object.assign(server, forkServer()));
+  afterAll(() => server.exit());
   beforeEach(async () => {
     // Replies and events come from a real server whenever they like, outside any act().
     globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-    Object.assign(server, await startServer(options));
+    Object.assign(server, await server.start(options));
     await startPlatform();
     await chooseServer(server.url);
   });

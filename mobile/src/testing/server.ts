@@ -4,9 +4,9 @@ import { join } from 'node:path';
 
 const program = join(__dirname, '../../../server/src/testing/remote-control.ts');
 
-/** The real server with one company. Its commands are those of `remote-control.ts`. */
-export async function startServer({ sample = false } = {}) {
-  const child = fork(program, sample ? ['--sample'] : [], { execArgv: ['--import', 'tsx'] });
+/** A process that runs the real server with one company. See `remote-control.ts`. */
+export function forkServer() {
+  const child = fork(program, { execArgv: ['--import', 'tsx'] });
   const waiting = new Map();
   child.on('message', ({ number, result, error }) => waiting.get(number)(result, error));
 
@@ -22,14 +22,14 @@ export async function startServer({ sample = false } = {}) {
       });
 
   return {
-    ...(await command('describe')()),
+    start: command('start'),
+    close: command('close'),
     setClock: command('setClock'),
     addOffice: command('addOffice'),
     uploadImage: command('uploadImage'),
     hire: command('hire'),
     call: command('call'),
-    async close() {
-      if (!child.connected) return;
+    async exit() {
       child.disconnect();
       await once(child, 'exit');
     },

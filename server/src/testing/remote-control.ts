@@ -3,23 +3,30 @@ import type { TestRequest } from './api-client';
 import { imageFile, upload } from './files';
 import { addOffice } from './places';
 import { prepareTour } from './sample-tour';
-import { startTestServer } from './test-server';
+import type { TestCompany, TestPerson } from './test-company';
+import { startTestServer, type TestServer } from './test-server';
 
-// A test server in a process of its own, for the phone's tests: Jest cannot load the server.
+// Test servers in a process of their own, for the phone's tests: Jest cannot load the server.
 
-const server = await startTestServer();
-// The sample company is made only in an empty store, so it comes first.
-const tour = process.argv.includes('--sample') ? await prepareTour(server) : null;
-const company = await server.createCompany();
-const people = new Map([[company.hr.id, company.hr]]);
+let server: TestServer | undefined;
+let company: TestCompany;
+const people = new Map<string, TestPerson>();
 
 const commands = {
-  describe: () => ({
-    url: server.url,
-    tour,
-    hr: { id: company.hr.id, credentials: company.hr.credentials },
-  }),
-  setClock: (time: string) => server.clock.set(time),
+  async start({ sample = false } = {}) {
+    server = await startTestServer();
+    // The sample company is made only in an empty store, so it comes first.
+    const tour = sample ? await prepareTour(server) : null;
+    company = await server.createCompany();
+    const { id, credentials } = company.hr;
+    people.set(id, company.hr);
+    return { url: server.url, tour, hr: { id, credentials } };
+  },
+  async close() {
+    await server?.close();
+    server = undefined;
+  },
+  setClock: (time: string) => server?.clock.set(time),
   addOffice: (fields?: object) => addOffice(company, fields),
   uploadImage: async (colour: string) => upload(company.hr, await imageFile({ colour })),
   call: (personId: string, name: RouteName, request?: TestRequest) =>
@@ -47,4 +54,4 @@ async function obey({ number, name, args }: Command) {
 }
 
 process.on('message', (command: Command) => void obey(command));
-process.on('disconnect', () => void server.close().then(() => process.exit()));
+process.on('disconnect', () => void commands.close().then(() => process.exit()));
