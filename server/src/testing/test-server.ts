@@ -24,7 +24,7 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 /** The real server on a free port, with an empty store and a clock that the test moves. */
 export async function startTestServer(options: TestServerOptions = {}) {
   const clock = createTestClock(options.now ?? '2027-01-12T08:00:00+07:00');
-  const store = await createTestStore();
+  const store = await createTestStore(process.env.TEST_DATABASE_URL, { reused: true });
   // The clock stands still, so a minute's allowance of calls would never come back.
   const env = { ...store.env, PORT: '0', RATE_LIMIT_SCALE: '1000', ...options.env };
   const config = readConfig(env);
