@@ -1,4 +1,5 @@
 import { addDocument } from '../server/src/testing/documents';
+import { kindsFor } from '../server/src/testing/notifications';
 import { EVENING_BEFORE, playTenPeople } from '../server/src/testing/ten-people';
 import { expect, shot, test } from './support';
 import { button, tile } from './support/controls';
@@ -19,8 +20,6 @@ test('a director acts on what the dashboard shows', async ({ server, company, si
   };
   await director.call('POST /tasks', { body: task });
   await addDocument(company.hr, { title: 'Laptop receipt', signerIds: [late.id, absent.id] });
-  const kindsFor = async (person) =>
-    (await person.call('GET /notifications')).items.map(({ kind }) => kind);
 
   const page = await signIn(director, { path: '/dashboard', desktop: true });
   const pane = page.getByRole('complementary');

@@ -1,10 +1,9 @@
 import { addDocument } from '../server/src/testing/documents';
 import { EVENING_BEFORE, playTenPeople } from '../server/src/testing/ten-people';
 import { addOffice, expect, shot, test } from './support';
+import { button } from './support/controls';
 
 test.use({ serverOptions: { now: EVENING_BEFORE } });
-
-const button = (page, name) => page.getByRole('button', { name });
 
 test("a new company's HR admin is led through the set-up, past an empty dashboard", async ({
   company,

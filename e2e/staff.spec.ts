@@ -1,9 +1,6 @@
 import { imageFile } from '../server/src/testing/files';
 import { expect, shot, test } from './support';
-
-const press = (page, name) =>
-  page.getByRole('button', { name, exact: typeof name === 'string' }).click();
-const field = (page, label) => page.getByLabel(label, { exact: true });
+import { field, press } from './support/controls';
 
 test('HR takes somebody on, moves them and lets their manager go', async ({
   server,
