@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import { View } from 'react-native';
 
 import { YStack } from './stack';
@@ -12,7 +13,7 @@ interface ProgressBarProps {
 
 export function ProgressBar({ label, value, tone = 'brand' }: ProgressBarProps) {
   // Zero out of zero is an empty bar.
-  const percent = Math.round(Math.min(Math.max(value || 0, 0), 1) * 100);
+  const percent = Math.round(clamp(value || 0, 0, 1) * 100);
   return (
     <View
       accessible

@@ -1,5 +1,6 @@
 import type { Account } from '@allone/domain/accounts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { sumBy } from 'es-toolkit';
 
 import { hasCode } from '../api/api-error';
 import { createListeners } from '../listeners';
@@ -33,7 +34,7 @@ export const onSignOut = signOutHandlers.add;
 export const reportUnsentWork = unsentCounters.add;
 
 export function countUnsentWork(): number {
-  return unsentCounters.all().reduce((total, count) => total + count(), 0);
+  return sumBy(unsentCounters.all(), (count) => count());
 }
 
 export async function openSession(saved: SavedSession) {

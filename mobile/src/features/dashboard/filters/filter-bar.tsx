@@ -1,9 +1,7 @@
-import { useState } from 'react';
-
 import { useDepartments } from '@/features/staff';
 import { t } from '@/text';
-import { Chip, ChipBar } from '@/ui/chip';
-import { OptionSheet, type Option } from '@/ui/overlay/option-sheet';
+import { ChipBar } from '@/ui/chip';
+import { ChoiceChip } from '@/ui/choice-chip';
 
 import { useSiteNames } from '../use-site-names';
 import type { DashboardView } from '../use-view';
@@ -30,32 +28,5 @@ export function FilterBar({ view: { filter, setFilter } }: { view: DashboardView
         onChange={(departmentId) => setFilter({ departmentId })}
       />
     </ChipBar>
-  );
-}
-
-interface ChoiceChipProps {
-  title: string;
-  allLabel: string;
-  options: Option<string>[];
-  value: string | undefined;
-  onChange: (value: string | undefined) => void;
-}
-
-function ChoiceChip({ title, allLabel, options, value = '', onChange }: ChoiceChipProps) {
-  const [open, setOpen] = useState(false);
-  const choices = [{ value: '', label: allLabel }, ...options];
-  const label = choices.find((choice) => choice.value === value)?.label ?? title;
-  return (
-    <>
-      <Chip menu label={label} selected={value !== ''} onPress={() => setOpen(true)} />
-      <OptionSheet
-        open={open}
-        onClose={() => setOpen(false)}
-        title={title}
-        options={choices}
-        value={value}
-        onSelect={(chosen) => onChange(chosen || undefined)}
-      />
-    </>
   );
 }

@@ -1,4 +1,5 @@
 import type { ShiftPattern } from '@allone/domain/shifts';
+import { sum } from 'es-toolkit';
 
 import { t } from '@/text';
 
@@ -10,6 +11,6 @@ export function describePattern({ days, crews, crewSizes }: ShiftPattern) {
       ? t('shifts.patterns.weekly')
       : t('shifts.patterns.cycle', { count: days.length }),
     crews > 1 && t('shifts.patterns.crewCount', { count: crews }),
-    t('shifts.patterns.people', { count: crewSizes.reduce((sum, size) => sum + size, 0) }),
+    t('shifts.patterns.people', { count: sum(crewSizes) }),
   );
 }

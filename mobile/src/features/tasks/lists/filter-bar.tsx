@@ -6,7 +6,7 @@ import { PeopleSheet } from '@/features/staff';
 import { useCan } from '@/platform/session';
 import { t } from '@/text';
 import { Chip, ChipBar } from '@/ui/chip';
-import { OptionSheet, type Option } from '@/ui/overlay/option-sheet';
+import { ChoiceChip } from '@/ui/choice-chip';
 
 import { useView } from './view-store';
 
@@ -24,6 +24,8 @@ export function FilterBar() {
       {view !== 'board' && (
         <ChoiceChip
           title={t('tasks.status')}
+          idleLabel={t('tasks.status')}
+          allLabel={t('tasks.any')}
           options={(['open', ...taskStatuses] as const).map((value) => ({
             value,
             label: t(`tasks.statuses.${value}`),
@@ -34,42 +36,14 @@ export function FilterBar() {
       )}
       <ChoiceChip
         title={t('tasks.priority')}
+        idleLabel={t('tasks.priority')}
+        allLabel={t('tasks.any')}
         options={taskPriorities.map((value) => ({ value, label: t(`tasks.priorities.${value}`) }))}
         value={priority}
         onChange={(chosen) => useView.setState({ priority: chosen })}
       />
       {view !== 'mine' && (leadsTeam || assignee) && <AssigneeChip />}
     </ChipBar>
-  );
-}
-
-interface ChoiceChipProps<Value> {
-  title: string;
-  options: Option<Value>[];
-  value: Value | undefined;
-  onChange: (value: Value | undefined) => void;
-}
-
-function ChoiceChip<Value extends string>({
-  title,
-  options,
-  value,
-  onChange,
-}: ChoiceChipProps<Value>) {
-  const [open, setOpen] = useState(false);
-  const chosen = options.find((option) => option.value === value);
-  return (
-    <>
-      <Chip menu label={chosen?.label ?? title} selected={!!chosen} onPress={() => setOpen(true)} />
-      <OptionSheet<Value | 'any'>
-        open={open}
-        onClose={() => setOpen(false)}
-        title={title}
-        options={[{ value: 'any', label: t('tasks.any') }, ...options]}
-        value={value ?? 'any'}
-        onSelect={(picked) => onChange(picked === 'any' ? undefined : (picked as Value))}
-      />
-    </>
   );
 }
 
