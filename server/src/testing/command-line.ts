@@ -3,11 +3,11 @@ import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 
-const main = fileURLToPath(new URL('../cli/main.ts', import.meta.url));
+export const BUILT_PROGRAM = fileURLToPath(new URL('../../../dist/allone.js', import.meta.url));
 
-/** Runs the `allone` command in a process of its own. */
+/** Runs the built `allone` command in a process of its own. */
 export function allone(env: Record<string, string>, ...args: string[]) {
-  const child = spawn(process.execPath, ['--import', 'tsx', main, ...args], {
+  const child = spawn(process.execPath, [BUILT_PROGRAM, ...args], {
     env: { PATH: process.env.PATH, ...env },
   });
   const ended = Promise.all([once(child, 'close'), text(child.stdout), text(child.stderr)]).then(

@@ -1,23 +1,21 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { fileURLToPath } from 'node:url';
 import { onTestFinished } from 'vitest';
 import { openApp } from '#app/open-app';
 import { readConfig } from '#platform/config';
 import { createApiClient } from './api-client';
+import { BUILT_PROGRAM } from './command-line';
 import { connectSocket } from './socket-client';
 import { createTestCompany, type TestPerson } from './test-company';
 
 type Settings = Record<string, string | undefined>;
-
-const program = fileURLToPath(new URL('../../../dist/allone.js', import.meta.url));
 
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 
 /** The built server in a process of its own, on the real clock. It ends with the test. */
 export async function startServerProcess(settings: Settings) {
   const env = { PORT: '0', RATE_LIMIT_SCALE: '1000', LOG_LEVEL: 'warn', ...settings };
-  const child = spawn(process.execPath, [program, 'serve'], { env });
+  const child = spawn(process.execPath, [BUILT_PROGRAM, 'serve'], { env });
   const exited = once(child, 'close').then(([exitCode]) => exitCode as number | null);
   function signal(name: NodeJS.Signals) {
     child.kill(name);
