@@ -74,6 +74,17 @@ test('markup is only ever a download, whatever it is called', async () => {
   }
 });
 
+test("a phone's percent-encoded file name is decoded, and a browser's is left alone", async () => {
+  const { server, hr } = await setUp();
+  const nameFor = async (name, headers) =>
+    (await hr.call('POST /media', { file: { name, bytes: 'Monday' }, headers })).name;
+
+  expect(await nameFor(encodeURIComponent('Hợp đồng 100%.txt'))).toBe('Hợp đồng 100%.txt');
+  expect(await nameFor('Đủ 100%.txt')).toBe('Đủ 100%.txt');
+  expect(await nameFor('..%2F..%5Crota.txt')).toBe('rota.txt');
+  expect(await nameFor('a%20b.txt', { origin: server.url })).toBe('a%20b.txt');
+});
+
 test('a PDF is counted, and kept byte for byte across a restart', async () => {
   const { server, hr } = await setUp({ onDisk: true });
   const file = {

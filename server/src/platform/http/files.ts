@@ -1,4 +1,5 @@
 import { create as contentDisposition } from 'content-disposition';
+import { attempt } from 'es-toolkit';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { invalid, Refusal, tooLarge } from '../errors';
 import type { Download, UploadedFile } from '../features';
@@ -41,7 +42,14 @@ async function readFilePart(request: FastifyRequest, maxBytes: number) {
   if (part?.fieldname !== 'file') throw missing();
   const bytes = await part.toBuffer();
   if (part.file.truncated) throw oversized(maxBytes);
-  return { name: (part.filename ?? '').replace(/\p{Control}/gu, '').slice(-200), bytes };
+  return { name: fileNameOf(part.filename ?? '', request), bytes };
+}
+
+/** React Native percent-encodes the name, and a browser, which tells its origin, does not. */
+function fileNameOf(sent: string, { headers }: FastifyRequest) {
+  const [, decoded] = attempt(() => (headers.origin ? sent : decodeURIComponent(sent)));
+  const name = (decoded ?? sent).split(/[/\\]/).at(-1) ?? '';
+  return name.replace(/\p{Control}/gu, '').slice(-200);
 }
 
 export function sendDownload(reply: FastifyReply, download: Download) {
