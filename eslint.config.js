@@ -4,6 +4,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 import { boundaries } from './scripts/eslint/boundaries.js';
+import { phoneGaps } from './scripts/eslint/phone-gaps.js';
 import { restrictions } from './scripts/eslint/restrictions.js';
 
 export default defineConfig(
@@ -68,4 +69,5 @@ export default defineConfig(
   },
   { files: ['**/*.{test,spec}.*'], rules: { 'max-lines': 'off' } },
   restrictions,
+  phoneGaps,
 );

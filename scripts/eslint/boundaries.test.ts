@@ -71,6 +71,8 @@ test.each([
   [SCREEN, "export { House } from 'lucide-react-native';", 'no-restricted-imports'],
   [SCREEN, "export { format } from 'date-fns';", 'no-restricted-imports'],
   [SCREEN, "export { StyleSheet } from 'react-native';", 'no-restricted-imports'],
+  [SCREEN, 'export const id = crypto.randomUUID();', 'no-restricted-globals'],
+  [SCREEN, 'export const { origin } = location;', 'no-restricted-globals'],
   [SCREEN, 'export const system = Platform.OS;', 'no-restricted-properties'],
   [SCREEN, "import './queue';", 'no-restricted-syntax'],
   [SCREEN, "import {} from '../staff/queue';", 'no-restricted-syntax'],
