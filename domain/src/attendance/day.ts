@@ -108,8 +108,7 @@ function recordsOn<Record extends WorkRecord>(
   const isOfDay = (dated: { date: CalendarDate }) => dated.date === date;
   const entries: DayRecord<Record>[] = [];
   for (const record of records) {
-    // A record's shifts are of its own date or the next, so the last one tells.
-    if (record.date !== date && record.shifts[record.shifts.length - 1]?.date !== date) continue;
+    if (!isOfDay(record) && !record.shifts.some(isOfDay)) continue;
     const attended = shiftsAttendedBy(record, schedule, now);
     const shift = attended.find(isOfDay) ?? null;
     if (shift || isOfDay(record))
