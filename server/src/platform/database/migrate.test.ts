@@ -3,6 +3,7 @@ import { openApp } from '#app/open-app';
 import { setUp } from '#testing/vitest';
 import { migrate } from './migrate';
 import { migrations } from './migrations';
+import { openSqlite } from './sqlite';
 
 const later = { ...migrations, '900-later': 'alter table sites add column colour string' };
 
@@ -23,4 +24,14 @@ test('once a newer version has migrated the store, this one is not ready and wil
   await migrate(server.app().database.engine, later);
   expect(await readiness()).toEqual({ status: 'outdated' });
   await expect(openApp(server.app().config)).rejects.toThrow('written by a newer AllOne');
+});
+
+test('SQLite knows the size of an added index at once', async () => {
+  const engine = openSqlite(':memory:');
+  const first = { '001': 'create table notes (text string); insert into notes values (1), (2)' };
+  await migrate(engine, first);
+  await migrate(engine, { ...first, '002': 'create index notes_by_text on notes (text)' });
+  const sql = "select stat from sqlite_stat1 where idx = 'notes_by_text'";
+  expect((await engine.reader.run({ sql, parameters: [] })).rows).toEqual([{ stat: '2 1' }]);
+  await engine.close();
 });

@@ -26,6 +26,12 @@ do $$ declare reference record; begin
   end loop;
 end $$`;
 
+const AFTER_MIGRATING: Record<EngineName, string> = {
+  // SQLite takes an index without statistics for a tiny one, and would read it from end to end.
+  sqlite: 'pragma optimize = 0x10012',
+  postgres: MAKE_REFERENCES_DEFERRABLE,
+};
+
 async function appliedMigrations(engine: Engine, connection: Connection) {
   const db = unscopedHandle(engine, connection);
   return (await db.selectFrom('migrations').select('name').execute()).map(({ name }) => name);
@@ -54,8 +60,6 @@ export async function migrate(engine: Engine, known: Record<string, string> = mi
       await connection.script(inDialect(engine.name, sql));
       await unscopedHandle(engine, connection).insertInto('migrations').values({ name }).execute();
     }
-    if (engine.name === 'postgres' && lacking.length > 0) {
-      await connection.script(MAKE_REFERENCES_DEFERRABLE);
-    }
+    if (lacking.length > 0) await connection.script(AFTER_MIGRATING[engine.name]);
   });
 }
