@@ -1,3 +1,4 @@
+import { chunk, range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { bringTo, editTask, taskTeam } from '#testing/task-team';
 import { setUp } from '#testing/vitest';
@@ -70,6 +71,17 @@ test('search ignores accents, follows edits and shows only what one may see', as
   await editTask(manager, task, { title: 'Renamed' });
   expect(await titles(worker, { q: 'undated' })).toEqual([]);
   expect(await titles(worker, { q: 'renamed' })).toEqual(['Renamed']);
+});
+
+test('a word that many tasks share is searched in the order of the list', async () => {
+  const { hr } = await setUp();
+  const add = (title, dueAt?) => hr.call('POST /tasks', { body: { title, dueAt } });
+  for (const some of chunk(range(501), 50)) await Promise.all(some.map(() => add('Count stock')));
+  await add('Order tea', '2027-01-13');
+  await add('Move stock', '2027-01-14');
+
+  const { items } = await hr.call('GET /tasks', { query: { q: 'stock', limit: 2 } });
+  expect(items.map(({ title }) => title)).toEqual(['Move stock', 'Count stock']);
 });
 
 test('the company’s figures count what the same filters list', async () => {

@@ -11,7 +11,7 @@ import { prepare, type Db } from '#platform/database/index';
 import type { Reading, Scope } from '#platform/features/index';
 import { idsMatching } from '#platform/search/index';
 import { TASK_SHELF } from './store-task';
-import { tasksOfShape, type Bounds, type Shape } from './task-shapes';
+import { dueDateIn, tasksOfShape, type Bounds, type Shape } from './task-shapes';
 import { nearestReports, tasksLeftToHr } from './to-review';
 
 const findTeam = prepare((db, { id }: { id: string }) => teamOf(db, id));
@@ -78,15 +78,26 @@ const details = [
 /** Whether the filter says more than a shape and its bounds can. */
 export const hasDetails = (filter: TaskFilter) => details.some((key) => filter[key] !== undefined);
 
+const FEW_MATCHES = 500;
+
+/** A few matches are looked up one by one. For more, walking the list in order is the short way. */
+async function search(db: Db, words: string) {
+  const all = idsMatching(db, TASK_SHELF, words);
+  const first = await all.limit(FEW_MATCHES + 1).execute();
+  const areFew = first.length <= FEW_MATCHES;
+  return { areFew, ids: areFew ? first.map(({ recordId }) => recordId) : all };
+}
+
 /** The one definition of a set of tasks, from which both its count and its list are made. */
 export async function filterTasks(context: Scope | Reading, filter: TaskFilter, due?: DateRange) {
   const { db } = context;
   const { shape, bounds } = await resolveFilter(context, filter);
   const { q, assigneeId, dueDate, finishedOn } = filter;
-  const isNarrowed = Boolean(q || assigneeId || dueDate || finishedOn || due);
+  const found = q ? await search(db, q) : undefined;
+  const isNarrowed = Boolean(found?.areFew || assigneeId || dueDate || finishedOn || due);
   let tasks = tasksOfShape(db, { ...shape, isNarrowed }, bounds);
 
-  if (due) tasks = tasks.where((task) => task.between('dueDate', due.from, due.to));
+  if (due) tasks = tasks.where((task) => task.between(dueDateIn(shape), due.from, due.to));
   for (const column of ['priority', 'assigneeId', 'dueDate', 'finishedOn', 'onTime'] as const) {
     const value = filter[column];
     if (value !== undefined) tasks = tasks.where(column, '=', value);
@@ -94,8 +105,7 @@ export async function filterTasks(context: Scope | Reading, filter: TaskFilter, 
   if (filter.departmentId) {
     tasks = tasks.where('assigneeId', 'in', membersOf(db, filter.departmentId));
   }
-  if (filter.q) tasks = tasks.where('id', 'in', idsMatching(db, TASK_SHELF, filter.q));
-  return tasks;
+  return found ? tasks.where('id', 'in', found.ids) : tasks;
 }
 
 export function membersOf(db: Db, departmentId: string) {

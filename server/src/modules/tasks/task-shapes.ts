@@ -30,6 +30,10 @@ const anyStatus = sql<SqlBool>`status <> ''`;
 export const hasStatus = (status: TaskStatus) => sql<SqlBool>`status || '' = ${sql.lit(status)}`;
 const byPlace = sql`place + 0`;
 
+/** Likewise, only the whole company's month is read from the index of due dates. */
+export const dueDateIn = ({ whose }: Shape) =>
+  whose === 'company' ? sql.ref<string>('dueDate') : sql<string>`due_date || ''`;
+
 /** Builds a prepared query once for each shape. */
 export function perShape<Query>(build: (shape: Shape) => Query) {
   return memoize(build, { getCacheKey: ({ whose, status }: Shape) => `${whose} ${status}` });
