@@ -1,5 +1,6 @@
+import { chunk, partition, range } from 'es-toolkit';
 import { expect, test } from 'vitest';
-import { addSlot, giveShift } from '#testing/shifts';
+import { addSlot, givePattern, giveShift } from '#testing/shifts';
 import { setUp } from '#testing/vitest';
 
 const register = (person, slot) => person.call('POST /shifts/slots/:id/register', { params: slot });
@@ -100,6 +101,19 @@ test('cover goes only to free colleagues, the first takes it, and the manager is
   expect((await slotFor(manager, slot)).people).toMatchObject([{ person: { id: quick.id } }]);
   expect(await kindsFor(manager)).toEqual(['shifts.coverTaken']);
   expect((await slow.call('GET /shifts/covers')).items).toEqual([]);
+});
+
+test('the few who are free are found among hundreds who are at work', async () => {
+  const { company, hr } = await setUp();
+  const add = (index) => hr.call('POST /users', { body: { fullName: `Person ${index}` } });
+  const people = [];
+  for (const some of chunk(range(300), 50)) people.push(...(await Promise.all(some.map(add))));
+  const [free, busy] = partition(people, (person) => /0$/.test(person.fullName));
+  await givePattern(company, busy);
+
+  const params = await addSlot(company, '2027-01-20');
+  const { items } = await hr.call('GET /shifts/slots/:id/free', { params });
+  expect(items.map(({ person }) => person.id).sort()).toEqual(free.map(({ id }) => id).sort());
 });
 
 test("copying a week says which rows failed, and a leaver's future places are freed", async () => {

@@ -22,6 +22,8 @@ import { slotShift, type SlotRow } from '../slots/slot-queries';
 
 /** A large company is searched in batches, until enough rested people are found. */
 const BATCH = 250;
+/** Beyond this many, everyone's schedules are quicker to read than those of a list. */
+const MOST_BY_ID = 2000;
 const REGULAR_WITHIN_DAYS = 28;
 
 /** Those who have a place on the slot's template around its date, and their departments. */
@@ -44,11 +46,21 @@ export function regularsOf(db: Db, slot: SlotRow) {
   return db.selectFrom('users').select(['id', 'departmentId']).where('id', 'in', userIds).execute();
 }
 
-/** Most people are at work during a day shift, and one date shows that for less than their week. */
-async function notAtWork(scope: Scope, { date, ...hours }: Shift, userIds: string[]) {
-  const schedules = await schedulesOf(scope, userIds, { from: date, to: date });
+/**
+ * The first batch is often enough. If not, most people are at work then, which one read of that
+ * date shows for far less than reading their weeks.
+ */
+async function* batchesOf(scope: Scope, shift: Shift, userIds: string[]) {
+  yield userIds.slice(0, BATCH);
+  const rest = userIds.slice(BATCH);
+  if (rest.length === 0) return;
+  const people = rest.length > MOST_BY_ID ? 'everyone' : rest;
+  const schedules = await schedulesOf(scope, people, { from: shift.date, to: shift.date });
   const heldBy = (userId: string) => schedules.daysOf(userId).flatMap(heldOn);
-  return userIds.filter((userId) => !heldBy(userId).some((held) => overlaps(held, hours)));
+  yield* chunk(
+    rest.filter((userId) => !heldBy(userId).some((held) => overlaps(held, shift))),
+    BATCH,
+  );
 }
 
 /** Those of the people who could take the slot: the rested first, then by the fewest hours. */
@@ -62,10 +74,8 @@ export async function freeAmong(
   const week = weekOf(slot.date);
   const free: (Omit<FreePerson, 'person'> & { userId: string })[] = [];
 
-  for (const batch of chunk(uniq(userIds), BATCH)) {
-    const candidates = await notAtWork(scope, shift, batch);
-    if (candidates.length === 0) continue;
-    for (const [userId, person] of await commitmentsOf(scope, candidates, week)) {
+  for await (const batch of batchesOf(scope, shift, uniq(userIds))) {
+    for (const [userId, person] of await commitmentsOf(scope, batch, week)) {
       if (holdsPlace(person, slot.id) || busyObstacle(shift, person)) continue;
       const others = shiftsBeside(shift, person);
       const thisWeek = others.filter(
