@@ -29,7 +29,7 @@ test("a server moves from SQLite to the tests' engine and back, and gives the sa
 
   expect(await contentsOf(third, ids)).toEqual(contents);
   expect(await answersTo(questions, second)).toEqual(answers);
-}, 240_000);
+});
 
 test("one company joins another server, with its passwords and without the first one's secret", async () => {
   const { server, company, hr } = await setUp({ onDisk: true });

@@ -36,7 +36,7 @@ test('the commands report, refuse to overwrite, and replace one company when tol
   expect(replaced.stdout).toContain('Restored ACME');
   expect(await contentsOf(server, [company.id])).toEqual(before);
   expect(await contentsOf(server, [neighbour.id])).toEqual(neighbours);
-}, 120_000);
+});
 
 test('a backup that lacks a file fails and names it, but keeps all the rest', async () => {
   const { server, company, hr } = await setUp({ onDisk: true });
@@ -52,7 +52,7 @@ test('a backup that lacks a file fails and names it, but keeps all the rest', as
   const target = await emptyServer();
   await restoreInto(target, file);
   expect(await contentsOf(target, [company.id])).toEqual(await contentsOf(server, [company.id]));
-}, 120_000);
+});
 
 test('an interrupted backup leaves no copy of the data behind', async () => {
   const { server, company, hr } = await setUp({ onDisk: true });
@@ -68,4 +68,4 @@ test('an interrupted backup leaves no copy of the data behind', async () => {
   await beingRead.close();
   expect((await backup).exitCode).toBe(129);
   expect((await readdir(folder)).filter((name) => !name.startsWith('tsx-'))).toEqual([]);
-}, 120_000);
+});

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { addDocument, drawing, signingBy } from '#testing/documents';
 import { imageFile, pdfFile, upload } from '#testing/files';
+import { kindsFor } from '#testing/notifications';
 import { signedPdfFile } from '#testing/signed-pdf';
 import { setUp } from '#testing/vitest';
 
@@ -17,8 +18,6 @@ async function withTwoSigners() {
 const sign = async (person, params) =>
   person.call('POST /documents/:id/sign', { params, body: await signingBy(person) });
 const statuses = ({ signatureRequests }) => signatureRequests.map(({ status }) => status);
-const kindsFor = async (person) =>
-  (await person.call('GET /notifications')).items.map(({ kind }) => kind);
 
 test('signers sign in order, each told in turn, until it is completed', async () => {
   const { hr, first, second, document, params, read } = await withTwoSigners();

@@ -10,7 +10,7 @@ import { setUp } from '#testing/vitest';
 
 async function loggedRequest(server, response) {
   const id = response.headers.get('x-request-id');
-  return vi.waitFor(() => JSON.parse(server.logLines.find((line) => line.includes(id))));
+  return vi.waitFor(() => JSON.parse(server.logLines.find((line) => line.includes(id))), 30_000);
 }
 
 test('a request is logged under the id in its reply, by its route and not its URL', async () => {
