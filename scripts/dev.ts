@@ -5,6 +5,7 @@ import { createServer, type IncomingMessage } from 'node:http';
 import getPort from 'get-port';
 import { createProxyServer } from 'http-proxy-3';
 import { build } from 'tsdown';
+import { ensureSqliteDriver } from './build/sqlite-driver';
 import { EXPO_ENV } from './lib/expo';
 import { freePort } from './lib/ports';
 import { fromRoot } from './lib/root';
@@ -51,6 +52,7 @@ async function serveWithReload(port: number) {
 }
 
 await main(async (args) => {
+  await ensureSqliteDriver();
   const { PORT = '4000', HOST = '127.0.0.1' } = process.env;
   const serverPort = await freePort();
   const expoPort = await getPort({ port: 8081 });

@@ -13,8 +13,10 @@ function matchesLockfile() {
     .every(([path, wanted]) => path in installed && installed[path].version === wanted.version);
 }
 
+/** Without the packages' scripts: each command builds what it needs, beside its other work. */
 function npm(command) {
-  const { status } = spawnSync(`npm ${command} --include=dev`, { shell: true, stdio: 'inherit' });
+  const line = `npm ${command} --include=dev --ignore-scripts`;
+  const { status } = spawnSync(line, { shell: true, stdio: 'inherit' });
   process.exit(status ?? 1);
 }
 

@@ -4,8 +4,7 @@ import { buildWeb } from './build/web';
 import { main, start, succeeded } from './lib/run';
 
 await main(async (args) => {
-  await buildServer();
-  await buildWeb(args.includes('--quick') ? 'quick' : 'release');
+  await Promise.all([buildServer(), buildWeb(args.includes('--quick') ? 'quick' : 'release')]);
   const server = start(process.execPath, [SERVER_PROGRAM, 'serve', '--sample'], {
     // A line for each request would push the sign-ins off the screen.
     env: { LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn' },

@@ -1,6 +1,7 @@
 import { fingerprint } from '../lib/fingerprint';
 import { fromRoot } from '../lib/root';
 import { runQuietly } from '../lib/run';
+import { ensureSqliteDriver } from './sqlite-driver';
 import { buildIfStale } from './stamps';
 
 export const SERVER_PROGRAM = fromRoot('dist/allone.js');
@@ -9,11 +10,13 @@ const INPUTS = [
   '{domain,server}/{src/**,*.json}',
   '!server/src/testing/**',
   '{package,package-lock,tsconfig.base}.json',
+  'scripts/build/shared-shapes.ts',
   'tsdown.config.ts',
 ];
 
-export function buildServer() {
-  return buildIfStale({
+export async function buildServer() {
+  await ensureSqliteDriver();
+  await buildIfStale({
     name: 'server',
     output: SERVER_PROGRAM,
     stamp: fingerprint(INPUTS),
