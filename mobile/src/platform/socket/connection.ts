@@ -1,10 +1,10 @@
-import { SECOND } from '@allone/domain/calendar';
 import type {
   ClientEventName,
   SentEvent,
   ServerEvent,
   ServerEventName,
 } from '@allone/domain/contract';
+import { RECONNECTION } from '@allone/domain/operations';
 import { io, type Socket } from 'socket.io-client';
 import { create } from 'zustand';
 
@@ -16,9 +16,6 @@ import { serverAddress } from '../device/server-address';
 import { createListeners } from '../listeners';
 import { currentAccessToken } from '../session/access-token';
 import { onSignIn, onSignOut, updateAccount } from '../session/lifecycle';
-
-const FIRST_RETRY = SECOND / 2;
-const LONGEST_RETRY = 30 * SECOND;
 
 export const useConnection = create(() => ({ live: false }));
 
@@ -47,8 +44,7 @@ function openSocket() {
   const opened = io(serverAddress(), {
     forceNew: true,
     transports: ['websocket'],
-    reconnectionDelay: FIRST_RETRY,
-    reconnectionDelayMax: LONGEST_RETRY,
+    ...RECONNECTION,
     // With no token the server refuses, and `recover` finds out why.
     auth: (done) =>
       void currentAccessToken().then(
@@ -62,7 +58,8 @@ function openSocket() {
   async function recover() {
     if (opened.active || opened !== socket) return;
     await api('GET /me').then(updateAccount, () => undefined);
-    const wait = Math.min(FIRST_RETRY * 2 ** refusals++, LONGEST_RETRY);
+    const { reconnectionDelay, reconnectionDelayMax } = RECONNECTION;
+    const wait = Math.min(reconnectionDelay * 2 ** refusals++, reconnectionDelayMax);
     setTimeout(() => opened === socket && !opened.active && opened.connect(), wait);
   }
 
