@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { Readable } from 'node:stream';
@@ -110,4 +111,29 @@ test('many slow downloads of a large file stay under the memory cap', async () =
   await Promise.all(unread.map(({ body }) => body.cancel()));
   await hr.call('GET /me');
   expect(server.output()).not.toContain('"level":50');
+});
+
+test('many large bodies that arrive slowly stay under the memory cap', async () => {
+  const { server, hr } = await cappedServer();
+  const headers = { authorization: `Bearer ${hr.token()}`, 'content-type': 'application/json' };
+  const opening = Buffer.from(`{"name": "${'a'.repeat(1_000_000)}`);
+  const unfinished = [];
+  while (unfinished.length < 300) {
+    const outgoing = request(`${server.url}/api/sites`, { method: 'POST', headers, agent: false });
+    outgoing.write(opening);
+    unfinished.push({ outgoing, answered: once(outgoing, 'response') });
+    await hr.call('GET /me');
+  }
+
+  // Those that give up must leave their room to the others, whether they had it yet or not.
+  const statuses = unfinished.map(({ outgoing, answered }, index) => {
+    if (index % 2 === 0) outgoing.end('"}');
+    else outgoing.destroy();
+    return answered.then(
+      ([response]) => response.resume().statusCode,
+      () => 'gave up',
+    );
+  });
+  expect(new Set(await Promise.all(statuses))).toEqual(new Set([400, 'gave up']));
+  expect(await peakMemoryOf(server)).toBeLessThan(MEMORY_CAP);
 });

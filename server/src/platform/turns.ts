@@ -45,6 +45,8 @@ export function createCompanyTurns() {
     calls: createTurns(128),
     /** Checking a password keeps one of Node's four pool threads busy. */
     signIns: createTurns(4),
+    /** JSON bodies that are arriving or being answered, which take several times their size. */
+    bodyBytes: createTurns(16 * 1024 * 1024),
     /** Counted in bytes, since an upload is held in memory. */
     uploadBytes: createTurns(256 * 1024 * 1024),
     /** Uploads that have arrived, which share a few threads to be decoded in. */

@@ -9,6 +9,7 @@ import type { Download, Feature } from '../features';
 import { stagingFor } from '../features/staging';
 import type { Services } from '../services';
 import { readUpload, sendDownload, uploadSize } from './files';
+import { waitForRoom } from './large-bodies';
 import { bearerTokenOf, companyVisited, visitOf } from './visit';
 
 type AnyHandler = (context: unknown, input: unknown) => Promise<unknown>;
@@ -39,11 +40,13 @@ function serveRoute(
   const { turns } = services;
 
   // Runs before the body is read, so that strangers cannot make the server take in a large one.
-  async function onRequest(request: FastifyRequest) {
+  async function onRequest(request: FastifyRequest, reply: FastifyReply) {
     requireCurrentApp(services, request.headers[APP_VERSION_HEADER]);
     if (definition.access === 'public') return;
     const key = services.tokens.readAccess(bearerTokenOf(request));
-    request.setDecorator('caller', await admit(services, key, name, definition));
+    const caller = await admit(services, key, name, definition);
+    request.setDecorator('caller', caller);
+    await waitForRoom(services, caller.company.id, request, reply);
   }
 
   async function inputOf(request: FastifyRequest) {
