@@ -128,8 +128,9 @@ test('a month of three kinds of work ends in a locked timesheet and its export',
   });
 
   await test.step('her manager approves it, and her extra time', async () => {
-    const page = await signIn(manager, { path: '/attendance' });
-    await page.getByRole('tab', { name: 'Team by day' }).click();
+    const page = await signIn(manager);
+    await shot(page, 'home-team');
+    await press(page, 'My team today');
     await press(page, 'Previous');
     await expect(page.getByRole('button', { name: /Nam Night/ })).toContainText('21:55 – 06:00');
     await shot(page, 'team-day');

@@ -97,6 +97,10 @@ test('a task goes from its form to review, and comes back with a request', async
   await page.goto('/notifications');
   await button(page, /Minh Tran mentioned you on a task/).click();
   await expect(page.getByRole('heading', { name: 'Count the stock' })).toBeVisible();
+
+  await page.goto('/');
+  await button(page, 'Open tasks: 0').click();
+  await expect(page.getByRole('tab', { name: 'Mine', selected: true })).toBeVisible();
 });
 
 test('the board, the calendar, the filters and the workload', async ({ company, signIn }) => {

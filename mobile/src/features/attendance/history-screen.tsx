@@ -1,5 +1,5 @@
 import { monthOf, rangeOfMonth, type CalendarMonth } from '@allone/domain/calendar';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ListIcon from 'lucide-react-native/icons/list';
 import Sheet from 'lucide-react-native/icons/sheet';
@@ -23,11 +23,12 @@ const views = ['mine', 'teamDay', 'teamMonth'] as const;
 
 export function HistoryScreen() {
   const place = usePlaceParams();
-  const [view, setView] = useState<(typeof views)[number]>('mine');
+  const switchesToTeam = useCan('leadTeam') && place.isOwn;
+  const linked = useLocalSearchParams<{ view?: string }>().view;
+  const [view, setView] = useState(views.find((one) => switchesToTeam && one === linked) ?? 'mine');
   const [month, setMonth] = useState(place.month);
   const [date, setDate] = useState(useCompanyTime().today);
   const options = views.map((value) => ({ value, label: t(`attendance.views.${value}`) }));
-  const switchesToTeam = useCan('leadTeam') && place.isOwn;
 
   const toolbar = (
     <>

@@ -1,3 +1,4 @@
 export { CheckInCard } from './check-in-card';
 export { HistoryRow } from './history-row';
 export { useAttendancePlaces } from './places';
+export { TeamRow } from './team-row';

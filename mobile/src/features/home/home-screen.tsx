@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 
-import { CheckInCard, HistoryRow } from '@/features/attendance';
+import { CheckInCard, HistoryRow, TeamRow } from '@/features/attendance';
 import { DashboardTile } from '@/features/dashboard';
 import { useNotificationBell } from '@/features/notifications';
 import { NextTasks } from '@/features/tasks';
@@ -24,6 +24,7 @@ export function HomeScreen() {
   const query = useHome();
   const bell = useNotificationBell();
   const overseesCompany = useCan('overseeCompany');
+  const leadsTeam = useCan('leadTeam');
   const { today } = useCompanyTime();
 
   return (
@@ -51,7 +52,8 @@ export function HomeScreen() {
               <>
                 <Waiting home={home} />
                 <DesktopTasks />
-                <Group>
+                <Group inset={68}>
+                  {leadsTeam && !overseesCompany && <TeamRow />}
                   <HistoryRow />
                 </Group>
               </>

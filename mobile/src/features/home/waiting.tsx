@@ -4,6 +4,7 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Inbox from 'lucide-react-native/icons/inbox';
 
 import { useUnreadCount } from '@/features/chat';
+import { openMyTasks } from '@/features/tasks';
 import { useCan } from '@/platform/session';
 import { t } from '@/text';
 import { Group } from '@/ui/group';
@@ -23,7 +24,7 @@ export function Waiting({ home: { tasks, documentsToSign, requestsToDecide } }: 
           value={tasks.open}
           tone={tasks.overdue > 0 ? 'danger' : undefined}
           detail={tasks.overdue > 0 ? t('home.overdue', { count: tasks.overdue }) : undefined}
-          onPress={() => router.navigate('/tasks')}
+          onPress={openMyTasks}
         />
         <StatTile
           label={t('home.unread')}

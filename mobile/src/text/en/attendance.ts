@@ -6,6 +6,7 @@ export const attendance = {
   ...attendanceTimesheet,
   title: 'Attendance',
   history: 'Attendance history',
+  teamToday: 'My team today',
   in: {
     action: 'Check in',
     done: 'Checked in at {{time}} by {{method}}',

@@ -1,5 +1,6 @@
 import type { Person } from '@allone/domain/staff';
 import type { TaskFilter } from '@allone/domain/tasks';
+import { router } from 'expo-router';
 
 import { createAccountStore } from '@/platform/session';
 
@@ -26,6 +27,11 @@ export function showListOf(isOwn: boolean) {
   const { view } = useView.getState();
   if (view === 'mine' || view === 'assigned')
     useView.setState({ view: isOwn ? 'mine' : 'assigned' });
+}
+
+export function openMyTasks() {
+  useView.setState({ ...noFilters, view: 'mine' });
+  router.navigate('/tasks');
 }
 
 /** A view sets aside the filters that it already decides. */
