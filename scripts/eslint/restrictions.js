@@ -64,11 +64,22 @@ const APP_IMPORTS = [
   DATE_FNS_BARREL,
   { name: 'lucide-react-native', message: 'Import one icon: lucide-react-native/icons/house.' },
   { name: 'react-native', importNames: ['StyleSheet'], message: 'Style with Tamagui.' },
+  {
+    name: 'react-native',
+    importNames: ['FlatList', 'SectionList', 'VirtualizedList'],
+    message: 'Use List. The web build leaves these out.',
+  },
 ];
 
 const BARE_IMPORT = {
   selector: 'ImportDeclaration[specifiers.length=0][source.value=/^(\\.|@\\W|@allone)/]',
-  message: 'The release build drops an import that has no name. Import a function and call it.',
+  message:
+    'A bare import hides its effect, and tree shaking drops it. Import a function and call it.',
+};
+
+const POLLED_LAYOUT = {
+  selector: "JSXOpeningElement[name.name=/^([XY]Stack|Text)$/] > [name.name='onLayout']",
+  message: 'In a browser Tamagui would poll at every frame. Measure a View from react-native.',
 };
 
 const app = {
@@ -78,7 +89,7 @@ const app = {
       'error',
       { paths: APP_IMPORTS.map((banned) => ({ ...banned, allowTypeImports: true })) },
     ],
-    'no-restricted-syntax': ['error', BARE_IMPORT],
+    'no-restricted-syntax': ['error', BARE_IMPORT, POLLED_LAYOUT],
   },
 };
 

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 
 import type { Action } from './action';
 import type { Glyph } from './icon';
@@ -43,7 +43,10 @@ export function HeaderBar({ title, leading, actions = [] }: HeaderBarProps) {
       >
         {title}
       </Text>
-      <XStack minWidth={TOUCH_TARGET} justifyContent="flex-end" onLayout={measure}>
+      <View
+        style={{ flexDirection: 'row', minWidth: TOUCH_TARGET, justifyContent: 'flex-end' }}
+        onLayout={measure}
+      >
         {actions.map(({ icon, badge, ...action }) =>
           icon ? (
             <IconButton key={action.label} icon={icon} badge={badge} {...action} />
@@ -51,7 +54,7 @@ export function HeaderBar({ title, leading, actions = [] }: HeaderBarProps) {
             <TextButton key={action.label} {...action} />
           ),
         )}
-      </XStack>
+      </View>
     </XStack>
   );
 }

@@ -1,6 +1,6 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode, type Ref } from 'react';
 
 import { t } from '@/text';
 
@@ -52,10 +52,13 @@ export function List<Item>({
   ref,
 }: ListProps<Item>) {
   const pull = usePullToRefresh(onRefresh);
+  // The rows are most of a screen's work, so the tap that opens it is answered without them.
+  const isDue = useDeferredValue(true, false);
   const loadMore = () => {
     if (paging?.hasNextPage && !paging.isFetchingNextPage) paging.fetchNextPage();
   };
 
+  if (!isDue) return <YStack flex={1} />;
   return (
     <LegendList
       ref={ref}

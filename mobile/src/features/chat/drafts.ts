@@ -1,6 +1,7 @@
 import type { Message } from '@allone/domain/chat';
 import type { Mention } from '@allone/domain/mentions';
 import { omit } from 'es-toolkit';
+import { useShallow } from 'zustand/react/shallow';
 
 import { createAccountStore } from '@/platform/session';
 
@@ -18,7 +19,7 @@ const useDrafts = createAccountStore('chat-drafts', { drafts: {} as Record<strin
 
 export const useDraft = (id: string) => useDrafts(({ drafts }) => drafts[id] ?? EMPTY_DRAFT);
 
-export const useDraftIds = () => Object.keys(useDrafts(({ drafts }) => drafts));
+export const useDraftIds = () => useDrafts(useShallow(({ drafts }) => Object.keys(drafts)));
 
 export const allDrafts = () => useDrafts.getState().drafts;
 

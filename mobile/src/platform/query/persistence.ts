@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { persistQueryClient, type Persister } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 
 import { accountStorage, storageKey } from '../session/account-storage';
@@ -20,7 +20,7 @@ export function persistQueries() {
   onSignIn(() => {
     const [stop, restored] = persistQueryClient({
       queryClient,
-      persister: createPersister(currentSessionNumber()),
+      persister: savingOnlyNews(createPersister(currentSessionNumber())),
       maxAge: CACHE_LIFETIME,
       // Another version of the app may expect replies of another shape.
       buster: Constants.expoConfig?.version,
@@ -39,6 +39,22 @@ export function persistQueries() {
     queryClient.clear();
     return AsyncStorage.removeItem(storageKey(account, CACHE_NAME));
   });
+}
+
+/** The start of any fetch asks for a save, which would write the whole cache during the tap. */
+function savingOnlyNews(persister: Persister): Persister {
+  let savedVersions: string | undefined;
+  return {
+    ...persister,
+    persistClient(client) {
+      const versions = client.clientState.queries
+        .map(({ queryHash, state }) => [queryHash, state.dataUpdatedAt, state.dataUpdateCount])
+        .join();
+      if (versions === savedVersions) return;
+      savedVersions = versions;
+      return persister.persistClient(client);
+    },
+  };
 }
 
 function createPersister(session: number) {

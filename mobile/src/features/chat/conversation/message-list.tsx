@@ -2,6 +2,7 @@ import { LegendList } from '@legendapp/list/react-native';
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useEffect, useState, type RefObject } from 'react';
+import { View } from 'react-native';
 
 import { useAccount } from '@/platform/session';
 import { useCompanyTime } from '@/platform/time';
@@ -85,7 +86,7 @@ export function MessageList({ timeline, unsent, position, isSeen, onShowLatest, 
           action={{ label: t('common.retry'), onPress: () => load(failedLoad) }}
         />
       )}
-      <YStack flex={1} onLayout={place.onLayout}>
+      <View style={{ flex: 1 }} onLayout={place.onLayout}>
         {place.isShown && (
           <LegendList
             key={position.visit}
@@ -111,7 +112,7 @@ export function MessageList({ timeline, unsent, position, isSeen, onShowLatest, 
             style={{ flex: 1 }}
           />
         )}
-      </YStack>
+      </View>
       {isBehind && <LatestPill count={hasNews ? unreadCount : 0} onPress={onShowLatest} />}
     </>
   );

@@ -3,6 +3,7 @@ import { compact } from 'es-toolkit';
 import { usePathname } from 'expo-router';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Pin from 'lucide-react-native/icons/pin';
+import { memo } from 'react';
 
 import { haptics } from '@/platform/device/haptics';
 import { useAccount } from '@/platform/session';
@@ -23,11 +24,23 @@ import { chat } from '../session';
 import { useStamp } from '../use-stamp';
 import { previewOf, titleOf } from '../wording';
 
+/** Hears of every navigation and every queued message, and passes on only what changes the row. */
 export function ChatRow({ conversation }: { conversation: Conversation }) {
+  const selected = usePathname().startsWith(`/chat/${conversation.id}`);
+  const { flag, preview } = usePreview(conversation, selected);
+  return <RowFace conversation={conversation} selected={selected} flag={flag} preview={preview} />;
+}
+
+interface RowFaceProps {
+  conversation: Conversation;
+  selected: boolean;
+  flag?: string;
+  preview: string;
+}
+
+const RowFace = memo(function RowFace({ conversation, selected, flag, preview }: RowFaceProps) {
   const { id, pinned, muted, unreadCount, lastMessage } = conversation;
   const open = useOpenDetail();
-  const selected = usePathname().startsWith(`/chat/${id}`);
-  const { flag, preview } = usePreview(conversation, selected);
   const stamp = useStamp();
   const title = titleOf(conversation);
   const time = lastMessage && stamp.brief(lastMessage.sentAt);
@@ -112,7 +125,7 @@ export function ChatRow({ conversation }: { conversation: Conversation }) {
       </Pressable>
     </SwipeActions>
   );
-}
+});
 
 function UnreadDot() {
   return (

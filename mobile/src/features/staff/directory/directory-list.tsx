@@ -4,6 +4,7 @@ import { usePathname } from 'expo-router';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useRef, useState, type ReactElement } from 'react';
 
+import { useSearchText } from '@/platform/use-search-text';
 import { t } from '@/text';
 import { EmptyState } from '@/ui/empty-state';
 import { List, type ListRef } from '@/ui/list';
@@ -32,6 +33,7 @@ export function DirectoryList({ search, departmentId, header }: DirectoryListPro
   const [jumpedTo, setJumpedTo] = useState('');
   const from = search ? '' : jumpedTo;
   const people = usePeople({ status: 'active', departmentId, from: from || undefined }, search);
+  const searched = useSearchText(search);
   const headcounts = useHeadcounts();
   const lettered = !search && (headcounts.countIn(departmentId) ?? 0) >= FEWEST_FOR_RAIL;
 
@@ -63,7 +65,7 @@ export function DirectoryList({ search, departmentId, header }: DirectoryListPro
       {(items) => (
         <XStack flex={1}>
           <List
-            key={[from, search].join()}
+            key={[from, searched].join()}
             ref={list}
             items={items}
             keyOf={(person) => person.id}
