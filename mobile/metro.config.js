@@ -12,6 +12,7 @@ config.cacheVersion = JSON.stringify([
 
 // The PDF viewer's image decoders, character maps and standard fonts.
 config.resolver.assetExts.push('wasm', 'bcmap', 'pfb');
+config.resolver.resolveRequest = require('./metro-resolver');
 
 config.transformer.minifierPath = require.resolve('./metro-minifier');
 // A slow pass that shortens a few names, which the minifier does anyway.

@@ -20,8 +20,8 @@ export async function compressFolder(folder: string) {
   await Promise.all(files.map(compressFile));
 }
 
-/** The compressed size of the scripts that the page loads whichever screen is opened. */
-export async function sharedScriptKilobytes(folder: string, extension: 'br' | 'gz') {
+/** The compressed size of the scripts that the page needs for sign-in and Home. */
+export async function firstScreenKilobytes(folder: string, extension: 'br' | 'gz') {
   const page = await readFile(path.join(folder, 'index.html'), 'utf8');
   const sizes = [...page.matchAll(/<script src="([^"]+)"/g)].map(
     async ([, script]) => (await stat(path.join(folder, `${script}.${extension}`))).size,

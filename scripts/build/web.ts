@@ -6,8 +6,9 @@ import { EXPO_ENV } from '../lib/expo';
 import { fingerprint } from '../lib/fingerprint';
 import { fromRoot } from '../lib/root';
 import { runQuietly } from '../lib/run';
-import { compressFolder, sharedScriptKilobytes } from './compress';
+import { compressFolder, firstScreenKilobytes } from './compress';
 import { writeServiceWorker } from './service-worker';
+import { deferSharedScript } from './shared-script';
 import { buildIfStale } from './stamps';
 
 /** A quick build leaves out the compressed copies. */
@@ -50,14 +51,15 @@ async function exportWeb(mode: WebMode) {
       env: { ...EXPO_ENV, NODE_ENV: 'production' },
     });
     await rm(path.join(folder, 'metadata.json'), { force: true });
+    await deferSharedScript(folder);
     await writeServiceWorker(folder);
     // Tells the server to let Google's hosts through its content security policy.
     if (await hasMapsKey()) await writeFile(path.join(folder, '.google-maps'), '');
     if (mode === 'release') {
       await compressFolder(folder);
-      const brotli = await sharedScriptKilobytes(folder, 'br');
-      const gzip = await sharedScriptKilobytes(folder, 'gz');
-      console.log(`Every screen loads ${brotli} kB of scripts with Brotli, ${gzip} kB with gzip.`);
+      const brotli = await firstScreenKilobytes(folder, 'br');
+      const gzip = await firstScreenKilobytes(folder, 'gz');
+      console.log(`The first screen is ${brotli} kB of scripts with Brotli, ${gzip} kB with gzip.`);
     }
 
     await mkdir(path.dirname(WEB_FOLDER), { recursive: true });

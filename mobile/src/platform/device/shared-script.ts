@@ -1,0 +1,2 @@
+/** A phone's bundle is one script. */
+export function loadSharedScriptOnDemand() {}
