@@ -11,11 +11,6 @@ import { List } from '@/ui/list';
 
 const server = withServer();
 
-// Jest cannot run `import()`.
-jest.mock('@/features/media/viewer/lazy-image-pager', () => ({
-  ImagePager: require('@/features/media/viewer/image-pager').default,
-}));
-
 // The library's stand-in would invent the bytes, also with no server.
 jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (url, to) => {
   to.write(new Uint8Array((await axios.get(url, { responseType: 'arraybuffer' })).data));
