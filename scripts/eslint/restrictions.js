@@ -73,8 +73,7 @@ const APP_IMPORTS = [
 
 const BARE_IMPORT = {
   selector: 'ImportDeclaration[specifiers.length=0][source.value=/^(\\.|@\\W|@allone)/]',
-  message:
-    'A bare import hides its effect, and tree shaking drops it. Import a function and call it.',
+  message: 'A bare import hides its effect. Import a function and call it.',
 };
 
 const POLLED_LAYOUT = {
