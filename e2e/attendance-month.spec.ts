@@ -3,6 +3,7 @@ import readXlsx from 'read-excel-file/node';
 import { at, punchClock } from '../server/src/testing/attendance';
 import { addHoliday, giveLeave, givePattern, giveShift } from '../server/src/testing/shifts';
 import { addOffice, expect, fixAt, OFFICE_WIFI, shot, test } from './support';
+import { press } from './support/controls';
 
 test.use({ serverOptions: { now: '2026-12-31T12:00:00+07:00' } });
 
@@ -93,8 +94,6 @@ const expected = {
     'Early (min)': 30,
   },
 };
-
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 test('a month of three kinds of work ends in a locked timesheet and its export', async ({
   server,

@@ -1,13 +1,12 @@
 import { chunk, partition, range } from 'es-toolkit';
 import { expect, test } from 'vitest';
+import { kindsFor } from '#testing/notifications';
 import { addSlot, givePattern, giveShift } from '#testing/shifts';
 import { setUp } from '#testing/vitest';
 
 const register = (person, slot) => person.call('POST /shifts/slots/:id/register', { params: slot });
 const decide = (verb) => `POST /shifts/registrations/:id/${verb}`;
 const slotFor = (person, slot) => person.call('GET /shifts/slots/:id', { params: slot });
-const kindsFor = async (person) =>
-  (await person.call('GET /notifications')).items.map(({ kind }) => kind);
 
 test('pending takes no place, approving twice counts once, and cancelling frees the place', async () => {
   const { company, hr } = await setUp();
