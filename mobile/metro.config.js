@@ -1,3 +1,4 @@
+const path = require('node:path');
 const { getConfig } = require('expo/config');
 const { getDefaultConfig } = require('expo/metro-config');
 
@@ -9,6 +10,10 @@ config.cacheVersion = JSON.stringify([
   getConfig(__dirname, { isPublicConfig: true }).exp,
   Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')),
 ]);
+
+// Expo's own place is shared by all of a machine's users, and only the first of them may write there.
+const [{ constructor: CacheStore }] = config.cacheStores;
+config.cacheStores = [new CacheStore({ root: path.join(__dirname, '../.cache/metro') })];
 
 // The PDF viewer's image decoders, character maps and standard fonts.
 config.resolver.assetExts.push('wasm', 'bcmap', 'pfb');
