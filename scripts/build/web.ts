@@ -48,7 +48,8 @@ async function exportWeb(mode: WebMode) {
   try {
     await runQuietly('expo', ['export', '--platform', 'web', '--output-dir', folder], {
       cwd: fromRoot('mobile'),
-      env: { ...EXPO_ENV, NODE_ENV: 'production' },
+      // Metro keeps its cache in the temporary folder, where another user's would be in the way.
+      env: { ...EXPO_ENV, NODE_ENV: 'production', TMPDIR: fromRoot('.cache') },
     });
     await rm(path.join(folder, 'metadata.json'), { force: true });
     await deferSharedScript(folder);
