@@ -40,7 +40,10 @@ const withPattern: Probe = async (company) => at((await onPattern(company)).patt
 
 const withPeople: Probe = async (company) => {
   const { person, pattern } = await onPattern(company);
-  return { ...at(pattern), body: { userIds: [person.id], departmentIds: [company.hr.departmentId] } };
+  return {
+    ...at(pattern),
+    body: { userIds: [person.id], departmentIds: [company.hr.departmentId] },
+  };
 };
 
 const withPerson: Probe = async (company) => ({
