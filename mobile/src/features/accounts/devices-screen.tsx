@@ -2,7 +2,6 @@ import type { Session } from '@allone/domain/accounts';
 import Monitor from 'lucide-react-native/icons/monitor';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 
-import type { ApiError } from '@/platform/api';
 import { useApiMutation, useApiQuery } from '@/platform/query';
 import { useCompanyTime } from '@/platform/time';
 import { t } from '@/text';
@@ -10,6 +9,7 @@ import { Button } from '@/ui/button';
 import { Group } from '@/ui/group';
 import { Loaded } from '@/ui/loaded';
 import { confirm } from '@/ui/overlay/ask';
+import { showFailure } from '@/ui/overlay/show-failure';
 import { toast } from '@/ui/overlay/toast';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
@@ -18,7 +18,7 @@ import { Tag } from '@/ui/tag';
 const feedback = {
   stale: ['/sessions'],
   onSuccess: () => toast.success(t('accounts.devices.signedOut')),
-  onError: (error: ApiError) => toast.error(error.message),
+  onError: showFailure,
 };
 
 function confirmSignOut(title: string) {

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useApiMutation } from '@/platform/query';
 import { t } from '@/text';
 import { askText } from '@/ui/overlay/ask';
+import { showFailure } from '@/ui/overlay/show-failure';
 import { toast } from '@/ui/overlay/toast';
 
 export interface Failure {
@@ -17,7 +18,7 @@ export function useDecide(onDecided: (ids: string[]) => void) {
   const [failures, setFailures] = useState<Failure[]>([]);
   const mutation = useApiMutation('POST /approvals/decide', {
     stale: ['/approvals'],
-    onError: (error) => toast.error(error.message),
+    onError: showFailure,
   });
 
   async function decide(requests: ApprovalRequest[], approved: boolean) {

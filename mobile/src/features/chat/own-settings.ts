@@ -1,9 +1,9 @@
 import type { Conversation } from '@allone/domain/chat';
 
 import { api } from '@/platform/api';
+import { showFailure } from '@/ui/overlay/show-failure';
 
 import { chat } from './session';
-import { showFailure } from './show-failure';
 
 export function changeSettings(id: string, body: Partial<Pick<Conversation, 'pinned' | 'muted'>>) {
   api('PATCH /conversations/:id/settings', { params: { id }, body })

@@ -12,6 +12,7 @@ import { t } from '@/text';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
 import { chooseAction, confirm } from '@/ui/overlay/ask';
+import { showFailure } from '@/ui/overlay/show-failure';
 import { toast } from '@/ui/overlay/toast';
 import { RichText } from '@/ui/rich-text';
 import { XStack, YStack } from '@/ui/stack';
@@ -23,7 +24,7 @@ export function CommentRow({ comment }: { comment: Comment }) {
   const { dateTime } = useCompanyTime();
   const remove = useApiMutation('DELETE /comments/:id', {
     stale: [`/comments/${comment.parentId}`],
-    onError: (error) => toast.error(error.message),
+    onError: showFailure,
   });
 
   async function showOptions() {

@@ -5,7 +5,7 @@ import { useApiMutation } from '@/platform/query';
 import { t } from '@/text';
 import { Button } from '@/ui/button';
 import { askText } from '@/ui/overlay/ask';
-import { toast } from '@/ui/overlay/toast';
+import { showFailure } from '@/ui/overlay/show-failure';
 import { XStack, YStack } from '@/ui/stack';
 
 import { SignSheet } from './sign-sheet';
@@ -20,7 +20,7 @@ export function AnswerButtons({ document, onAnswered }: AnswerButtonsProps) {
   const decline = useApiMutation('POST /documents/:id/decline', {
     stale: ['/documents'],
     onSuccess: onAnswered,
-    onError: (error) => toast.error(error.message),
+    onError: showFailure,
   });
 
   async function askToDecline() {

@@ -5,6 +5,7 @@ import { useApiMutation } from '@/platform/query';
 import { t } from '@/text';
 import { Button } from '@/ui/button';
 import { confirm } from '@/ui/overlay/ask';
+import { showFailure } from '@/ui/overlay/show-failure';
 import { toast } from '@/ui/overlay/toast';
 
 interface DeleteButtonProps {
@@ -15,7 +16,7 @@ interface DeleteButtonProps {
 export function DeleteButton({ document: { id, title }, allowLeaving }: DeleteButtonProps) {
   const remove = useApiMutation('DELETE /documents/:id', {
     stale: ['/documents'],
-    onError: (error) => toast.error(error.message),
+    onError: showFailure,
     onSuccess() {
       toast.success(t('documents.deleted'));
       allowLeaving();

@@ -16,7 +16,7 @@ import { Button } from '@/ui/button';
 import { Group } from '@/ui/group';
 import { NoticeBar } from '@/ui/notice-bar';
 import { confirm } from '@/ui/overlay/ask';
-import { toast } from '@/ui/overlay/toast';
+import { showFailure } from '@/ui/overlay/show-failure';
 import { Row } from '@/ui/row';
 import { YStack } from '@/ui/stack';
 import { Tag } from '@/ui/tag';
@@ -115,7 +115,7 @@ function ReplaceButton({ document, signer }: { document: CompanyDocument; signer
   const name = signer.fullName;
   const replace = useApiMutation('POST /documents/:id/replace-signer', {
     stale: ['/documents'],
-    onError: (error) => toast.error(error.message),
+    onError: showFailure,
   });
 
   async function askToReplace(replacement: Person) {

@@ -9,6 +9,7 @@ import { t } from '@/text';
 import { Group } from '@/ui/group';
 import { IconButton } from '@/ui/icon-button';
 import { confirm } from '@/ui/overlay/ask';
+import { showFailure } from '@/ui/overlay/show-failure';
 import { toast } from '@/ui/overlay/toast';
 import { Pressable } from '@/ui/pressable';
 import { RichText } from '@/ui/rich-text';
@@ -66,7 +67,7 @@ function DeleteButton({ id, onDeleted }: { id: string; onDeleted?: () => void })
       toast.success(t('feed.deleted'));
       onDeleted?.();
     },
-    onError: (error) => toast.error(error.message),
+    onError: showFailure,
   });
 
   async function askToDelete() {

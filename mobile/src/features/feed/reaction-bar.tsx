@@ -8,7 +8,7 @@ import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import { useApiMutation } from '@/platform/query';
 import { t } from '@/text';
 import { Icon, type Glyph } from '@/ui/icon';
-import { toast } from '@/ui/overlay/toast';
+import { showFailure } from '@/ui/overlay/show-failure';
 import { Pressable, type PressableProps } from '@/ui/pressable';
 import { XStack, YStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
@@ -26,7 +26,7 @@ const icons: Record<Reaction, Glyph> = {
 export function ReactionBar({ post, onComments }: { post: Post; onComments?: () => void }) {
   const react = useApiMutation('PUT /posts/:id/reaction', {
     onSuccess: showEverywhere,
-    onError: (error) => toast.error(error.message),
+    onError: showFailure,
   });
   // The tap shows at once, and goes back by itself if the server does not take it.
   const mine = react.isPending ? react.variables.body.reaction : post.myReaction;

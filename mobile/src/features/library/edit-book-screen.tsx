@@ -13,6 +13,7 @@ import { goBack } from '@/ui/go-back';
 import { Group } from '@/ui/group';
 import { Loaded } from '@/ui/loaded';
 import { confirm } from '@/ui/overlay/ask';
+import { showFailure } from '@/ui/overlay/show-failure';
 import { toast } from '@/ui/overlay/toast';
 import { Screen } from '@/ui/screen';
 import { useLeaveGuard } from '@/ui/use-leave-guard';
@@ -63,7 +64,7 @@ function BookForm({ book }: { book: Book }) {
   const remove = useApiMutation('DELETE /books/:id', {
     stale,
     onSuccess: () => finish(t('library.deleted')),
-    onError: (failure) => toast.error(failure.message),
+    onError: showFailure,
   });
   async function askToDelete() {
     const confirmed = await confirm({

@@ -1,7 +1,7 @@
 import { mediaKeyOf, type Media } from '@allone/domain/media';
 import { create } from 'zustand';
 
-import { ApiError, messageOf } from '@/platform/api';
+import { ApiError } from '@/platform/api';
 import {
   downloadCopy,
   findCopy,
@@ -14,7 +14,7 @@ import {
 import { discardAllPicked } from '@/platform/device/files/picked';
 import { onSignOut } from '@/platform/session';
 import { t } from '@/text';
-import { toast } from '@/ui/overlay/toast';
+import { showFailure } from '@/ui/overlay/show-failure';
 
 import { linkTo, type MediaSize } from './links';
 
@@ -86,6 +86,6 @@ export async function openMedia({ url, name }: Pick<Media, 'url' | 'name'>) {
   try {
     await offerCopy(await localMedia(url), name);
   } catch (error) {
-    toast.error(messageOf(error));
+    showFailure(error);
   }
 }

@@ -8,7 +8,7 @@ import { t } from '@/text';
 import { EmptyState } from '@/ui/empty-state';
 import { List } from '@/ui/list';
 import { Loaded } from '@/ui/loaded';
-import { toast } from '@/ui/overlay/toast';
+import { showFailure } from '@/ui/overlay/show-failure';
 import { Screen } from '@/ui/screen';
 
 import { NotificationRow } from './notification-row';
@@ -22,7 +22,7 @@ export function NotificationsScreen() {
   const markOne = useApiMutation('POST /notifications/:id/read', { stale });
   const markAll = useApiMutation('POST /notifications/read', {
     stale,
-    onError: (error) => toast.error(error.message),
+    onError: showFailure,
   });
 
   function open({ id, read, subject }: Notification) {

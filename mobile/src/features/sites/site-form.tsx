@@ -11,6 +11,7 @@ import { FormScreen } from '@/ui/form-screen';
 import { TextField } from '@/ui/form/text-field';
 import { Group } from '@/ui/group';
 import { confirm } from '@/ui/overlay/ask';
+import { showFailure } from '@/ui/overlay/show-failure';
 import { toast } from '@/ui/overlay/toast';
 import { useLeaveGuard } from '@/ui/use-leave-guard';
 
@@ -60,7 +61,7 @@ function RemoveButton({ site, onRemoved }: { site: Site; onRemoved: () => void }
   const remove = useApiMutation('DELETE /sites/:id', {
     stale: ['/sites'],
     onSuccess: onRemoved,
-    onError: (error) => toast.error(error.message),
+    onError: showFailure,
   });
 
   async function askToRemove() {

@@ -17,7 +17,7 @@ import { Loaded } from '@/ui/loaded';
 import { NoticeBar } from '@/ui/notice-bar';
 import { confirm } from '@/ui/overlay/ask';
 import { Sheet } from '@/ui/overlay/sheet';
-import { toast } from '@/ui/overlay/toast';
+import { showFailure } from '@/ui/overlay/show-failure';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { YStack } from '@/ui/stack';
@@ -115,7 +115,7 @@ function MembersOrRemoval({
   const remove = useApiMutation('DELETE /departments/:id', {
     stale: ['/departments', '/users'],
     onSuccess: onDone,
-    onError: (error) => toast.error(error.message),
+    onError: showFailure,
   });
 
   function showPeople() {

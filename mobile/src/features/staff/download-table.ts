@@ -1,6 +1,7 @@
-import { download, messageOf } from '@/platform/api';
+import { download } from '@/platform/api';
 import { saveFile } from '@/platform/device/files/save';
 import { t } from '@/text';
+import { showFailure } from '@/ui/overlay/show-failure';
 import { toast } from '@/ui/overlay/toast';
 
 export async function downloadTable(
@@ -12,6 +13,6 @@ export async function downloadTable(
   try {
     await saveFile(`${name}.${format}`, await download(route, { query: { format } }));
   } catch (error) {
-    toast.error(messageOf(error));
+    showFailure(error);
   }
 }

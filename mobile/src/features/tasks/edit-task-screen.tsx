@@ -5,9 +5,9 @@ import { useState } from 'react';
 import { useCompanyTime } from '@/platform/time';
 import { t } from '@/text';
 import { Loaded } from '@/ui/loaded';
+import { showFailure } from '@/ui/overlay/show-failure';
 import { Screen } from '@/ui/screen';
 
-import { showFailure } from './sync/change-task';
 import { queueChange, queueFiles } from './sync/queue';
 import { useTask } from './sync/use-tasks';
 import { editBetween, valuesOf, type FormValues } from './form/form-values';

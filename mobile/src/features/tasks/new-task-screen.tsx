@@ -8,10 +8,10 @@ import { useAccount } from '@/platform/session';
 import { serverNow, useCompanyTime } from '@/platform/time';
 import { t } from '@/text';
 import { Loaded } from '@/ui/loaded';
+import { showFailure } from '@/ui/overlay/show-failure';
 import { toast } from '@/ui/overlay/toast';
 import { Screen } from '@/ui/screen';
 
-import { showFailure } from './sync/change-task';
 import { queueChange, queueFiles } from './sync/queue';
 import { blankValues, fieldsOf, type FormValues } from './form/form-values';
 import { TaskForm } from './form/task-form';

@@ -1,6 +1,6 @@
 import { groupBy, uniq } from 'es-toolkit';
 import { notify, type SubjectSource } from '#modules/notifications/index';
-import { approversOf, isAbove, type StaffChange } from '#modules/staff/index';
+import { approversOf, isAbove, teamsOf, type StaffChange } from '#modules/staff/index';
 import { prepare, type Db } from '#platform/database/index';
 import type { Change } from '#platform/features/index';
 
@@ -80,22 +80,10 @@ export async function rerouteRequests(change: Change, changes: StaffChange[]) {
   const { db } = change;
   const movedIds = moved.map(({ after }) => after.id);
   const waiting = await db
-    .withRecursive('affected(id)', (query) =>
-      query
-        .selectFrom('users')
-        .select('id')
-        .where('id', 'in', movedIds)
-        .union(
-          query
-            .selectFrom('affected')
-            .innerJoin('users', 'users.managerId', 'affected.id')
-            .select('users.id'),
-        ),
-    )
     .selectFrom('approvalRequests')
     .innerJoin('users', 'users.id', 'approvalRequests.userId')
     .select(['userId', 'managerId'])
-    .where('userId', 'in', ({ selectFrom }) => selectFrom('affected').select('affected.id'))
+    .where((request) => request('userId', 'in', movedIds).or('userId', 'in', teamsOf(db, movedIds)))
     .execute();
 
   // People with one manager share a route.

@@ -33,7 +33,7 @@ export {
   type StaffRecord,
 } from './extension-points';
 export { peopleMatching, searchTextOf } from './people-search';
-export { isAbove, managersOf, teamOf } from './reporting-lines';
+export { isAbove, managersOf, teamOf, teamsOf } from './reporting-lines';
 export { lockStaffList } from './save-staff';
 export { prepareSlip, prepareSlips } from './slips';
 export { loginKey } from './staff-record';

@@ -1,13 +1,15 @@
 import { prepare, type Db } from '#platform/database/index';
 
 /** A subquery for everyone below a person, at any depth: `where('userId', 'in', teamOf(db, id))`. */
-export function teamOf(db: Db, leaderId: string) {
+export const teamOf = (db: Db, leaderId: string) => teamsOf(db, [leaderId]);
+
+export function teamsOf(db: Db, leaderIds: string[]) {
   return db
     .withRecursive('team(id)', (query) =>
       query
         .selectFrom('users')
         .select('id')
-        .where('managerId', '=', leaderId)
+        .where('managerId', 'in', leaderIds)
         .union(
           query
             .selectFrom('team')

@@ -1,16 +1,15 @@
 import type { AttendanceRequest } from '@allone/domain/attendance';
 
-import type { ApiError } from '@/platform/api';
 import { useApiMutation } from '@/platform/query';
 import { t } from '@/text';
 import { Button } from '@/ui/button';
 import { askText, confirm } from '@/ui/overlay/ask';
-import { toast } from '@/ui/overlay/toast';
+import { showFailure } from '@/ui/overlay/show-failure';
 import { XStack } from '@/ui/stack';
 
 const options = {
   stale: ['/attendance', '/approvals'],
-  onError: (error: ApiError) => toast.error(error.message),
+  onError: showFailure,
 };
 
 export function RequestButtons({ request: { id, actions } }: { request: AttendanceRequest }) {

@@ -3,12 +3,13 @@ import { uniq } from 'es-toolkit';
 import { useApiMutation } from '@/platform/query';
 import { t } from '@/text';
 import { askText, confirm } from '@/ui/overlay/ask';
+import { showFailure } from '@/ui/overlay/show-failure';
 import { toast } from '@/ui/overlay/toast';
 
 export function useClearExceptions(onDone?: (failedIds: string[]) => void) {
   const request = useApiMutation('POST /attendance/exceptions/clear', {
     stale: ['/attendance'],
-    onError: (error) => toast.error(error.message),
+    onError: showFailure,
     onSuccess: ({ done, failed }) => {
       onDone?.(failed.map(({ id }) => id));
       if (failed.length === 0)

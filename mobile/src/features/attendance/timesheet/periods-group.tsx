@@ -10,6 +10,7 @@ import { Button } from '@/ui/button';
 import { Group } from '@/ui/group';
 import { IconButton } from '@/ui/icon-button';
 import { askText } from '@/ui/overlay/ask';
+import { showFailure } from '@/ui/overlay/show-failure';
 import { toast } from '@/ui/overlay/toast';
 import { Row } from '@/ui/row';
 
@@ -35,7 +36,7 @@ function PeriodRow({ period }: { period: LockedPeriod }) {
   const reopen = useApiMutation('POST /attendance/periods/:id/reopen', {
     stale: ['/attendance'],
     onSuccess: () => toast.success(t('attendance.lock.reopened', { period: name })),
-    onError: (error) => toast.error(error.message),
+    onError: showFailure,
   });
 
   async function askToReopen() {

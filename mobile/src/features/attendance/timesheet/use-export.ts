@@ -2,11 +2,11 @@ import { exportLayouts } from '@allone/domain/attendance';
 import type { DateRange } from '@allone/domain/calendar';
 import { useState } from 'react';
 
-import { download, messageOf } from '@/platform/api';
+import { download } from '@/platform/api';
 import { saveFile } from '@/platform/device/files/save';
 import { t } from '@/text';
 import { chooseAction } from '@/ui/overlay/ask';
-import { toast } from '@/ui/overlay/toast';
+import { showFailure } from '@/ui/overlay/show-failure';
 
 const formats = ['xlsx', 'csv'] as const;
 
@@ -36,7 +36,7 @@ export function useExport() {
     setBusy(true);
     await download('GET /attendance/timesheet/export', { query: { ...selection, by, format } })
       .then((bytes) => saveFile(name, bytes))
-      .catch((error: unknown) => toast.error(messageOf(error)));
+      .catch(showFailure);
     setBusy(false);
   }
 

@@ -6,11 +6,11 @@ import { useApiMutation } from '@/platform/query';
 import { t } from '@/text';
 import { ComposerBar } from '@/ui/composer-bar';
 import { confirmDiscard } from '@/ui/overlay/ask';
+import { showFailure } from '@/ui/overlay/show-failure';
 import { YStack } from '@/ui/stack';
 import { useLeaveGuard } from '@/ui/use-leave-guard';
 
 import { chat } from '../session';
-import { showFailure } from '../show-failure';
 import { lengthProblem } from './length-problem';
 import { Strip } from './strip';
 

@@ -14,10 +14,10 @@ import {
 import { useIncomingFiles } from '@/platform/device/incoming-files';
 import { t } from '@/text';
 import { confirm } from '@/ui/overlay/ask';
+import { showFailure } from '@/ui/overlay/show-failure';
 import { toast } from '@/ui/overlay/toast';
 
 import { queueMessage } from '../message-queue';
-import { showFailure } from '../show-failure';
 
 const MAX_IMAGES = 4;
 

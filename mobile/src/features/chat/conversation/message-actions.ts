@@ -4,10 +4,10 @@ import { setStringAsync } from 'expo-clipboard';
 import { api } from '@/platform/api';
 import { t } from '@/text';
 import { confirm } from '@/ui/overlay/ask';
+import { showFailure } from '@/ui/overlay/show-failure';
 import { toast } from '@/ui/overlay/toast';
 
 import { chat } from '../session';
-import { showFailure } from '../show-failure';
 
 export function toggleReaction({ id, reactions }: Message, emoji: ReactionEmoji, userId: string) {
   const on = !reactions.some((one) => one.emoji === emoji && one.userIds.includes(userId));

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { api } from '@/platform/api';
+import { showFailure } from '@/ui/overlay/show-failure';
 
 import { chat } from '../session';
-import { showFailure } from '../show-failure';
 
 /** Where the list starts. A new `visit` draws it afresh there. */
 export interface Position {

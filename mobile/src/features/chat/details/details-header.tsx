@@ -11,12 +11,12 @@ import { t } from '@/text';
 import { Group } from '@/ui/group';
 import { Hairline } from '@/ui/hairline';
 import { confirm } from '@/ui/overlay/ask';
+import { showFailure } from '@/ui/overlay/show-failure';
 import { Row } from '@/ui/row';
 import { YStack } from '@/ui/stack';
 import { SwitchRow } from '@/ui/switch-row';
 
 import { changeSettings } from '../own-settings';
-import { showFailure } from '../show-failure';
 import { titleOf } from '../wording';
 import { GroupTextSheet } from './group-text-sheet';
 import { refreshGroup } from './refresh-group';

@@ -9,8 +9,8 @@ import { TextField } from '@/ui/form/text-field';
 import { Group } from '@/ui/group';
 import { NoticeBar } from '@/ui/notice-bar';
 import { Sheet } from '@/ui/overlay/sheet';
+import { showFailure } from '@/ui/overlay/show-failure';
 
-import { showFailure } from '../show-failure';
 import { refreshGroup } from './refresh-group';
 
 interface Props {

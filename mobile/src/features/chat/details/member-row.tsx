@@ -5,9 +5,9 @@ import { PersonRow } from '@/features/staff';
 import { api } from '@/platform/api';
 import { t } from '@/text';
 import { chooseAction, confirm } from '@/ui/overlay/ask';
+import { showFailure } from '@/ui/overlay/show-failure';
 import { Tag } from '@/ui/tag';
 
-import { showFailure } from '../show-failure';
 import { refreshGroup } from './refresh-group';
 
 export function MemberRow({

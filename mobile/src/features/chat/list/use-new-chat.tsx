@@ -7,9 +7,8 @@ import { useApiMutation } from '@/platform/query';
 import { useAccount } from '@/platform/session';
 import { t } from '@/text';
 import { askText, chooseAction } from '@/ui/overlay/ask';
+import { showFailure } from '@/ui/overlay/show-failure';
 import { useOpenDetail } from '@/ui/split-view';
-
-import { showFailure } from '../show-failure';
 
 /** The plus menu, and the directory that each of its choices opens. */
 export function useNewChat() {

@@ -8,6 +8,7 @@ import { useApiList, useApiMutation } from '@/platform/query';
 import { useAccount } from '@/platform/session';
 import { t } from '@/text';
 import { Button } from '@/ui/button';
+import { showFailure } from '@/ui/overlay/show-failure';
 import { toast } from '@/ui/overlay/toast';
 import { XStack, YStack } from '@/ui/stack';
 
@@ -43,16 +44,15 @@ function OverdueActions({ task }: { task: Task }) {
   const { user } = useAccount();
   const [choosing, setChoosing] = useState(false);
   const params = { id: task.id };
-  const onError = (error: Error) => toast.error(error.message);
   const remind = useApiMutation('POST /tasks/:id/remind', {
     onSuccess: () => toast.success(t('dashboard.reminded', { name: task.assignee.fullName })),
-    onError,
+    onError: showFailure,
   });
   const update = useApiMutation('PATCH /tasks/:id', {
     stale: ['/tasks'],
     onSuccess: ({ assignee }) =>
       toast.success(t('dashboard.reassigned', { name: assignee.fullName })),
-    onError,
+    onError: showFailure,
   });
 
   const reminds = mayRemind(user, task) && task.assignee.status === 'active';

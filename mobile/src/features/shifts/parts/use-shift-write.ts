@@ -1,4 +1,5 @@
 import { useApiMutation } from '@/platform/query';
+import { showFailure } from '@/ui/overlay/show-failure';
 import { toast } from '@/ui/overlay/toast';
 
 type WriteRoute = Parameters<typeof useApiMutation>[0];
@@ -16,6 +17,6 @@ export function useShiftWrite<Name extends WriteRoute>(route: Name, successMessa
   return useApiMutation(route, {
     stale: SHIFT_PATHS,
     onSuccess: () => successMessage && toast.success(successMessage),
-    onError: (error) => toast.error(error.message),
+    onError: showFailure,
   });
 }

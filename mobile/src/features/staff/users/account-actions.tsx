@@ -6,18 +6,17 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserX from 'lucide-react-native/icons/user-x';
 
-import type { ApiError } from '@/platform/api';
 import { useApiMutation } from '@/platform/query';
 import { useAccount } from '@/platform/session';
 import { t } from '@/text';
 import { Group } from '@/ui/group';
 import { confirm } from '@/ui/overlay/ask';
+import { showFailure } from '@/ui/overlay/show-failure';
 import { toast } from '@/ui/overlay/toast';
 import { Row } from '@/ui/row';
 
 import { SlipSheet } from '../slips/slip-sheet';
 
-const onError = (error: ApiError) => toast.error(error.message);
 const openHandOver = ({ id }: User) => router.push(`/users/${id}/hand-over`);
 
 export function AccountActions({ user }: { user: User }) {
@@ -48,7 +47,10 @@ export function AccountActions({ user }: { user: User }) {
 }
 
 function ResetRow({ user }: { user: User }) {
-  const reset = useApiMutation('POST /users/:id/reset-password', { stale: ['/users'], onError });
+  const reset = useApiMutation('POST /users/:id/reset-password', {
+    stale: ['/users'],
+    onError: showFailure,
+  });
 
   async function askToReset() {
     const confirmed = await confirm({
@@ -79,7 +81,7 @@ function StatusRow({ user }: { user: User }) {
   const step = active ? 'disable' : 'enable';
   const update = useApiMutation('PATCH /users/:id', {
     stale: ['/users'],
-    onError,
+    onError: showFailure,
     onSuccess(saved) {
       toast.success(
         t(saved.status === 'active' ? 'staff.user.enable.done' : 'staff.user.disable.done'),

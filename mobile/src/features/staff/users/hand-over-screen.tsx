@@ -13,6 +13,7 @@ import { goBack } from '@/ui/go-back';
 import { Group } from '@/ui/group';
 import { Loaded } from '@/ui/loaded';
 import { confirm } from '@/ui/overlay/ask';
+import { showFailure } from '@/ui/overlay/show-failure';
 import { toast } from '@/ui/overlay/toast';
 import { Screen } from '@/ui/screen';
 import { XStack, YStack } from '@/ui/stack';
@@ -68,7 +69,7 @@ function Part({ leaverId, part }: { leaverId: string; part: HandOverPart }) {
   const handOver = useApiMutation('POST /users/:id/hand-over', {
     stale: ['/users'],
     onSuccess: () => toast.success(t('staff.leaving.done')),
-    onError: (error) => toast.error(error.message),
+    onError: showFailure,
   });
 
   async function askToHandOver(successor?: Person) {

@@ -10,10 +10,10 @@ import { t } from '@/text';
 import { Group } from '@/ui/group';
 import { IconButton } from '@/ui/icon-button';
 import { confirm } from '@/ui/overlay/ask';
+import { showFailure } from '@/ui/overlay/show-failure';
 import { Row } from '@/ui/row';
 
 import { AttachRow } from '../attach-row';
-import { showFailure } from '../sync/change-task';
 import { queueFiles } from '../sync/queue';
 import { useWaiting } from '../sync/use-tasks';
 

@@ -7,6 +7,7 @@ import { t } from '@/text';
 import type { Action } from '@/ui/action';
 import { Button } from '@/ui/button';
 import { Group } from '@/ui/group';
+import { showFailure } from '@/ui/overlay/show-failure';
 import { toast } from '@/ui/overlay/toast';
 import { ProgressBar } from '@/ui/progress-bar';
 import { RichText } from '@/ui/rich-text';
@@ -14,7 +15,7 @@ import { Segmented } from '@/ui/segmented';
 import { XStack, YStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
-import { editTask, moveTask, showFailure } from '../sync/change-task';
+import { editTask, moveTask } from '../sync/change-task';
 import { StatusTag, WaitingTag } from '../marks';
 import { moveName } from '../wording';
 

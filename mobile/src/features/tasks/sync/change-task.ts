@@ -9,15 +9,13 @@ import {
   type TaskStatus,
 } from '@allone/domain/tasks';
 
-import { messageOf } from '@/platform/api';
 import { t } from '@/text';
 import { askText, chooseAction, confirm } from '@/ui/overlay/ask';
+import { showFailure } from '@/ui/overlay/show-failure';
 import { toast } from '@/ui/overlay/toast';
 
 import { moveName } from '../wording';
 import { queueChange } from './queue';
-
-export const showFailure = (failure: unknown) => void toast.error(messageOf(failure));
 
 export function editTask(task: Task, edit: TaskEdit, assignee?: Person) {
   return queueChange({ op: 'edit', task, edit, assignee }).catch(showFailure);

@@ -7,13 +7,13 @@ import { EmptyState } from '@/ui/empty-state';
 import { List } from '@/ui/list';
 import { confirm } from '@/ui/overlay/ask';
 import { Sheet } from '@/ui/overlay/sheet';
+import { showFailure } from '@/ui/overlay/show-failure';
 import { toast } from '@/ui/overlay/toast';
 import { Row } from '@/ui/row';
 import { SearchBar } from '@/ui/search-bar';
 
 import { ConversationAvatar } from '../../conversation-avatar';
 import { queueMessage } from '../../message-queue';
-import { showFailure } from '../../show-failure';
 import { useChat } from '../../store';
 import { inListOrder } from '../../sync/state';
 import { titleOf } from '../../wording';

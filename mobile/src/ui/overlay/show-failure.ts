@@ -1,5 +1,6 @@
 import { messageOf } from '@/platform/api';
-import { toast } from '@/ui/overlay/toast';
+
+import { toast } from './toast';
 
 /** For an action that has no form to show its error in. */
 export function showFailure(error: unknown) {
