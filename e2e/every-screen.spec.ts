@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { prepareTour } from '../server/src/testing/index';
 import { expect, fixAt, test } from './support';
+import { layoutFaults } from './support/layout-faults';
 
 test.use({ serverOptions: { now: '2027-01-12T10:30:00+07:00' } });
 
@@ -10,7 +11,7 @@ const looks = [
 ] as const;
 
 for (const { name, desktop, colorScheme } of looks) {
-  test(`every screen opens from its address and passes axe, on ${name}`, async ({
+  test(`every screen opens from its address and passes axe and the layout checks, on ${name}`, async ({
     server,
     signIn,
   }) => {
@@ -32,11 +33,15 @@ for (const { name, desktop, colorScheme } of looks) {
       await expect(page.getByText('Loading…').first(), screen).not.toBeInViewport();
       await expect(page.getByText('Something went wrong'), screen).toHaveCount(0);
 
-      const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+      const { violations } = await new AxeBuilder({ page })
+        .options({ resultTypes: ['violations'] })
+        .setLegacyMode()
+        .analyze();
       for (const { id, impact, nodes } of violations) {
         if (impact !== 'serious' && impact !== 'critical') continue;
         faults.push(`${screen}: ${id} ${nodes[0].html.replace(/ (class|style)="[^"]*"/g, '')}`);
       }
+      for (const fault of await page.evaluate(layoutFaults)) faults.push(`${screen}: ${fault}`);
       const picture = `${process.env.SHOTS}/${colorScheme}${screen.replaceAll('/', '-')}.png`;
       if (process.env.SHOTS) await page.screenshot({ path: picture });
     }

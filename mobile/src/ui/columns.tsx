@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { XStack, YStack } from './stack';
+import { useIsWide } from './use-is-wide';
 
 /** Two columns of groups: side by side where both fit, and otherwise one below the other. */
 export function Columns({ first, second }: { first: ReactNode; second: ReactNode }) {
+  const wide = useIsWide();
+  const column = { gap: '$sm', ...(wide ? halfOrWhole : { width: '100%' }) } as const;
   return (
     <XStack flexWrap="wrap" columnGap="$lg" rowGap="$sm">
       <YStack {...column}>{first}</YStack>
@@ -12,4 +15,4 @@ export function Columns({ first, second }: { first: ReactNode; second: ReactNode
   );
 }
 
-const column = { flexGrow: 1, flexShrink: 1, flexBasis: 400, gap: '$sm' } as const;
+const halfOrWhole = { flexGrow: 1, flexShrink: 1, flexBasis: 400 };

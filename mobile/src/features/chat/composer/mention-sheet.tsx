@@ -3,7 +3,7 @@ import type { Mention } from '@allone/domain/mentions';
 import { matchesQuery } from '@allone/domain/search';
 import { xorBy } from 'es-toolkit';
 import Users from 'lucide-react-native/icons/users';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 
 import { PersonRow } from '@/features/staff';
 import { useAccount } from '@/platform/session';
@@ -31,9 +31,6 @@ export function MentionSheet({ conversationId, onDone }: Props) {
   const [search, setSearch] = useState('');
   const [ticked, setTicked] = useState<Mention[] | null>(null);
 
-  // A sheet takes the focus as it opens, so the field asks for it one render later.
-  const hasOpened = useDeferredValue(true, false);
-
   const choiceOf = (mention: Mention) => ({
     chevron: false,
     checked: ticked?.some((other) => other.userId === mention.userId),
@@ -46,12 +43,7 @@ export function MentionSheet({ conversationId, onDone }: Props) {
 
   return (
     <Sheet open title={t('chat.mention')} onClose={() => onDone([])} action={action} scroll={false}>
-      <SearchBar
-        key={String(hasOpened)}
-        autoFocus={hasOpened}
-        value={search}
-        onChange={setSearch}
-      />
+      <SearchBar autoFocus value={search} onChange={setSearch} />
       {matchesQuery(t('chat.everyone'), search) && (
         <Row
           title={t('chat.everyone')}
