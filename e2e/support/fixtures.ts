@@ -50,6 +50,12 @@ function collectErrors(context: BrowserContext, errors: Error[]) {
     });
 }
 
+/** The app loads on in the background, so a route may still be at work when its test ends. */
+async function dropRoutes(context: BrowserContext) {
+  const routers = [context, ...context.pages()];
+  await Promise.all(routers.map((router) => router.unrouteAll({ behavior: 'ignoreErrors' })));
+}
+
 export const test = base.extend<Fixtures>({
   serverOptions: [{}, { option: true }],
 
@@ -75,6 +81,7 @@ export const test = base.extend<Fixtures>({
 
   async context({ context, pageErrors }, use) {
     await use(collectErrors(context, pageErrors));
+    await dropRoutes(context);
   },
 
   async openApp({ browser, pageErrors }, use) {
@@ -90,6 +97,7 @@ export const test = base.extend<Fixtures>({
       await page.goto(path);
       return page;
     });
+    await Promise.all(contexts.map(dropRoutes));
     await Promise.all(contexts.map((context) => context.close()));
   },
 
