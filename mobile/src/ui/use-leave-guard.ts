@@ -2,6 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
 
+import { useBrowserBackGuard } from './browser-back';
 import { confirmDiscard } from './overlay/ask';
 import { useUnloadWarning } from './page';
 
@@ -17,11 +18,17 @@ export function useLeaveGuard(dirty: boolean, ask = confirmDiscard): () => void 
     if (dirty) allowed.current = false;
   }, [dirty]);
 
+  async function askAndAllow() {
+    allowed.current = await ask();
+    return allowed.current;
+  }
+
   useUnloadWarning(dirty);
+  useBrowserBackGuard(dirty, { isAllowed: () => allowed.current, ask: askAndAllow });
   usePreventRemove(dirty, ({ data }) => {
     const leave = () => navigation.dispatch(data.action);
     if (allowed.current) leave();
-    else void ask().then((discard) => discard && leave());
+    else void askAndAllow().then((discard) => discard && leave());
   });
 
   return () => {

@@ -32,3 +32,20 @@ test('the keyboard alone goes along the rail, into a screen and a sheet, and bac
   await button(page, 'Back').press('Enter');
   await expect(button(page, 'Departments')).toBeFocused();
 });
+
+test('the browser’s Back asks before it drops what was typed', async ({ company, signIn }) => {
+  const page = await signIn(company.hr, { path: '/tasks' });
+  const goBack = () => page.evaluate(() => history.back());
+  await button(page, 'New task').first().click();
+  await page.getByLabel('Title').fill('Order tea');
+
+  await goBack();
+  await button(page, 'Keep editing').click();
+  await expect(page).toHaveURL('/tasks/new');
+  await expect(page.getByLabel('Title')).toHaveValue('Order tea');
+
+  await goBack();
+  await button(page, 'Discard').click();
+  await expect(page.getByLabel('Title')).toBeHidden();
+  await expect(page).toHaveURL('/tasks');
+});
