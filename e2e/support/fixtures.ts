@@ -53,7 +53,8 @@ function collectErrors(context: BrowserContext, errors: Error[]) {
 /** The app loads on in the background, so a route may still be at work when its test ends. */
 async function dropRoutes(context: BrowserContext) {
   const routers = [context, ...context.pages()];
-  await Promise.all(routers.map((router) => router.unrouteAll({ behavior: 'ignoreErrors' })));
+  // One that the test has closed refuses, and has no routes left.
+  await Promise.allSettled(routers.map((router) => router.unrouteAll({ behavior: 'ignoreErrors' })));
 }
 
 export const test = base.extend<Fixtures>({
