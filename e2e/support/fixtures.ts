@@ -54,7 +54,9 @@ function collectErrors(context: BrowserContext, errors: Error[]) {
 async function dropRoutes(context: BrowserContext) {
   const routers = [context, ...context.pages()];
   // One that the test has closed refuses, and has no routes left.
-  await Promise.allSettled(routers.map((router) => router.unrouteAll({ behavior: 'ignoreErrors' })));
+  await Promise.allSettled(
+    routers.map((router) => router.unrouteAll({ behavior: 'ignoreErrors' })),
+  );
 }
 
 export const test = base.extend<Fixtures>({
