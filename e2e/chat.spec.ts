@@ -245,6 +245,30 @@ test('long history keeps its place, and a search result opens at the message', a
   await expect(bubble(page, 'Not followed')).toBeInViewport();
 });
 
+test('on a slow phone, sending shows the message, and the chat then follows the next', async ({
+  server,
+  company,
+  signIn,
+}) => {
+  const [ana, ben, cleo] = await hireThree(company);
+  const group = await startGroup(ben, [ana, cleo]);
+  const bens = await chatAs(ben);
+  const textOf = (number) => `Parcel ${number} ${'is on its way '.repeat(number % 7)}`;
+  await Promise.all(range(1, 61).map((number) => bens.say(group, textOf(number))));
+  await (await chatAs(ana)).send('message:read', { conversationId: group.id, seq: 45 });
+  server.clock.advance(10 * 60_000);
+
+  const page = await signIn(ana, { path: `/chat/${group.id}` });
+  await expect(page.getByText('Unread messages')).toBeInViewport();
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setCPUThrottlingRate', { rate: 4 });
+  await write(page, 'Thank you');
+  await expect(bubble(page, 'Thank you')).toBeInViewport();
+  await expect(page.getByText('Sent', { exact: true })).toBeInViewport();
+  await bens.say(group, 'Followed');
+  await expect(bubble(page, 'Followed')).toBeInViewport();
+});
+
 test.describe('with a low rate limit', () => {
   test.use({ serverOptions: { env: { RATE_LIMIT_SCALE: '0.2' } } });
 

@@ -78,18 +78,19 @@ export function Composer({ conversation: { id, type, memberCount }, onSend }: Pr
     setImages([]);
     typingToldAt.current = 0;
     const fail = (failure: unknown) => setError(messageOf(failure));
-    for (const [index, image] of images.entries()) {
+    const queuedImages = images.map((image, index) => {
       const replyTo = index === 0 && !draft.text.trim() ? draft.replyTo : undefined;
-      queueImage(id, image, replyTo).catch((failure: unknown) => {
+      return queueImage(id, image, replyTo).catch((failure: unknown) => {
         setImages((held) => [...held, image]);
         fail(failure);
       });
-    }
-    queueText(id, draft).catch((failure: unknown) => {
+    });
+    const queuedText = queueText(id, draft).catch((failure: unknown) => {
       changeDraft(id, draft);
       fail(failure);
     });
-    onSend();
+    // Only then is the new message in the list, to be scrolled to.
+    void Promise.all([...queuedImages, queuedText]).then(onSend);
   }
 
   function togglePanel() {

@@ -9,7 +9,6 @@ import { t } from '@/text';
 import { AboveKeyboard } from '@/ui/keyboard';
 import type { ListRef } from '@/ui/list';
 import { Loaded } from '@/ui/loaded';
-import { mayAnimate } from '@/ui/motion';
 import { NoticeBar } from '@/ui/notice-bar';
 import { ScreenFrame } from '@/ui/screen-frame';
 import { YStack } from '@/ui/stack';
@@ -62,8 +61,9 @@ function OpenConversation(props: { conversation: Conversation; opening: Opening 
     jumpTo,
     show: (what, message) => setOverlay({ what, seq: message.seq }),
   };
+  // If a row changes size during an animated scroll, the list stops short and retries for ever.
   const showLatest = () =>
-    timeline?.hasNewer ? jumpToEnd() : void list.current?.scrollToEnd({ animated: mayAnimate() });
+    timeline?.hasNewer ? jumpToEnd() : void list.current?.scrollToEnd({ animated: false });
   const leaver = type === 'direct' && faces[0]?.status === 'disabled' && faces[0];
   const title = titleOf(conversation);
   const shownAt = (timeline || unsent.length > 0) && position ? position : undefined;

@@ -3,7 +3,6 @@ import { useRef } from 'react';
 
 import { useTabPressedAgain } from '@/platform/tab-press';
 import type { ListRef } from '@/ui/list';
-import { mayAnimate } from '@/ui/motion';
 
 /** Each further press of the Chat tab brings the next unread chat to the top of the list. */
 export function useScrollToUnread(conversations: Conversation[] = []) {
@@ -14,9 +13,9 @@ export function useScrollToUnread(conversations: Conversation[] = []) {
     const unread = conversations.filter(({ unreadCount, muted }) => unreadCount > 0 && !muted);
     const next = unread[unread.findIndex(({ id }) => id === shownId.current) + 1] ?? unread[0];
     shownId.current = next?.id;
-    const animated = mayAnimate();
-    if (next) void list.current?.scrollToIndex({ index: conversations.indexOf(next), animated });
-    else void list.current?.scrollToOffset({ offset: 0, animated });
+    const index = next ? conversations.indexOf(next) : -1;
+    if (index >= 0) void list.current?.scrollToIndex({ index, animated: false });
+    else void list.current?.scrollToOffset({ offset: 0, animated: false });
   });
   return list;
 }
