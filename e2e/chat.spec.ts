@@ -255,13 +255,14 @@ test('on a slow phone, sending shows the message, and the chat then follows the 
   const bens = await chatAs(ben);
   const textOf = (number) => `Parcel ${number} ${'is on its way '.repeat(number % 7)}`;
   await Promise.all(range(1, 61).map((number) => bens.say(group, textOf(number))));
-  await (await chatAs(ana)).send('message:read', { conversationId: group.id, seq: 45 });
+  await (await chatAs(ana)).send('message:read', { conversationId: group.id, seq: 58 });
   server.clock.advance(10 * 60_000);
 
-  const page = await signIn(ana, { path: `/chat/${group.id}` });
-  await expect(page.getByText('Unread messages')).toBeInViewport();
+  const page = await signIn(ana, { path: '/chat' });
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Emulation.setCPUThrottlingRate', { rate: 4 });
+  await chatRow(page, 'Launch').click();
+  await expect(bubble(page, 'Parcel').first()).toBeAttached();
   await write(page, 'Thank you');
   await expect(bubble(page, 'Thank you')).toBeInViewport();
   await expect(page.getByText('Sent', { exact: true })).toBeInViewport();
