@@ -1,0 +1,84 @@
+import { range } from 'es-toolkit';
+import { chatAs, startGroup } from '../server/src/testing/chat';
+import { expect, shot, test } from './support';
+import { bubble, button, chatRow, hireThree, write } from './support/chat';
+
+test('long history keeps its place, and a search result opens at the message', async ({
+  company,
+  signIn,
+}) => {
+  const [ana, ben, cleo] = await hireThree(company);
+  const group = await startGroup(ben, [ana, cleo]);
+  const bens = await chatAs(ben);
+  const textOf = (number) => (number === 30 ? 'Họp với Đức' : `Parcel ${number}.`);
+  await Promise.all(range(1, 201).map((number) => bens.say(group, textOf(number))));
+  await (await chatAs(ana)).send('message:read', { conversationId: group.id, seq: 180 });
+
+  const page = await signIn(ana, { path: '/chat' });
+  await chatRow(page, 'Launch').click();
+  await expect(page.getByText('Unread messages')).toBeInViewport();
+  await page.getByRole('button', { name: /new messages$/ }).click();
+  await expect(bubble(page, 'Parcel 200.')).toBeInViewport();
+  await bens.say(group, 'Followed');
+  await expect(bubble(page, 'Followed')).toBeInViewport();
+
+  // The next page is held back, to see that its arrival moves nothing.
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await page.route('**/messages?cursor=*', (route) => released.then(() => route.continue()));
+  await page.mouse.move(180, 300);
+  await expect(async () => {
+    await page.mouse.wheel(0, -1500);
+    await expect(bubble(page, 'Parcel 161.')).toBeInViewport({ timeout: 300 });
+  }).toPass();
+  const topOf = async () => Math.round((await bubble(page, 'Parcel 163.').boundingBox()).y / 10);
+  const before = await topOf();
+  release();
+  await expect(bubble(page, 'Parcel 160.')).toBeAttached();
+  await bens.say(group, 'Not followed');
+  await expect(button(page, '1 new message')).toBeVisible();
+  await expect.poll(topOf).toBe(before);
+  expect(await page.getByRole('article').count()).toBeLessThan(40);
+
+  await button(page, 'Details').click();
+  await expect(page.getByText('3 members')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect.poll(topOf).toBe(before);
+
+  await button(page, 'Back').click();
+  await button(page, 'Search').click();
+  await page.getByRole('searchbox').fill('duc hop');
+  await expect(page.getByRole('button', { name: /Họp với Đức/ })).toBeVisible();
+  await shot(page, 'chat-search');
+  await page.getByRole('button', { name: /Họp với Đức/ }).click();
+  await expect(bubble(page, 'Họp với Đức')).toBeInViewport();
+  await shot(page, 'chat-found');
+  await write(page, 'Back to now');
+  await expect(bubble(page, 'Back to now')).toBeInViewport();
+  await expect(bubble(page, 'Not followed')).toBeInViewport();
+});
+
+test('on a slow phone, sending shows the message, and the chat then follows the next', async ({
+  server,
+  company,
+  signIn,
+}) => {
+  const [ana, ben, cleo] = await hireThree(company);
+  const group = await startGroup(ben, [ana, cleo]);
+  const bens = await chatAs(ben);
+  const textOf = (number) => `Parcel ${number} ${'is on its way '.repeat(number % 7)}`;
+  await Promise.all(range(1, 61).map((number) => bens.say(group, textOf(number))));
+  await (await chatAs(ana)).send('message:read', { conversationId: group.id, seq: 58 });
+  server.clock.advance(10 * 60_000);
+
+  const page = await signIn(ana, { path: '/chat' });
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setCPUThrottlingRate', { rate: 4 });
+  await chatRow(page, 'Launch').click();
+  await expect(bubble(page, 'Parcel').first()).toBeAttached();
+  await write(page, 'Thank you');
+  await expect(bubble(page, 'Thank you')).toBeInViewport();
+  await expect(page.getByText('Sent', { exact: true })).toBeInViewport();
+  await bens.say(group, 'Followed');
+  await expect(bubble(page, 'Followed')).toBeInViewport();
+});
