@@ -118,7 +118,6 @@ function ReviewRow() {
   return (
     <YStack paddingBottom="$sm">
       <Group>
-        {' '}
         <Row
           icon={ClipboardCheck}
           tone="warning"
