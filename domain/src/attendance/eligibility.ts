@@ -56,7 +56,7 @@ export type Eligibility<Site> = Eligible<Site> | Ineligible<Site>;
 /** Whether somebody may check in or out here. The app previews it, and the server decides. */
 export function judgeEligibility<Site extends Fence>(
   evidence: Evidence,
-  sites: Site[],
+  sites: readonly Site[],
   rosteredSiteId: string | null = null,
 ): Eligibility<Site> {
   const matches = sites.map((site) => matchSite(evidence, site));
@@ -108,7 +108,7 @@ function isPrecise({ accuracyM }: { accuracyM: number | null }) {
   return accuracyM !== null && accuracyM > 0 && accuracyM <= MAX_ACCURACY_M;
 }
 
-function refusalReason({ mock, position }: Evidence, sites: Fence[]) {
+function refusalReason({ mock, position }: Evidence, sites: readonly Fence[]) {
   if (mock) return 'mock';
   if (sites.length === 0) return 'no_sites';
   if (!position) return 'no_position';

@@ -2,7 +2,7 @@ import { can } from '@allone/domain/permissions';
 import { fold } from '@allone/domain/search';
 import type { Site } from '@allone/domain/sites';
 import { omit, sortBy } from 'es-toolkit';
-import { prepare, type Db } from '#platform/database/index';
+import { prepareRemembered, type Db } from '#platform/database/index';
 import { notFound } from '#platform/errors';
 import type { Reading } from '#platform/features/index';
 
@@ -16,10 +16,10 @@ const selectSites = (db: Db) =>
     .select(['accessPoints', 'addressRanges', 'requireNetwork'])
     .where('removedAt', 'is', null);
 
-const allSites = prepare((db) => selectSites(db).orderBy('id'));
+const allSites = prepareRemembered((db) => selectSites(db).orderBy('id'));
 
 /** In no useful order, since every punch reads them. */
-export function sitesForPunch(db: Db): Promise<FullSite[]> {
+export function sitesForPunch(db: Db): Promise<readonly FullSite[]> {
   return allSites(db, {});
 }
 

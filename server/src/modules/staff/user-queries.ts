@@ -3,7 +3,7 @@ import type { Role } from '@allone/domain/permissions';
 import type { Person, User } from '@allone/domain/staff';
 import { compact } from 'es-toolkit';
 import { sql, type ExpressionBuilder, type InferResult } from 'kysely';
-import { prepare, type CompanyTables, type Db } from '#platform/database/index';
+import { prepareRemembered, type CompanyTables, type Db } from '#platform/database/index';
 import type { Ordering } from '#platform/database/paging';
 import { invalid, notFound } from '#platform/errors';
 import { loginKey } from './staff-record';
@@ -40,7 +40,7 @@ export async function requireActiveUser(db: Db, id: string, field = 'userId'): P
   return user;
 }
 
-const findPeople = prepare((db, { ids }: { ids: string[] }) =>
+const findPeople = prepareRemembered((db, { ids }: { ids: string[] }) =>
   db.selectFrom('users').select(['id', 'fullName', 'avatarKey', 'status']).where('id', 'in', ids),
 );
 

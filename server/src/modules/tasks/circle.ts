@@ -2,7 +2,7 @@ import { can, type Role } from '@allone/domain/permissions';
 import type { Person } from '@allone/domain/staff';
 import { taskActionsOf } from '@allone/domain/tasks';
 import { presentPerson } from '#modules/staff/index';
-import { prepare, type Db } from '#platform/database/index';
+import { prepareRemembered, type Db } from '#platform/database/index';
 
 interface Parties {
   creatorId: string;
@@ -18,7 +18,7 @@ const columns = [
   'users.managerId',
 ] as const;
 
-const findWithManagers = prepare((db, { ids }: { ids: string[] }) =>
+const findWithManagers = prepareRemembered((db, { ids }: { ids: string[] }) =>
   db
     .withRecursive('line', (query) =>
       query

@@ -7,14 +7,14 @@ import {
   type TaskFilter,
 } from '@allone/domain/tasks';
 import { teamOf } from '#modules/staff/index';
-import { prepare, type Db } from '#platform/database/index';
+import { prepareRemembered, type Db } from '#platform/database/index';
 import type { Reading, Scope } from '#platform/features/index';
 import { idsMatching } from '#platform/search/index';
 import { TASK_SHELF } from './store-task';
 import { dueDateIn, tasksOfShape, type Bounds, type Shape } from './task-shapes';
 import { nearestReports, tasksLeftToHr } from './to-review';
 
-const findTeam = prepare((db, { id }: { id: string }) => teamOf(db, id));
+const findTeam = prepareRemembered((db, { id }: { id: string }) => teamOf(db, id));
 
 async function idsBelow({ db, actor }: Reading) {
   return can(actor, 'leadTeam') ? (await findTeam(db, actor)).map(({ id }) => id) : [];

@@ -1,7 +1,7 @@
 import { can, type Role } from '@allone/domain/permissions';
 import type { Access } from '@allone/domain/wire';
 import { companyColumns, companyFacts, type CompanyFacts } from '../companies';
-import { prepare, type Db } from '../database';
+import { prepareRemembered, type Db } from '../database';
 import { accessRefused, forbidden } from '../errors';
 import type { SessionKey } from './tokens';
 
@@ -20,7 +20,7 @@ export interface Caller {
   company: CompanyFacts;
 }
 
-const findCaller = prepare((db, key: SessionKey) =>
+const findCaller = prepareRemembered((db, key: SessionKey) =>
   db
     .selectFrom('users')
     .innerJoin('companies', 'companies.id', 'users.companyId')

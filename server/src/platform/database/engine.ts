@@ -7,6 +7,8 @@ export interface Statement {
   parameters: readonly unknown[];
   /** The same text will come again, so the engine may keep its plan. */
   reused?: boolean;
+  /** Tells these parameters from others, and lets the engine keep the answer while it is true. */
+  rememberAs?: string;
 }
 
 export interface Outcome {

@@ -2,5 +2,5 @@
 export type { Db } from './handle';
 export { lockRows } from './lock';
 export { cutPage, fetchPage, readCursor, wholeList, type PageRequest } from './paging';
-export { prepare } from './prepare';
+export { prepare, prepareRemembered } from './prepare';
 export type { CompanyTables, Row } from './tables';

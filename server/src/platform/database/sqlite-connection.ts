@@ -1,10 +1,12 @@
 import type Sqlite from 'better-sqlite3';
 import { LRUCache } from 'lru-cache';
-import type { Connection, Outcome } from './engine';
+import type { Connection, Outcome, Statement } from './engine';
+import { reachOf, type Memory, type Reach } from './memory';
 import { toCodeName } from './names';
 
 interface Runner {
   writes: boolean;
+  reach: Reach | null;
   run(parameters: unknown[]): Outcome;
 }
 
@@ -24,9 +26,11 @@ function encode(value: unknown) {
 function prepare(database: Sqlite.Database, sql: string): Runner {
   const statement = database.prepare<unknown[], unknown[]>(sql);
   const writes = !statement.readonly;
+  const reach = reachOf(sql);
   if (!statement.reader) {
     return {
       writes,
+      reach,
       run: (parameters) => ({ rows: [], changed: statement.run(parameters).changes }),
     };
   }
@@ -47,6 +51,7 @@ function prepare(database: Sqlite.Database, sql: string): Runner {
   statement.raw(true);
   return {
     writes,
+    reach,
     run(parameters) {
       const rows = statement.all(parameters).map(toRow);
       return { rows, changed: writes ? rows.length : 0 };
@@ -60,19 +65,30 @@ export interface SqliteConnection extends Connection {
   runNow(sql: string): void;
 }
 
-export function sqliteConnection(database: Sqlite.Database): SqliteConnection {
+export function sqliteConnection(database: Sqlite.Database, memory?: Memory): SqliteConnection {
   const runners = new LRUCache<string, Runner>({
     max: 1000,
     memoMethod: (sql) => prepare(database, sql),
   });
+
+  function execute(runner: Runner, statement: Statement) {
+    const run = () => runner.run(statement.parameters.map(encode));
+    if (!runner.writes) return memory ? memory.recall(statement, run) : run();
+    memory?.forget(runner.reach);
+    return run();
+  }
+
   return {
-    run: async ({ sql, parameters }) => runners.memo(sql).run(parameters.map(encode)),
-    async read({ sql, parameters }) {
-      const runner = runners.memo(sql);
+    run: async (statement) => execute(runners.memo(statement.sql), statement),
+    async read(statement) {
+      const runner = runners.memo(statement.sql);
       if (runner.writes) throw new Error('Writing takes a transaction');
-      return runner.run(parameters.map(encode));
+      return execute(runner, statement);
     },
-    script: async (sql) => void database.exec(sql),
+    async script(sql) {
+      memory?.forget(null);
+      database.exec(sql);
+    },
     runNow: (sql) => void runners.memo(sql).run([]),
   };
 }

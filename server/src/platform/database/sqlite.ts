@@ -5,6 +5,7 @@ import { outageOf } from '../outages';
 import { createCheckpointer } from './checkpoints';
 import { SqliteCompiler } from './compilers';
 import { lend, type Connection, type Engine } from './engine';
+import { createMemory } from './memory';
 import { sqliteConnection } from './sqlite-connection';
 
 const MAX_WRITES_PER_COMMIT = 256;
@@ -36,7 +37,8 @@ export function openSqlite(file: string): Engine {
   writing.pragma('busy_timeout = 0');
   const reading = writing.memory ? writing : new Sqlite(file, { readonly: true });
   reading.pragma('temp_store = MEMORY');
-  const [writer, bystander] = [sqliteConnection(writing), sqliteConnection(reading)];
+  const memory = createMemory(writing);
+  const [writer, bystander] = [sqliteConnection(writing, memory), sqliteConnection(reading)];
   const checkpointer = createCheckpointer(writing);
 
   const waiting: Write[] = [];
@@ -58,6 +60,7 @@ export function openSqlite(file: string): Engine {
     while (waiting.length > 0) {
       await nextTurn();
       await commitTogether(waiting.splice(0, MAX_WRITES_PER_COMMIT));
+      memory.settle();
       checkpointer.afterCommit();
     }
     draining = null;

@@ -1,8 +1,8 @@
 import type { Employment } from '@allone/domain/attendance';
-import { prepare, type Db } from '#platform/database/index';
+import { prepareRemembered, type Db } from '#platform/database/index';
 
 // One statement, so that a check-in does not pay for three. Nearly everybody has a single row.
-const rowsOf = prepare((db, { userIds }: { userIds: string[] }) =>
+const rowsOf = prepareRemembered((db, { userIds }: { userIds: string[] }) =>
   db
     .selectFrom('users')
     .leftJoin('earlierTerms as terms', 'terms.userId', 'users.id')

@@ -55,7 +55,7 @@ export async function verifyPunch(change: Writing, input: PunchInput, rosteredSi
 
   const { lat, lng, accuracyM = null, wifiName = null } = reported;
   const position = lat === undefined || lng === undefined ? null : { lat, lng, accuracyM };
-  const judgeAmong = (candidates: FullSite[]) =>
+  const judgeAmong = (candidates: readonly FullSite[]) =>
     judgeEligibility({ position, wifiName, mock: mock === true }, candidates, rosteredSiteId);
   const accepts = (site: FullSite) => !site.requireNetwork || isOnNetwork(match(reported, site));
 

@@ -1,6 +1,6 @@
 import type { DateRange } from '@allone/domain/calendar';
 import { expressionBuilder, sql, type ExpressionBuilder, type SqlBool } from 'kysely';
-import { prepare, type CompanyTables, type Db } from '#platform/database/index';
+import { prepare, prepareRemembered, type CompanyTables, type Db } from '#platform/database/index';
 
 type Kind = 'pattern' | 'slot' | 'exception' | 'leave' | 'holiday';
 type Asked = DateRange & { userIds: string[] };
@@ -83,7 +83,7 @@ function selectEntries(db: Db, { from, to }: DateRange, userIds?: string[]) {
   return patterns.unionAll(places).unionAll(exceptions).unionAll(leave).unionAll(holidays);
 }
 
-const ofPeople = prepare((db, asked: Asked) => selectEntries(db, asked, asked.userIds));
+const ofPeople = prepareRemembered((db, asked: Asked) => selectEntries(db, asked, asked.userIds));
 const ofEveryone = prepare((db, range: DateRange) => selectEntries(db, range));
 
 export type People = string[] | 'everyone';

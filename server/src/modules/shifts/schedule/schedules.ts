@@ -6,7 +6,7 @@ import {
   type ScheduleDay,
 } from '@allone/domain/shifts';
 import { groupBy, keyBy } from 'es-toolkit';
-import { prepare, type Db } from '#platform/database/index';
+import { prepare, prepareRemembered, type Db } from '#platform/database/index';
 import type { Scope } from '#platform/features/index';
 import { selectSlots, slotShift } from '../slots/slot-queries';
 import { scheduleEntries, type People } from './entries';
@@ -21,7 +21,7 @@ export interface Schedules {
 
 type Ids = { ids: string[] };
 
-const versionsOfPatterns = prepare((db, { ids }: Ids) =>
+const versionsOfPatterns = prepareRemembered((db, { ids }: Ids) =>
   db
     .selectFrom('patternVersions')
     .innerJoin('shiftPatterns', 'shiftPatterns.id', 'patternVersions.patternId')
@@ -30,7 +30,7 @@ const versionsOfPatterns = prepare((db, { ids }: Ids) =>
     .orderBy('patternId')
     .orderBy('fromDate'),
 );
-const slotsWithIds = prepare((db, { ids }: Ids) =>
+const slotsWithIds = prepareRemembered((db, { ids }: Ids) =>
   selectSlots(db).where('shiftSlots.id', 'in', ids),
 );
 const exceptionsWithIds = prepare((db, { ids }: Ids) =>
@@ -55,9 +55,9 @@ export async function schedulesOf(
   const byKind = groupBy(entries, ({ kind }) => kind);
   const detailsOf = <Row>(
     found: typeof entries = [],
-    read: (db: Db, ids: Ids) => Promise<Row[]>,
+    read: (db: Db, ids: Ids) => Promise<readonly Row[]>,
   ) => (found.length > 0 ? read(db, { ids: [...new Set(found.map(({ ref }) => ref))] }) : []);
-  const byId = <Row extends { id: string }>(rows: Row[]) => keyBy(rows, ({ id }) => id);
+  const byId = <Row extends { id: string }>(rows: readonly Row[]) => keyBy(rows, ({ id }) => id);
 
   const versions = await detailsOf(byKind.pattern, versionsOfPatterns);
   const slots = await detailsOf(byKind.slot, slotsWithIds);
