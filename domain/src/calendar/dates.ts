@@ -1,4 +1,4 @@
-import { DAY, toIsoDate } from './units';
+import { DAY, fromIsoDate, toIsoDate } from './units';
 
 /** `YYYY-MM-DD`. A date belongs to no zone, and dates sort as text. */
 export type CalendarDate = string;
@@ -13,20 +13,23 @@ export interface DateRange {
 }
 
 export function addDays(date: CalendarDate, days: number): CalendarDate {
-  return toIsoDate(Date.parse(date) + days * DAY);
+  return toIsoDate(fromIsoDate(date) + days * DAY);
 }
 
 export function daysBetween(from: CalendarDate, to: CalendarDate): number {
-  return (Date.parse(to) - Date.parse(from)) / DAY;
+  return (fromIsoDate(to) - fromIsoDate(from)) / DAY;
 }
 
 export function datesIn({ from, to }: DateRange): CalendarDate[] {
-  return Array.from({ length: daysBetween(from, to) + 1 }, (_, days) => addDays(from, days));
+  const dates: CalendarDate[] = [];
+  const last = fromIsoDate(to);
+  for (let day = fromIsoDate(from); day <= last; day += DAY) dates.push(toIsoDate(day));
+  return dates;
 }
 
 /** 1 for Monday to 7 for Sunday. */
 export function weekdayOf(date: CalendarDate): number {
-  return new Date(date).getUTCDay() || 7;
+  return new Date(fromIsoDate(date)).getUTCDay() || 7;
 }
 
 /** The Monday to Sunday that holds the date. */

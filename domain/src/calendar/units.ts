@@ -11,23 +11,43 @@ export function toIso(instant: Instant | null): string | null;
 export function toIso(instant: Instant | null) {
   if (instant === null) return null;
   const ms = Math.trunc(instant) - Math.floor(instant / DAY) * DAY;
-  const part = (unit: number, within: number) => padded((ms % within) / unit, 2);
-  const time = `${part(HOUR, DAY)}:${part(MINUTE, HOUR)}:${part(SECOND, MINUTE)}`;
-  return `${toIsoDate(instant)}T${time}.${padded(ms % SECOND, 3)}Z`;
+  const [minute, second] = [Math.floor(ms / MINUTE), Math.floor((ms % MINUTE) / SECOND)];
+  const fraction = String(ms % SECOND).padStart(3, '0');
+  return `${toIsoDate(instant)}T${timeOfMinute(minute)}:${twoDigits(second)}.${fraction}Z`;
 }
 
-const padded = (value: number, digits: number) => String(Math.floor(value)).padStart(digits, '0');
+const MAX_REMEMBERED = 5000;
 
-const MAX_KNOWN_DATES = 5000;
-const knownDates = new Map<number, string>();
+/** `Date` is slow to read and write text, and the same few dates come up all the time. */
+function remembering<Key, Value>(compute: (key: Key) => Value) {
+  const known = new Map<Key, Value>();
+  return (key: Key): Value => {
+    let value = known.get(key);
+    if (value === undefined) {
+      if (known.size >= MAX_REMEMBERED) known.clear();
+      known.set(key, (value = compute(key)));
+    }
+    return value;
+  };
+}
 
-/** `toISOString` is slow and the same few dates come up all the time, so they are remembered. */
-export function toIsoDate(instant: Instant): string {
-  const day = Math.floor(instant / DAY);
-  const known = knownDates.get(day);
-  if (known) return known;
-  if (knownDates.size >= MAX_KNOWN_DATES) knownDates.clear();
-  const [date = ''] = new Date(instant).toISOString().split('T');
-  knownDates.set(day, date);
+const twoDigits = (value: number) => String(value).padStart(2, '0');
+
+const timeOfMinute = remembering((minute: number) =>
+  [Math.floor(minute / 60), minute % 60].map(twoDigits).join(':'),
+);
+
+const dateOfDay = remembering((day: number) => {
+  const [date = ''] = new Date(day * DAY).toISOString().split('T');
   return date;
+});
+
+export function toIsoDate(instant: Instant): string {
+  return dateOfDay(Math.floor(instant / DAY));
 }
+
+/** The instant at which a date begins in UTC. */
+export const fromIsoDate = remembering((date: string): Instant => Date.parse(date));
+
+/** How long after midnight a clock reads `HH:mm` or `HH:mm:ss`. */
+export const sinceMidnight = remembering((time: string) => Date.parse(`1970-01-01T${time}Z`));

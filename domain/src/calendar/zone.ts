@@ -1,5 +1,5 @@
 import { addDays, type CalendarDate } from './dates';
-import { DAY, MINUTE, toIso, toIsoDate, type Instant } from './units';
+import { DAY, fromIsoDate, MINUTE, sinceMidnight, toIso, toIsoDate, type Instant } from './units';
 
 /** A time zone: how many minutes its clocks are ahead of UTC at an instant. */
 export type Zone = (instant: Instant) => number;
@@ -37,7 +37,7 @@ export function timeIn(zone: Zone, instant: Instant): string {
  * happens twice means the first, and one that a clock change skips moves on by the gap.
  */
 export function instantAt(zone: Zone, date: CalendarDate, time: string): Instant {
-  const wall = Date.parse(`${date}T${time}Z`);
+  const wall = fromIsoDate(date) + sinceMidnight(time);
   const readsRight = (instant: Instant) => instant + zone(instant) * MINUTE === wall;
   const beforeChange = wall - zone(wall - DAY) * MINUTE;
   const afterChange = wall - zone(wall + DAY) * MINUTE;

@@ -37,7 +37,7 @@ function presentSummary(entry: DayRecord<StoredRecord>, now: Instant): RecordSum
 
 /** For the person themselves, since it has their coordinates. */
 export function presentRecord(
-  timeline: Timeline<FullRecord>,
+  timeline: Pick<Timeline, 'dayOn'>,
   record: FullRecord,
   now: Instant,
 ): AttendanceRecord {

@@ -93,7 +93,15 @@ export async function timelinesOf(scope: Scope, userIds: string[], range: DateRa
 export async function timelineOf(scope: Scope, userId: string, range: DateRange) {
   const around = withNeighbours(range);
   const records = await fullRecordsOf(scope.db, { ...around, userId });
-  const [timeline] = await assemble<FullRecord>(scope, [userId], around, records);
+  return theOne(await assemble<FullRecord>(scope, [userId], around, records));
+}
+
+/** One person, for their figures alone. */
+export async function plainTimelineOf(scope: Scope, userId: string, range: DateRange) {
+  return theOne(await timelinesOf(scope, [userId], range));
+}
+
+function theOne<Found>([timeline]: Found[]) {
   if (!timeline) throw notFound('Person');
   return timeline;
 }

@@ -5,14 +5,14 @@ import {
   replaceableFrom,
   shiftForCheckIn,
 } from '@allone/domain/attendance';
-import { addDays, dateIn } from '@allone/domain/calendar';
+import { addDays, dateIn, type DateRange } from '@allone/domain/calendar';
 import { union } from 'es-toolkit';
 import { lockRows } from '#platform/database/index';
 import { conflict } from '#platform/errors';
 import type { Scope, Staging, Writing } from '#platform/features/index';
 import { newId } from '#platform/ids';
 import { presentRecord } from '../days/present';
-import { timelineOf } from '../days/read-days';
+import { plainTimelineOf } from '../days/read-days';
 import {
   datesOf,
   findMarkedOpen,
@@ -25,15 +25,15 @@ import { raiseMockAlert } from '../requests/mock-alerts';
 import { PunchRefused, verifyPunch, type PunchInput } from './verify-punch';
 
 /** Covers every shift that a check-in can be for, and every record that can still be open. */
-export function timelineAroundNow(scope: Scope, userId: string) {
-  const today = dateIn(scope.company.zone, scope.now);
-  return timelineOf(scope, userId, { from: addDays(today, -1), to: today });
+export function datesAroundNow({ company, now }: Scope): DateRange {
+  const today = dateIn(company.zone, now);
+  return { from: addDays(today, -1), to: today };
 }
 
 export async function checkIn(change: Writing, input: PunchInput) {
   const { db, actor, company, now } = change;
   await lockRows(db, 'users', [actor.id]);
-  const timeline = await timelineAroundNow(change, actor.id);
+  const timeline = await plainTimelineOf(change, actor.id, datesAroundNow(change));
   const shifts = knownShifts(timeline, now);
 
   const earlier = await findMarkedOpen(db, actor.id);
@@ -87,7 +87,7 @@ export async function checkOut(change: Writing, input: PunchInput) {
     checkOut: evidence,
   };
   await updateRecord(change, record);
-  const timeline = await timelineOf(change, actor.id, datesOf(record));
+  const timeline = await plainTimelineOf(change, actor.id, datesOf(record));
   await settle(change, [timeline], datesOf(record));
   return presentRecord(timeline, record, now);
 }

@@ -7,14 +7,15 @@ import {
 import { dateIn, toIso } from '@allone/domain/calendar';
 import type { Reading } from '#platform/features/index';
 import { presentRecord, presentShift } from '../days/present';
-import { timelineAroundNow } from './punch';
+import { timelineOf } from '../days/read-days';
+import { datesAroundNow } from './punch';
 import { mayPunchFromDevice } from './verify-punch';
 
 /** All that the check-in card and the check-in screen show of the caller. */
 export async function attendanceStatusOf(context: Reading): Promise<AttendanceStatus> {
   const { actor, company, now } = context;
   const date = dateIn(company.zone, now);
-  const timeline = await timelineAroundNow(context, actor.id);
+  const timeline = await timelineOf(context, actor.id, datesAroundNow(context));
   const shifts = knownShifts(timeline, now);
   const open = timeline.records.find((record) => isOpenAt(record, now));
 
