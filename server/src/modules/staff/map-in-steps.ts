@@ -1,14 +1,10 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-import { chunk } from 'es-toolkit';
+import { inSteps } from '#platform/jobs/give-way';
 
 const ITEMS_PER_STEP = 250;
 
 /** `map` for thousands of items, with other requests served in between. */
 export async function mapInSteps<Item, Result>(items: Item[], work: (item: Item) => Result) {
   const results: Result[] = [];
-  for (const some of chunk(items, ITEMS_PER_STEP)) {
-    results.push(...some.map(work));
-    await nextTurn();
-  }
+  for await (const some of inSteps(items, ITEMS_PER_STEP)) results.push(...some.map(work));
   return results;
 }

@@ -1,5 +1,6 @@
 import { lockRows, type Db } from '#platform/database/index';
 import type { Change, Unattended } from '#platform/features/index';
+import { giveWay } from '#platform/jobs/give-way';
 import { idsMatching, reindex } from '#platform/search/index';
 import type { StaffRecord } from './extension-points';
 
@@ -43,5 +44,8 @@ export async function indexPeople({ db, company }: Change) {
 
 /** Follows a large change, with other writes in between. As a sweep, it finishes after a restart. */
 export async function catchUpSearch(context: Pick<Unattended, 'db' | 'write'>) {
-  while (await lagging(context.db).limit(1).executeTakeFirst()) await context.write(indexPeople);
+  while (await lagging(context.db).limit(1).executeTakeFirst()) {
+    await context.write(indexPeople);
+    await giveWay();
+  }
 }

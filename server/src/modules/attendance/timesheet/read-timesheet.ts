@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
   sumFigures,
   withoutLeaveTypes,
@@ -7,10 +6,11 @@ import {
 } from '@allone/domain/attendance';
 import { daysBetween, type DateRange } from '@allone/domain/calendar';
 import { fold } from '@allone/domain/search';
-import { chunk, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 import { presentPerson, requireDepartment } from '#modules/staff/index';
 import { wholeList } from '#platform/database/index';
 import type { Input, Reading } from '#platform/features/index';
+import { inSteps } from '#platform/jobs/give-way';
 import { departmentThen } from '../history/people-of';
 import {
   pageByName,
@@ -31,10 +31,7 @@ export async function* inShortSteps(people: PeopleQuery, range: DateRange) {
   let cursor: string | undefined;
   do {
     const page = await pageByName(people, { cursor, limit: PEOPLE_PER_PAGE });
-    for (const some of chunk(page.rows, perStep)) {
-      await nextTurn();
-      yield some;
-    }
+    yield* inSteps(page.rows, perStep);
     cursor = page.nextCursor ?? undefined;
   } while (cursor);
 }

@@ -1,12 +1,12 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { dateIn } from '@allone/domain/calendar';
-import { chunk, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 import type { Input, Scope } from '#platform/features/index';
+import { inSteps } from '#platform/jobs/give-way';
 import { fields } from './columns';
 import { lineWriter, readStaffList, type StaffList } from './staff-list';
 import { writeStaffFile } from './write-staff-file';
 
-const PEOPLE_PER_BATCH = 500;
+const PEOPLE_PER_BATCH = 250;
 
 export async function exportStaff(
   { db, company, now }: Scope,
@@ -22,8 +22,7 @@ export function staffTemplate(_: Scope, { query }: Input<'GET /users/template'>)
 
 async function* batchesOf(list: StaffList) {
   const lineOf = lineWriter(list, (manager) => manager.employeeCode);
-  for (const people of chunk(sortBy(list.people, ['sortName']), PEOPLE_PER_BATCH)) {
+  for await (const people of inSteps(sortBy(list.people, ['sortName']), PEOPLE_PER_BATCH)) {
     yield people.map(lineOf).map((line) => fields.map((field) => line[field]));
-    await nextTurn();
   }
 }

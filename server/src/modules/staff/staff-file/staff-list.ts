@@ -1,5 +1,5 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Db } from '#platform/database/index';
+import { giveWay } from '#platform/jobs/give-way';
 import { allDepartments, defaultDepartment } from '../department-queries';
 import type { StaffRecord } from '../extension-points';
 import { staffVersion } from '../save-staff';
@@ -17,7 +17,7 @@ export interface StaffList {
 export async function readStaffList(db: Db): Promise<StaffList & { version: number }> {
   const version = await staffVersion(db);
   const people: StaffRecord[] = [];
-  for (let more = true; more; await nextTurn()) {
+  for (let more = true; more; await giveWay()) {
     const some = await db
       .selectFrom('users')
       .selectAll()
