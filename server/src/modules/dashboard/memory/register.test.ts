@@ -41,6 +41,23 @@ test('other requests get a turn between the steps of many readers', async () => 
   expect(turns).toBeGreaterThanOrEqual(29);
 });
 
+test('readers who wait together share one step, however much news keeps coming', async () => {
+  const { company, look } = await withColdMemory();
+  const view = await look();
+  const { register, today, services } = view;
+  await register.read(view, [today]);
+
+  let steps = 0;
+  function now() {
+    steps += 1;
+    register.hear({ people: [company.hr.id], from: today, to: today });
+    return services.clock.now();
+  }
+  const inRush = { ...view, services: { ...services, clock: { now } } };
+  await Promise.all(range(20).map(() => register.read(inRush, [today])));
+  expect(steps).toBe(1);
+});
+
 test('a slow reader leaves behind no count by the old departments', async () => {
   const { company, hr, look } = await withColdMemory();
   await addOffice(company);

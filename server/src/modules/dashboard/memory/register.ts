@@ -1,7 +1,7 @@
-import { setTimeout as pause } from 'node:timers/promises';
 import type { CalendarDate } from '@allone/domain/calendar';
 import { Mutex } from 'es-toolkit';
 import type { Scope } from '#platform/features/index';
+import { nextStep } from '#platform/jobs/give-way';
 import type { DayNews } from './day-news';
 import { countsAlike, readMembers, type Member } from './members';
 import { readEntries } from './read-entries';
@@ -11,8 +11,6 @@ import { createRoll, type Roll } from './roll';
 const MOST_ROLLS = 45;
 /** What one step computes, which bounds how long a check-in waits for the processor. */
 const DAYS_PER_STEP = 500;
-/** A check-in needs several turns of the event loop, and gets them all in the pause after a step. */
-const PAUSE_MS = 2;
 const ALL_DATES = { from: '0000-01-01', to: '9999-12-31' };
 
 /** A company's attendance on the dates that were asked for. Only what changed is read again. */
@@ -29,6 +27,7 @@ export function createRegister() {
   let staffChangesHeard = 1;
   let staffChangesRead = 0;
   let lastStepComputed = false;
+  let stepsBegun = 0;
 
   async function heedNews({ db }: Scope) {
     if (staffChangesRead < staffChangesHeard) {
@@ -61,25 +60,31 @@ export function createRegister() {
   }
 
   /** Recomputes some of what is outdated. Returns the rolls once none of it is left. */
-  async function step(scope: Scope, dates: CalendarDate[]) {
+  async function step(scope: Scope, dates: CalendarDate[], askedAfterStep: number) {
+    // In a rush there is always news, so one step serves all who were waiting when it began.
+    const wanted = dates.map(rollOn);
+    if (wanted.every(({ wholeAtStep }) => wholeAtStep > askedAfterStep)) return wanted;
+
     // Readers queue for their steps, and would otherwise run them back to back.
-    if (lastStepComputed) await pause(PAUSE_MS);
+    const days = lastStepComputed ? await nextStep(DAYS_PER_STEP) : DAYS_PER_STEP;
+    const thisStep = ++stepsBegun;
     await heedNews(scope);
     const now = scope.services.clock.now();
-    const wanted = dates.map(rollOn);
     for (const roll of wanted) roll.advanceTo(now);
 
-    const behind = wanted.filter(({ outdated }) => outdated.size > 0);
-    const [first, last] = [behind[0], behind.at(-1)];
-    lastStepComputed = behind.length > 0;
-    if (!first || !last) return wanted;
+    lastStepComputed = wanted.some(isBehind);
+    if (lastStepComputed) await recompute({ ...scope, now }, wanted, days);
+    for (const roll of wanted) if (!isBehind(roll)) roll.wholeAtStep = thisStep;
+    return wanted.some(isBehind) ? null : wanted;
+  }
 
-    const span = wanted.slice(wanted.indexOf(first), wanted.indexOf(last) + 1);
-    const userIds = someOutdated(behind, Math.ceil(DAYS_PER_STEP / span.length));
-    const range = { from: first.date, to: last.date };
-    const entryOf = await readEntries({ ...scope, now }, userIds, range, members);
+  /** About that many of the outdated days of these consecutive rolls. */
+  async function recompute(scope: Scope, wanted: Roll[], days: number) {
+    const span = wanted.slice(wanted.findIndex(isBehind), wanted.findLastIndex(isBehind) + 1);
+    const userIds = someOutdated(span, Math.ceil(days / span.length));
+    const range = { from: span[0]!.date, to: span.at(-1)!.date };
+    const entryOf = await readEntries(scope, userIds, range, members);
     for (const roll of span) for (const id of userIds) roll.put(id, entryOf(id, roll.date));
-    return behind.some(({ outdated }) => outdated.size > 0) ? null : wanted;
   }
 
   return {
@@ -97,11 +102,14 @@ export function createRegister() {
     /** The rolls of these consecutive dates, holding every change that was made before the call. */
     async read(scope: Scope, dates: CalendarDate[]) {
       const reading = { dates };
+      const askedAfterStep = stepsBegun;
       beingRead.add(reading);
       try {
         for (;;) {
           await oneStepAtATime.acquire();
-          const current = await step(scope, dates).finally(() => oneStepAtATime.release());
+          const current = await step(scope, dates, askedAfterStep).finally(() =>
+            oneStepAtATime.release(),
+          );
           if (current) return { rolls: current, members: membersByName };
         }
       } finally {
@@ -111,6 +119,8 @@ export function createRegister() {
     },
   };
 }
+
+const isBehind = ({ outdated }: Roll) => outdated.size > 0;
 
 function someOutdated(rolls: Roll[], limit: number) {
   const userIds = new Set<string>();

@@ -27,6 +27,8 @@ export function createRoll(date: CalendarDate, userIds: string[]) {
     /** The dates whose changes can alter it, since a night reaches into the next day. */
     reach: withNeighbours({ from: date, to: date }),
     outdated,
+    /** The register's latest step that left none of it outdated. */
+    wholeAtStep: 0,
     entryOf: (userId: string) => entries.get(userId),
 
     /** No entry changes by the clock alone before this, unless it is known to be outdated. */
