@@ -27,7 +27,7 @@ export function createFeatures(services: Services): Feature[] {
     staffFeature,
     auditFeature,
     mediaFeature,
-    notificationsFeature,
+    notificationsFeature(),
     approvalsFeature,
     sitesFeature,
     shiftsFeature,

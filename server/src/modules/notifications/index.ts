@@ -1,4 +1,5 @@
 import { write, type Feature } from '#platform/features/index';
+import { createCourier, noticesQueued } from './delivery';
 import { countUnread, getNotification, listNotifications, markRead } from './inbox';
 import { forgetOldNotifications } from './notify';
 
@@ -8,13 +9,18 @@ import { forgetOldNotifications } from './notify';
 export { notify, notifyEach, withdrawNotifications, type Notice } from './notify';
 export { notificationSubjects, type SubjectSource } from './subjects';
 
-export const notificationsFeature: Feature = {
-  routes: {
-    'GET /notifications': listNotifications,
-    'GET /notifications/unread': countUnread,
-    'GET /notifications/:id': (context, { params }) => getNotification(context, params.id),
-    'POST /notifications/:id/read': write((change, { params }) => markRead(change, params.id)),
-    'POST /notifications/read': write((change) => markRead(change)),
-  },
-  sweeps: [forgetOldNotifications],
-};
+export function notificationsFeature(): Feature {
+  const { deliverQueuedNotices, stop } = createCourier();
+  return {
+    routes: {
+      'GET /notifications': listNotifications,
+      'GET /notifications/unread': countUnread,
+      'GET /notifications/:id': (context, { params }) => getNotification(context, params.id),
+      'POST /notifications/:id/read': write((change, { params }) => markRead(change, params.id)),
+      'POST /notifications/read': write((change) => markRead(change)),
+    },
+    sweeps: [deliverQueuedNotices, forgetOldNotifications],
+    provides: [noticesQueued.provide(deliverQueuedNotices)],
+    stop,
+  };
+}

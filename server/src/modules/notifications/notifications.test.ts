@@ -2,7 +2,7 @@ import { DAY } from '@allone/domain/calendar';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { setUp } from '#testing/vitest';
-import { notify, notifyEach } from './index';
+import { notify, notifyEach, withdrawNotifications } from './index';
 
 async function setUpInbox() {
   const { server, company, hr, clock } = await setUp();
@@ -56,4 +56,33 @@ test('the inbox is paged, read one by one or at once, and forgotten after 90 day
   await server.sweep();
   const left = await company.db().selectFrom('notifications').select('id').execute();
   expect(left).toEqual([{ id: first.items[0].id }]);
+});
+
+test('very many people are told after the commit, each once, unless it is taken back', async () => {
+  const { server, company, asHr, notice, worker } = await setUpInbox();
+  const userIds = [];
+  while (userIds.length < 110) userIds.push((await company.hire()).id);
+  userIds.push(worker.id);
+  const told = async (db) => (await db.selectFrom('notifications').selectAll().execute()).length;
+
+  await asHr(async (change) => {
+    await notify(change, userIds, notice);
+    await withdrawNotifications(change, notice.subjectId);
+  });
+  await server.sweep();
+  expect(await told(company.db())).toBe(0);
+
+  const socket = await worker.connect();
+  await asHr(async (change) => {
+    await notify(change, userIds, notice);
+    expect(await told(change.db)).toBe(100);
+  });
+  await socket.next('notification:new');
+  expect(await told(company.db())).toBe(111);
+
+  // As if the server had stopped right after the commit.
+  await asHr((change) => notify({ ...change, afterCommit() {} }, userIds, notice));
+  expect(await unread(worker)).toBe(1);
+  await Promise.all([server.sweep(), server.sweep()]);
+  expect([await unread(worker), await told(company.db())]).toEqual([2, 222]);
 });

@@ -1,10 +1,13 @@
 import { DAY } from '@allone/domain/calendar';
 import type { NotificationKind } from '@allone/domain/notifications';
-import { chunk, uniq } from 'es-toolkit';
+import { chunk, partition, uniq } from 'es-toolkit';
 import type { Change, Unattended } from '#platform/features/index';
 import { newId } from '#platform/ids';
+import { deliver, enqueue } from './delivery';
 
 const KEPT_FOR = 90 * DAY;
+/** Telling a whole company would hold up other writes for a second, so the rest are queued. */
+const TOLD_AT_ONCE = 100;
 
 export interface Notice {
   kind: NotificationKind;
@@ -21,18 +24,21 @@ export async function notifyEach(
   change: Change,
   notices: (Notice & { userIds: readonly string[] })[],
 ) {
-  const { db, actorId, now } = change;
-  const rows = notices.flatMap(({ kind, subjectId, userIds }) => {
-    const id = newId();
+  const { actorId, now: createdAt } = change;
+  const parts = notices.flatMap(({ kind, subjectId, userIds }) => {
+    const notice = { id: newId(), kind, subjectId, actorId, createdAt };
     const told = uniq(userIds).filter((userId) => userId !== actorId);
-    if (told.length > 0) change.publish(told, 'notification:new', { id });
-    return told.map((userId) => ({ userId, id, kind, subjectId, actorId, createdAt: now }));
+    return chunk(told, TOLD_AT_ONCE).map((some, part) => ({ ...notice, part, userIds: some }));
   });
-  for (const some of chunk(rows, 500)) await db.insertInto('notifications').values(some).execute();
+  const [first, later] = partition(parts, ({ part }) => part === 0);
+  await deliver(change, first);
+  if (later.length > 0) await enqueue(change, later);
 }
 
 /** Takes back all that was said about a record that is being deleted. */
 export async function withdrawNotifications(change: Change, subjectId: string) {
+  // The queue comes first: this waits for a delivery under way, whose rows the next then sees.
+  await change.db.deleteFrom('queuedNotices').where('subjectId', '=', subjectId).execute();
   const rows = await change.db
     .deleteFrom('notifications')
     .where('subjectId', '=', subjectId)

@@ -1,21 +1,16 @@
-import type { Instant } from '@allone/domain/calendar';
 import { chunk } from 'es-toolkit';
 import { notifyEach, type SubjectSource } from '#modules/notifications/index';
-import { lockRows, type Db } from '#platform/database/index';
+import { lockRows } from '#platform/database/index';
 import type { Unattended } from '#platform/features/index';
-import { datesOf, selectFullRecords } from './records';
+import { datesOf, hasLapsed, selectFullRecords } from './records';
 import { announceDays, PEOPLE_PER_READ } from './settle';
 
 const MISSING = 'attendance.missing_check_out';
 
-const selectLapsed = (db: Db, now: Instant) =>
-  selectFullRecords(db)
-    .where((row) => row.ref('isOpen'))
-    .where('closesAt', '<=', now);
-
 /** Closes the records that nobody checked out of by the end of their day, and says so. */
 export async function closeLapsedRecords({ db, now, write }: Unattended) {
-  for (const records of chunk(await selectLapsed(db, now).execute(), PEOPLE_PER_READ)) {
+  const lapsed = await selectFullRecords(db).where(hasLapsed(now)).execute();
+  for (const records of chunk(lapsed, PEOPLE_PER_READ)) {
     const ids = records.map(({ id }) => id);
     const userIds = records.map(({ userId }) => userId);
     await write(async (change) => {
@@ -24,8 +19,7 @@ export async function closeLapsedRecords({ db, now, write }: Unattended) {
         .updateTable('attendanceRecords')
         .set({ isOpen: false, needsReview: true })
         .where('id', 'in', ids)
-        .where((row) => row.ref('isOpen'))
-        .where('closesAt', '<=', now)
+        .where(hasLapsed(now))
         .returning(['id', 'userId'])
         .execute();
       await notifyEach(

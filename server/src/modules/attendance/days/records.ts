@@ -1,6 +1,6 @@
 import { exceptionsOf, type ShiftCopy, type WorkRecord } from '@allone/domain/attendance';
-import type { DateRange } from '@allone/domain/calendar';
-import type { InferResult } from 'kysely';
+import type { DateRange, Instant } from '@allone/domain/calendar';
+import { sql, type InferResult, type SqlBool } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { prepare, type Db, type Row } from '#platform/database/index';
 import type { Change } from '#platform/features/index';
@@ -57,6 +57,14 @@ export async function findMarkedOpen(db: Db, userId: string): Promise<FullRecord
   const [record] = await markedOpen(db, { userId });
   return record;
 }
+
+// Always true. The index of closing times serves only queries that repeat it: given a choice of two
+// empty indexes, SQLite looks for somebody's open record among all that they have ever made.
+const byClosing = sql<SqlBool>`closes_at > 0`;
+
+/** Marked open, though nobody can check out of it any more. */
+export const hasLapsed = (now: Instant) =>
+  sql<SqlBool>`is_open and ${byClosing} and closes_at <= ${now}`;
 
 /** The dates whose days these records are a part of. */
 export function datesOf(...records: Pick<WorkRecord, 'date' | 'shifts'>[]): DateRange {

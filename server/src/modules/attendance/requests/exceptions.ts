@@ -10,7 +10,7 @@ import { schedulesOf } from '#modules/shifts/index';
 import { peopleByIds } from '#modules/staff/index';
 import { fetchPage, type Db } from '#platform/database/index';
 import type { Input, Reading, Scope } from '#platform/features/index';
-import { datesOf, selectFullRecords, type FullRecord } from '../days/records';
+import { datesOf, hasLapsed, selectFullRecords, type FullRecord } from '../days/records';
 import { waitingAlerts } from './mock-alerts';
 
 /** Each part has an index. A record that has lapsed is listed before any sweep has marked it. */
@@ -20,7 +20,7 @@ function selectExceptions(db: Db, now: Instant) {
     .select(['id', 'date', 'userId', 'checkInAt as at']);
   const all = records
     .where((row) => row.ref('needsReview'))
-    .union(records.where((row) => row.ref('isOpen')).where('closesAt', '<=', now))
+    .union(records.where(hasLapsed(now)))
     .union(waitingAlerts(db).select(['id', 'date', 'userId', 'at']));
   return db.selectFrom(all.as('exceptions'));
 }

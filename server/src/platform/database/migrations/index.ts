@@ -16,6 +16,7 @@ import library from './015-library';
 import operations from './016-operations';
 import staffHistory from './017-staff-history';
 import listIndexes from './018-list-indexes';
+import largeCompanies from './019-large-companies';
 
 /** In the order in which they run. A released migration is never edited: add another. */
 export const migrations: Record<string, string> = {
@@ -37,4 +38,5 @@ export const migrations: Record<string, string> = {
   '016-operations': operations,
   '017-staff-history': staffHistory,
   '018-list-indexes': listIndexes,
+  '019-large-companies': largeCompanies,
 };
