@@ -1,11 +1,8 @@
-// A phone's back gesture already asks the screen. See the web twin.
+// A phone's Back already goes to the top layer, and then asks the screen. See the web twin.
 
-export interface BackGuard {
-  isAllowed: () => boolean;
-  /** Resolves to true once leaving is allowed. */
-  ask: () => Promise<boolean>;
-}
+/** `proceed` makes the move that was held back. */
+export type BackHandler = (proceed: () => void) => void;
 
 export function hearBrowserBackFirst(): void {}
 
-export function useBrowserBackGuard(_enabled: boolean, _guard: BackGuard): void {}
+export function useBrowserBack(_level: 'layer' | 'screen', _handler: BackHandler | null): void {}

@@ -1,8 +1,8 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
 
-import { useBrowserBackGuard } from './browser-back';
+import { useBrowserBack } from './browser-back';
 import { confirmDiscard } from './overlay/ask';
 import { useUnloadWarning } from './page';
 
@@ -12,24 +12,21 @@ import { useUnloadWarning } from './page';
  */
 export function useLeaveGuard(dirty: boolean, ask = confirmDiscard): () => void {
   const navigation = useNavigation();
+  const inFront = useIsFocused();
   const allowed = useRef(false);
 
   useEffect(() => {
     if (dirty) allowed.current = false;
   }, [dirty]);
 
-  async function askAndAllow() {
-    allowed.current = await ask();
-    return allowed.current;
+  async function askToLeave(leave: () => void) {
+    if (!allowed.current) allowed.current = await ask();
+    if (allowed.current) leave();
   }
 
   useUnloadWarning(dirty);
-  useBrowserBackGuard(dirty, { isAllowed: () => allowed.current, ask: askAndAllow });
-  usePreventRemove(dirty, ({ data }) => {
-    const leave = () => navigation.dispatch(data.action);
-    if (allowed.current) leave();
-    else void askAndAllow().then((discard) => discard && leave());
-  });
+  useBrowserBack('screen', dirty && inFront ? (proceed) => void askToLeave(proceed) : null);
+  usePreventRemove(dirty, ({ data }) => void askToLeave(() => navigation.dispatch(data.action)));
 
   return () => {
     allowed.current = true;

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Modal } from 'react-native';
 
+import { useBrowserBack } from '../browser-back';
 import { ToastInLayer } from './toast-host';
 
 export interface LayerProps {
@@ -9,8 +10,9 @@ export interface LayerProps {
   children: ReactNode;
 }
 
-/** Draws above the whole app and holds the focus. Android's Back and Escape close it. */
+/** Draws above the whole app and holds the focus. Back and Escape close it. */
 export function Layer({ label, onClose, children }: LayerProps) {
+  useBrowserBack('layer', () => onClose());
   return (
     <Modal
       transparent

@@ -8,6 +8,7 @@ import type { Action } from '../action';
 import { FieldOrder } from '../form/field-order';
 import { HeaderBar } from '../header-bar';
 import { IconButton } from '../icon-button';
+import { useUnloadWarning } from '../page';
 import { YStack } from '../stack';
 import { confirmDiscard } from './ask';
 import { Panel } from './panel';
@@ -33,9 +34,10 @@ export function Sheet({
   action,
   footer,
   scroll = true,
-  dirty,
+  dirty = false,
   children,
 }: SheetProps) {
+  useUnloadWarning(open && dirty);
   if (!open) return null;
 
   const close = async () => {

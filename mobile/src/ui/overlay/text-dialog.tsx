@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { FieldNote } from '../form/field-note';
 import { Input } from '../input';
+import { useUnloadWarning } from '../page';
 import { XStack, YStack } from '../stack';
 import { Text } from '../text';
 import { TOUCH_TARGET } from '../theme/metrics';
@@ -23,6 +24,8 @@ export function TextDialog({
   const [problem, setProblem] = useState<string>();
   const reply = password ? text : text.trim();
   const missing = !optional && reply === '';
+  const dirty = !password && text !== initialValue;
+  useUnloadWarning(dirty);
 
   const submit = () => {
     if (missing) return;
@@ -31,7 +34,7 @@ export function TextDialog({
     if (!found) answer(reply);
   };
   const cancel = async () => {
-    if (password || text === initialValue || (await confirmDiscard())) answer(null);
+    if (!dirty || (await confirmDiscard())) answer(null);
   };
 
   return (
