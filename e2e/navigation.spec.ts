@@ -1,5 +1,6 @@
+import { range } from 'es-toolkit';
 import { expect, test } from './support';
-import { button } from './support/controls';
+import { button, field, press } from './support/controls';
 
 test('the keyboard alone goes along the rail, into a screen and a sheet, and back', async ({
   company,
@@ -48,4 +49,50 @@ test('the browser’s Back asks before it drops what was typed', async ({ compan
   await button(page, 'Discard').click();
   await expect(page.getByLabel('Title')).toBeHidden();
   await expect(page).toHaveURL('/tasks');
+});
+
+test('the browser’s Back closes the top sheet or question, and only then leaves', async ({
+  company,
+  signIn,
+}) => {
+  const page = await signIn(company.hr, { path: '/more' });
+  const dialogs = page.getByRole('dialog');
+  const travel = (way) => page.evaluate((name) => history[name](), way);
+  await press(page, 'Departments');
+  await button(page, 'Add a department').first().click();
+  await field(page, 'Name').fill('Kitchen');
+
+  await travel('back');
+  await expect(button(page, 'Keep editing')).toBeVisible();
+  await travel('back');
+  await expect(button(page, 'Keep editing')).toBeHidden();
+  await expect(field(page, 'Name')).toHaveValue('Kitchen');
+  await travel('back');
+  await press(page, 'Discard');
+  await expect(dialogs).toHaveCount(0);
+  await expect(page).toHaveURL('/departments');
+
+  await travel('back');
+  await press(page, 'Sign out');
+  await expect(dialogs).toBeVisible();
+  await travel('forward');
+  await expect(dialogs).toHaveCount(0);
+  await expect(page).toHaveURL('/more');
+
+  // Holding a move back has cost the history nothing.
+  await travel('forward');
+  await expect(button(page, 'Add a department').first()).toBeVisible();
+});
+
+test('the wheel scrolls a list from the margin beside it', async ({ company, signIn }) => {
+  for (const number of range(20))
+    await company.hr.call('POST /posts', { body: { text: `News ${number}.` } });
+  const page = await signIn(company.hr, { path: '/feed', desktop: true });
+  const first = page.getByText(/^News/).first();
+  const text = await first.textContent();
+  await expect(first).toBeInViewport();
+
+  await page.mouse.move(1400, 400);
+  await page.mouse.wheel(0, 600);
+  await expect(page.getByText(text)).not.toBeInViewport();
 });

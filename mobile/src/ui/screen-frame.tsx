@@ -13,6 +13,7 @@ import { usePageTitle } from './page';
 import { PaneContext } from './pane';
 import { ScreenBanner } from './screen-banner';
 import { YStack } from './stack';
+import { wheelAnywhere } from './wheel';
 
 export interface ScreenFrameProps {
   title: string;
@@ -44,7 +45,13 @@ export function ScreenFrame({
   );
 
   return (
-    <YStack ref={focusRef} flex={1} backgroundColor="$page" paddingTop={insets.top}>
+    <YStack
+      ref={focusRef}
+      {...wheelAnywhere}
+      flex={1}
+      backgroundColor="$page"
+      paddingTop={insets.top}
+    >
       {!hideHeader && (
         <YStack width="100%" maxWidth={maxWidth} alignSelf="center">
           <HeaderBar title={title} leading={backButton} actions={actions} />

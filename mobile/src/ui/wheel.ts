@@ -1,0 +1,2 @@
+/** A phone has no wheel. See the web twin. */
+export const wheelAnywhere = {};
