@@ -6,20 +6,15 @@ import { markStale } from '@/platform/query';
 import { useServerEvent } from '@/platform/socket';
 
 import { alertOf, withdrawAlert } from './alerts';
-import {
-  dropFailedThatArrived,
-  forgetRecalledMedia,
-  heldIds,
-  onLeft,
-  onRejoined,
-} from './leftovers';
+import { forgetDroppedCopies } from './copies';
+import { dropFailedThatArrived, heldIds, onLeft, onRejoined } from './leftovers';
 import { onScreen, THE_LIST } from './on-screen';
 import { chat, syncWhileSignedIn } from './session';
 import { chatStore } from './store';
 
 syncWhileSignedIn({ heldIds, onLeft, onRejoined });
 chatStore.subscribe(dropFailedThatArrived);
-chatStore.subscribe(forgetRecalledMedia);
+chatStore.subscribe(forgetDroppedCopies);
 
 /**
  * The catch-up runs as a query, and so whenever other data is refetched: after a reconnect, on

@@ -1,4 +1,4 @@
-import { forgetCachedMedia, forgetMedia } from '@/features/media';
+import { forgetCachedMedia } from '@/features/media';
 import { discardQueued } from '@/platform/outbox';
 import { queryClient } from '@/platform/query';
 import { t } from '@/text';
@@ -44,18 +44,5 @@ export function dropFailedThatArrived({ timelines }: ChatState) {
   for (const { id, lane, failure } of messageQueue.items()) {
     const hasArrived = () => timelines[lane]?.messages.some(({ tempId }) => tempId === id);
     if (failure !== null && hasArrived()) void discardQueued(id);
-  }
-}
-
-/** Removes the downloaded copy of an image or a file whose message has been recalled. */
-export function forgetRecalledMedia({ timelines }: ChatState, before: ChatState) {
-  for (const [id, { messages }] of Object.entries(timelines)) {
-    const earlier = before.timelines[id]?.messages;
-    if (!earlier || earlier === messages) continue;
-    const recalled = new Set(messages.flatMap(({ seq, recalledAt }) => (recalledAt ? seq : [])));
-    const urls = earlier.flatMap(({ seq, attachment }) =>
-      attachment && recalled.has(seq) ? attachment.url : [],
-    );
-    if (urls.length > 0) forgetMedia(urls);
   }
 }

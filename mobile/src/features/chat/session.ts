@@ -8,6 +8,7 @@ import { accountStorage, currentAccount, onSignIn, onSignOut } from '@/platform/
 import { storageKey } from '@/platform/session/account-storage';
 import { emit } from '@/platform/socket';
 
+import { attachmentUrls, forgetUnheld } from './copies';
 import { chatStore } from './store';
 import { createChatSync, type ChatSync } from './sync/create-chat-sync';
 import { snapshotOf, type Snapshot } from './sync/snapshot';
@@ -24,18 +25,33 @@ export function chat(): ChatSync {
   return current;
 }
 
+interface Saved {
+  version?: string;
+  snapshot: Snapshot;
+  /** Of all the messages that were held, which are more than the snapshot has room for. */
+  attachments?: string[];
+}
+
 async function restore(sync: ChatSync) {
   const saved = await accountStorage.getItem(SNAPSHOT);
-  if (!saved || sync !== current || chatStore.getState().conversations) return;
-  const { version, snapshot } = JSON.parse(saved) as { version?: string; snapshot: Snapshot };
-  // Another version of the app may expect messages of another shape.
-  chatStore.setState(version === appVersion ? snapshot : pick(snapshot, ['joinedSeqs']));
+  if (!saved || sync !== current) return;
+  const { version, snapshot, attachments = [] } = JSON.parse(saved) as Saved;
+  if (!chatStore.getState().conversations) {
+    // Another version of the app may expect messages of another shape.
+    chatStore.setState(version === appVersion ? snapshot : pick(snapshot, ['joinedSeqs']));
+  }
+  forgetUnheld(attachments, chatStore.getState());
 }
 
 const save = throttle(() => {
-  const saved = JSON.stringify({ version: appVersion, snapshot: snapshotOf(chatStore.getState()) });
+  const state = chatStore.getState();
+  const saved: Saved = {
+    version: appVersion,
+    snapshot: snapshotOf(state),
+    attachments: attachmentUrls(state),
+  };
   // It is only a copy of what the server has.
-  accountStorage.setItem(SNAPSHOT, saved).catch(() => undefined);
+  accountStorage.setItem(SNAPSHOT, JSON.stringify(saved)).catch(() => undefined);
 }, SECOND);
 
 /** Opens a sync at each sign-in, keeps its copy on the device, and wipes that however it ends. */

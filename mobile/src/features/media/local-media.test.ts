@@ -8,7 +8,7 @@ import { useSession } from '@/platform/session/store';
 import { filesIn } from '@/testing/disk';
 
 import { linkTo } from './links';
-import { forgetCachedMedia, localMedia } from './local-media';
+import { forgetCachedMedia, forgetMedia, localMedia } from './local-media';
 
 jest.mock('./links', () => ({ linkTo: jest.fn() }));
 
@@ -32,6 +32,15 @@ test('a download that was under way at a removal does not stay', async () => {
   giveLink('link');
 
   await expect(downloading).rejects.toThrow('No longer a member');
+  expect(filesIn(Paths.cache)).toEqual([]);
+});
+
+test('nor does the download of a file that was recalled meanwhile', async () => {
+  linkTo.mockResolvedValueOnce('link');
+  const downloading = localMedia(mediaUrl('recalled'));
+  forgetMedia([mediaUrl('recalled')]);
+
+  await expect(downloading).rejects.toThrow();
   expect(filesIn(Paths.cache)).toEqual([]);
 });
 

@@ -30,12 +30,15 @@ onSignOut(() => {
 });
 
 const downloads = new Map<string, Promise<string>>();
+/** Downloads under way whose copy was to be removed, and has not been asked for since. */
+const abandoned = new Set<string>();
 
 export const findLocalMedia = (url: string, size: MediaSize) => findCopy(nameOf(url, size));
 
 /** The address of a copy on this device, which is downloaded at most once. */
 export async function localMedia(url: string, size: MediaSize = 'full'): Promise<string> {
   const name = nameOf(url, size);
+  abandoned.delete(name);
   const known = findCopy(name) ?? downloads.get(name);
   if (known) return known;
 
@@ -47,10 +50,10 @@ export async function localMedia(url: string, size: MediaSize = 'full'): Promise
 async function download(name: string, url: string, size: MediaSize): Promise<string> {
   const wipesBefore = wipes;
   const uri = await downloadCopy(name, await linkTo(mediaKeyOf(url), size)).catch(failDownload);
-  if (wipes === wipesBefore) return uri;
-  // It missed a wipe, and only a new link shows that the person may still have it.
+  if (wipes === wipesBefore && !abandoned.has(name)) return uri;
   removeCopies([name]);
-  return download(name, url, size);
+  // After a missed wipe, only a new link shows that the person may still have it.
+  return abandoned.delete(name) ? failDownload() : download(name, url, size);
 }
 
 function failDownload(): never {
@@ -77,7 +80,9 @@ export function forgetCachedMedia() {
 
 /** Removes the copies of what the person may no longer see. */
 export function forgetMedia(urls: string[]) {
-  removeCopies(urls.flatMap((url) => [nameOf(url, 'thumbnail'), nameOf(url, 'full')]));
+  const names = urls.flatMap((url) => [nameOf(url, 'thumbnail'), nameOf(url, 'full')]);
+  for (const name of names) if (downloads.has(name)) abandoned.add(name);
+  removeCopies(names);
   noteRemoval();
 }
 
