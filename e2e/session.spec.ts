@@ -72,9 +72,9 @@ test('an expired session leads to sign-in, which says so', async ({ server, comp
 test('a sign-out made offline ends the session once the network is back', async ({
   server,
   company,
-  signIn,
+  signInWithForm,
 }) => {
-  const page = await signIn(company.hr, { path: '/more' });
+  const page = await signInWithForm(company.hr, { path: '/more' });
   await expect.poll(() => savedKeys(page)).toContain(company.hr.id);
   await page.context().route('**/api/**', (route) => route.abort());
   const [cookie] = await page.context().cookies();
@@ -86,7 +86,10 @@ test('a sign-out made offline ends the session once the network is back', async 
   await page.reload();
   await logout;
 
-  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  await expect(page.getByText(`${company.code} Ltd`)).toBeVisible();
+  await shot(page, 'sign-in-again');
+  await page.getByLabel('Company code', { exact: true }).fill('OTHER');
+  await expect(page.getByText(`${company.code} Ltd`)).toBeHidden();
   const headers = { cookie: `${cookie.name}=${cookie.value}` };
   const refusal = await server.client().refusal('POST /auth/refresh', { body: {}, headers });
   expect(refusal.status).toBe(401);

@@ -27,15 +27,22 @@ export function SignInScreen() {
 
 // No schema here: validation would put zod on the first screen, and the server names any fault.
 function SignInForm() {
-  const companyCode = useSession((session) => session.lastCompanyCode);
+  const lastCompany = useSession((session) => session.lastCompany);
   const notice = explainEnding(useSession((session) => session.endReason));
   const [showServer, setShowServer] = useState(serverAddress() === '');
 
   const form = useForm({
-    defaultValues: { companyCode, login: '', password: '', server: serverAddress() },
+    defaultValues: {
+      companyCode: lastCompany.code,
+      login: '',
+      password: '',
+      server: serverAddress(),
+    },
   });
   const { control } = form;
-  const complete = Object.values(useWatch({ control })).every(Boolean);
+  const typed = useWatch({ control });
+  const complete = Object.values(typed).every(Boolean);
+  const isLastCompany = typed.companyCode?.toLowerCase() === lastCompany.code.toLowerCase();
   const { error, ...submit } = useSubmit(form, async ({ server, ...details }) => {
     await chooseServer(server);
     await signIn(details);
@@ -62,7 +69,7 @@ function SignInForm() {
         </>
       }
     >
-      <Masthead />
+      <Masthead companyName={isLastCompany ? lastCompany.name : ''} />
       {notice && !error && <NoticeBar tone="warning" message={notice} />}
       <Group>
         {showServer && (
@@ -92,7 +99,7 @@ function SignInForm() {
   );
 }
 
-function Masthead() {
+function Masthead({ companyName }: { companyName: string }) {
   return (
     <XStack alignItems="center" gap="$md" paddingTop={64} paddingBottom="$xl">
       <Logo size={56} />
@@ -101,7 +108,7 @@ function Masthead() {
           {t('common.appName')}
         </Text>
         <Text variant="detail" tone="secondary">
-          {t('accounts.tagline')}
+          {companyName || t('accounts.tagline')}
         </Text>
       </YStack>
     </XStack>

@@ -11,7 +11,8 @@ import { restoreServerAddress } from '../device/server-address';
 import { endSession, openSession, saveAccount, SESSION_KEY, updateAccount } from './lifecycle';
 import { useSession, type SavedSession } from './store';
 
-const COMPANY_KEY = 'last-company-code';
+const COMPANY_CODE_KEY = 'last-company-code';
+const COMPANY_NAME_KEY = 'last-company-name';
 
 export interface SignInDetails {
   companyCode: string;
@@ -27,8 +28,9 @@ export async function restoreSession() {
 
   const saved = parseSession(await AsyncStorage.getItem(SESSION_KEY));
   if (saved) return openSession(saved);
-  const lastCompanyCode = (await AsyncStorage.getItem(COMPANY_KEY)) ?? '';
-  useSession.setState({ phase: 'signedOut', lastCompanyCode });
+  const code = (await AsyncStorage.getItem(COMPANY_CODE_KEY)) ?? '';
+  const name = (await AsyncStorage.getItem(COMPANY_NAME_KEY)) ?? '';
+  useSession.setState({ phase: 'signedOut', lastCompany: { code, name } });
   void tryToRevoke();
 }
 
@@ -40,7 +42,8 @@ export async function signIn(details: SignInDetails) {
   });
   const saved = await saveAccount(account, Date.now());
   await saveCredential({ refreshToken });
-  await AsyncStorage.setItem(COMPANY_KEY, account.company.code);
+  await AsyncStorage.setItem(COMPANY_CODE_KEY, account.company.code);
+  await AsyncStorage.setItem(COMPANY_NAME_KEY, account.company.name);
   useSession.setState({
     accessToken,
     temporaryPassword: account.user.mustChangePassword ? details.password : null,

@@ -1,6 +1,6 @@
 import type { Account } from '@allone/domain/accounts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { sumBy } from 'es-toolkit';
+import { pick, sumBy } from 'es-toolkit';
 
 import { hasCode } from '../api/api-error';
 import { createListeners } from '../listeners';
@@ -71,7 +71,7 @@ export async function endSession(endReason: EndReason) {
     ...useSession.getInitialState(),
     phase: 'signedOut',
     endReason,
-    lastCompanyCode: account.company.code,
+    lastCompany: pick(account.company, ['code', 'name']),
     number: number + 1,
   });
 

@@ -18,7 +18,8 @@ interface Session {
   clockSkew: number;
   /** Why the last session ended, for the sign-in screen. */
   endReason: EndReason | null;
-  lastCompanyCode: string;
+  /** Of the last sign-in on this device. The server names no company to a stranger. */
+  lastCompany: { code: string; name: string };
   /** Goes up whenever a session ends, so that slow work can tell that it has outlived its own. */
   number: number;
   /** The two secrets live in memory only. */
@@ -31,7 +32,7 @@ export const useSession = create<Session>(() => ({
   account: null,
   clockSkew: 0,
   endReason: null,
-  lastCompanyCode: '',
+  lastCompany: { code: '', name: '' },
   number: 0,
   accessToken: null,
   temporaryPassword: null,
