@@ -1,7 +1,19 @@
 import { range } from 'es-toolkit';
 import { chatAs, startDirect, startGroup } from '../server/src/testing/chat';
+import { upload } from '../server/src/testing/files';
 import { expect, shot, test } from './support';
-import { actOn, bubble, button, chatRow, composerOf, hireThree, inDialog } from './support/chat';
+import {
+  actOn,
+  bubble,
+  chatRow,
+  composerOf,
+  hireThree,
+  inDialog,
+  savedOnDevice,
+  watchCopies,
+  write,
+} from './support/chat';
+import { button } from './support/controls';
 
 test('a group is renamed, added to and handed over, with a dropped file and a copied text', async ({
   company,
@@ -72,9 +84,50 @@ test('a pinned chat stays on top, the tab leads to unread chats, and search to a
   await expect(chatRow(page, 'Ben Carter')).toHaveAccessibleName(/Pinned/);
   await shot(page, 'chat-pinned');
 
+  await ana.call('POST /tasks', { body: { title: 'Order badges for Cleo', assigneeId: ana.id } });
   await button(page, 'Search').click();
   await page.getByRole('searchbox').fill('cleo');
+  await expect(button(page, /^Order badges/)).toBeVisible();
+  await shot(page, 'chat-search-all');
   await button(page, 'Cleo Park').click();
   await expect(composerOf(page)).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Cleo Park' })).toBeVisible();
+});
+
+test('clearing the cache drops what was fetched, and keeps drafts and unsent messages', async ({
+  company,
+  signIn,
+}) => {
+  const [ana, ben] = await hireThree(company);
+  const group = await startGroup(ben, [ana]);
+  const bens = await chatAs(ben);
+  await bens.say(group, 'Fetched words');
+  const page = await signIn(ana, { path: '/more', desktop: true });
+  await expect(button(page, 'Clear cache')).toBeVisible();
+  async function openChat() {
+    await page.getByRole('tab', { name: /^Chat/ }).click();
+    await chatRow(page, 'Launch').click();
+  }
+  await openChat();
+  await expect(composerOf(page)).toBeVisible();
+  const copies = await watchCopies(page);
+  await bens.say(group, { imageKey: await upload(ben) });
+  await expect.poll(copies).toBe(1);
+  await expect.poll(() => savedOnDevice(page)).toMatch(/(?=.*Fetched words)(?=.*queryKey)/);
+
+  await page.context().setOffline(true);
+  await write(page, 'Unsent words');
+  await composerOf(page).fill('Draft words');
+  await page.getByRole('tab', { name: 'More' }).click();
+  await button(page, 'Clear cache').click();
+  await shot(page, 'clear-cache');
+  await inDialog(page, 'Clear').click();
+  await expect.poll(copies).toBe(0);
+  await expect.poll(() => savedOnDevice(page)).not.toMatch(/Fetched words|queryKey/);
+
+  await page.context().setOffline(false);
+  await bens.next('message:new', ({ text }) => text === 'Unsent words');
+  await openChat();
+  await expect(bubble(page, 'Fetched words')).toBeVisible();
+  await expect(composerOf(page)).toHaveValue('Draft words');
 });

@@ -1,25 +1,33 @@
 import { range } from 'es-toolkit';
 import { chatAs, startGroup } from '../server/src/testing/chat';
 import { expect, shot, test } from './support';
-import { bubble, button, chatRow, hireThree, write } from './support/chat';
+import { bubble, chatRow, hireThree, write } from './support/chat';
+import { button } from './support/controls';
+
+/** Ben has written so many messages to Ana's group, and she has read some of them. */
+async function fillGroup(company, { written, read, textOf }) {
+  const [ana, ben, cleo] = await hireThree(company);
+  const group = await startGroup(ben, [ana, cleo]);
+  const bens = await chatAs(ben);
+  const benSays = (text) => bens.say(group, text);
+  await Promise.all(range(1, written + 1).map((number) => benSays(textOf(number))));
+  await (await chatAs(ana)).send('message:read', { conversationId: group.id, seq: read });
+  return { ana, benSays };
+}
 
 test('long history keeps its place, and a search result opens at the message', async ({
   company,
   signIn,
 }) => {
-  const [ana, ben, cleo] = await hireThree(company);
-  const group = await startGroup(ben, [ana, cleo]);
-  const bens = await chatAs(ben);
   const textOf = (number) => (number === 30 ? 'Họp với Đức' : `Parcel ${number}.`);
-  await Promise.all(range(1, 201).map((number) => bens.say(group, textOf(number))));
-  await (await chatAs(ana)).send('message:read', { conversationId: group.id, seq: 180 });
+  const { ana, benSays } = await fillGroup(company, { written: 200, read: 180, textOf });
 
   const page = await signIn(ana, { path: '/chat' });
   await chatRow(page, 'Launch').click();
   await expect(page.getByText('Unread messages')).toBeInViewport();
   await page.getByRole('button', { name: /new messages$/ }).click();
   await expect(bubble(page, 'Parcel 200.')).toBeInViewport();
-  await bens.say(group, 'Followed');
+  await benSays('Followed');
   await expect(bubble(page, 'Followed')).toBeInViewport();
 
   // The next page is held back, to see that its arrival moves nothing.
@@ -35,7 +43,7 @@ test('long history keeps its place, and a search result opens at the message', a
   const before = await topOf();
   release();
   await expect(bubble(page, 'Parcel 160.')).toBeAttached();
-  await bens.say(group, 'Not followed');
+  await benSays('Not followed');
   await expect(button(page, '1 new message')).toBeVisible();
   await expect.poll(topOf).toBe(before);
   expect(await page.getByRole('article').count()).toBeLessThan(40);
@@ -63,12 +71,8 @@ test('on a slow phone, sending shows the message, and the chat then follows the 
   company,
   signIn,
 }) => {
-  const [ana, ben, cleo] = await hireThree(company);
-  const group = await startGroup(ben, [ana, cleo]);
-  const bens = await chatAs(ben);
   const textOf = (number) => `Parcel ${number} ${'is on its way '.repeat(number % 7)}`;
-  await Promise.all(range(1, 61).map((number) => bens.say(group, textOf(number))));
-  await (await chatAs(ana)).send('message:read', { conversationId: group.id, seq: 58 });
+  const { ana, benSays } = await fillGroup(company, { written: 60, read: 58, textOf });
   server.clock.advance(10 * 60_000);
 
   const page = await signIn(ana, { path: '/chat' });
@@ -79,6 +83,6 @@ test('on a slow phone, sending shows the message, and the chat then follows the 
   await write(page, 'Thank you');
   await expect(bubble(page, 'Thank you')).toBeInViewport();
   await expect(page.getByText('Sent', { exact: true })).toBeInViewport();
-  await bens.say(group, 'Followed');
+  await benSays('Followed');
   await expect(bubble(page, 'Followed')).toBeInViewport();
 });

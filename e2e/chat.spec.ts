@@ -8,7 +8,6 @@ import {
   actOn,
   attach,
   bubble,
-  button,
   chatRow,
   composerOf,
   hireThree,
@@ -17,6 +16,7 @@ import {
   watchCopies,
   write,
 } from './support/chat';
+import { button } from './support/controls';
 
 test('two people talk: drafts, replies, reactions, edits, recalls and files', async ({
   company,

@@ -1,14 +1,12 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import type { TestCompany } from '../../server/src/testing/test-company';
+import { button } from './controls';
 
 export const hireThree = async (company: TestCompany) => [
   await company.hire({ fullName: 'Ana Silva' }),
   await company.hire({ fullName: 'Ben Carter' }),
   await company.hire({ fullName: 'Cleo Park' }),
 ];
-
-export const button = (within: Page | Locator, name: string) =>
-  within.getByRole('button', { name, exact: true });
 
 export const inDialog = (page: Page, name: string) => button(page.getByRole('dialog').last(), name);
 

@@ -23,11 +23,7 @@ export function Group({ title, footer, inset = space.lg, padded, children }: Gro
 
   return (
     <YStack>
-      {title ? (
-        <Text role="heading" aria-level={2} {...note} paddingVertical="$sm">
-          {title}
-        </Text>
-      ) : null}
+      {title ? <GroupTitle title={title} /> : null}
       <YStack backgroundColor="$surface" borderRadius={rounded ? '$md' : 0} overflow="hidden">
         {padded ? (
           <YStack padding="$lg" gap="$md">
@@ -48,6 +44,14 @@ export function Group({ title, footer, inset = space.lg, padded, children }: Gro
         </Text>
       ) : null}
     </YStack>
+  );
+}
+
+export function GroupTitle({ title }: { title: string }) {
+  return (
+    <Text role="heading" aria-level={2} {...note} paddingVertical="$sm">
+      {title}
+    </Text>
   );
 }
 

@@ -1,2 +1,2 @@
 export { useChatBackground } from './background';
-export { useUnreadCount } from './store';
+export { forgetMessages, useUnreadCount } from './store';

@@ -7,7 +7,7 @@ import { useEffect, useState } from 'react';
 import { useApiList } from '@/platform/query';
 import { t } from '@/text';
 import { EmptyState } from '@/ui/empty-state';
-import { Group } from '@/ui/group';
+import { Group, GroupTitle } from '@/ui/group';
 import { List } from '@/ui/list';
 import { Loaded } from '@/ui/loaded';
 import { Row } from '@/ui/row';
@@ -18,6 +18,7 @@ import { Text } from '@/ui/text';
 
 import { ConversationAvatar } from './conversation-avatar';
 import { MatchingPeople, useMatchingPeople } from './matching-people';
+import { MatchingTasks, useMatchingTasks } from './matching-tasks';
 import { useChat, useConversation } from './store';
 import { inListOrder } from './sync/state';
 import { useStamp } from './use-stamp';
@@ -43,7 +44,8 @@ export function SearchScreen() {
     .filter((one) => !conversationId && q !== '' && matchesQuery(titleOf(one), q))
     .slice(0, MAX_CHATS);
   const people = useMatchingPeople(conversationId ? '' : typed, chats);
-  const foundByName = chats.length + people.length > 0;
+  const tasks = useMatchingTasks(conversationId ? '' : typed);
+  const foundByName = chats.length + people.length + tasks.length > 0;
   const title = t(conversationId ? 'chat.searchHere' : 'chat.search');
 
   return (
@@ -63,7 +65,13 @@ export function SearchScreen() {
               items={messages}
               keyOf={(message) => message.id}
               renderItem={(message) => <FoundMessage message={message} query={q} />}
-              header={people.length > 0 ? <MatchingPeople people={people} /> : undefined}
+              header={
+                <>
+                  {people.length > 0 && <MatchingPeople people={people} />}
+                  {tasks.length > 0 && <MatchingTasks tasks={tasks} />}
+                  {foundByName && messages.length > 0 && <GroupTitle title={t('chat.messages')} />}
+                </>
+              }
               paging={found}
               inset={68}
               rowHeight={64}

@@ -14,6 +14,11 @@ export function useConversation(id: string) {
   return useChat(({ conversations }) => conversations?.[id]);
 }
 
+/** The list stays, since it may hold read marks that the server has not heard of. */
+export function forgetMessages() {
+  chatStore.setState({ timelines: {} });
+}
+
 /** The number on the Chat tab, which leaves out muted chats. */
 export function useUnreadCount(): number {
   return useChat(({ conversations = {} }) =>

@@ -15,6 +15,7 @@ import { Text } from '@/ui/text';
 import { ROW_HEIGHT } from '@/ui/theme/metrics';
 
 import { AccountCard } from './account-card';
+import { ClearCacheRow } from './clear-cache-row';
 import { usePlaces } from './places';
 import { ThemeRow } from './theme-row';
 
@@ -64,6 +65,7 @@ function AccountMenu() {
           title={t('accounts.devices.title')}
           onPress={() => router.push('/devices')}
         />
+        <ClearCacheRow />
       </Group>
       <Group>
         <Pressable minHeight={ROW_HEIGHT} justifyContent="center" onPress={askToSignOut}>

@@ -129,9 +129,9 @@ export const chat = {
   leaveQuestion: 'Leave this group?',
   leaveHelp: 'You lose access to its messages, also if you are added again.',
 
-  search: 'Search chats',
+  search: 'Chats, people and tasks',
   searchHere: 'Search this chat',
-  searchHelp: 'Find a chat or a colleague by name, or a message by its words.',
+  searchHelp: 'Find a chat or a colleague by name, or a task or a message by its words.',
   chats: 'Chats',
   people: 'People',
 } as const;
