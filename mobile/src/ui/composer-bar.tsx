@@ -7,6 +7,7 @@ import { Pressable } from './pressable';
 import { XStack, YStack } from './stack';
 import { Text } from './text';
 import { space, TOUCH_TARGET, typeScale } from './theme/metrics';
+import { textSize } from './theme/text-size';
 
 const MAX_LINES = 4;
 const PADDING = (TOUCH_TARGET - typeScale.body.lineHeight) / 2;
@@ -58,7 +59,7 @@ export function ComposerBar(props: ComposerBarProps) {
               inset: 0,
               paddingHorizontal: space.md,
               paddingVertical: PADDING,
-              lineHeight: typeScale.body.lineHeight,
+              lineHeight: textSize('body').lineHeight,
             }}
           />
         </YStack>

@@ -2,7 +2,8 @@ import type { Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { systemFont } from './theme/config';
-import { space, typeScale } from './theme/metrics';
+import { space } from './theme/metrics';
+import { textSize } from './theme/text-size';
 import { useColors } from './theme/use-colors';
 
 /** A bare text input in the theme's type and colours. Its container draws the box. */
@@ -22,7 +23,7 @@ export function Input({ style, ...props }: TextInputProps & { ref?: Ref<TextInpu
           paddingVertical: space.sm,
           color: colors.text,
           fontFamily: systemFont,
-          fontSize: typeScale.body.fontSize,
+          fontSize: textSize('body').fontSize,
         },
         style,
       ]}

@@ -6,7 +6,7 @@ import { create } from 'zustand';
 import type { findLinks } from './find-links';
 import { Text } from './text';
 import { systemFont } from './theme/config';
-import { typeScale } from './theme/metrics';
+import { textSize } from './theme/text-size';
 import { useColors } from './theme/use-colors';
 
 // The list of top-level domains is too large for the first screen.
@@ -61,7 +61,7 @@ function Linked({ text }: { text: string }) {
         role="link"
         onPress={() => void Linking.openURL(href).catch(() => undefined)}
         style={{
-          ...typeScale.body,
+          ...textSize('body'),
           fontFamily: systemFont,
           color: colors.link,
           textDecorationLine: 'underline',

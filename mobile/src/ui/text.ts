@@ -1,13 +1,23 @@
 import { styled, Text as BaseText } from '@tamagui/core';
+import { mapValues } from 'es-toolkit';
+import type { TextProps } from 'react-native';
 
 import { typeScale } from './theme/metrics';
+import { textSize } from './theme/text-size';
+
+const sizes = mapValues(
+  typeScale,
+  (_, variant) =>
+    (_value: unknown, { props }: { props: Pick<TextProps, 'maxFontSizeMultiplier'> }) =>
+      textSize(variant, props.maxFontSizeMultiplier ?? undefined),
+);
 
 export const Text = styled(BaseText, {
   fontFamily: '$body',
   color: '$text',
 
   variants: {
-    variant: typeScale,
+    variant: sizes,
     tone: {
       neutral: { color: '$text' },
       secondary: { color: '$secondary' },

@@ -1,5 +1,6 @@
 import { systemFont } from '../theme/config';
-import { ROW_HEIGHT, typeScale } from '../theme/metrics';
+import { ROW_HEIGHT } from '../theme/metrics';
+import { textSize } from '../theme/text-size';
 import { useColors } from '../theme/use-colors';
 import { FieldRow } from './field-row';
 import type { MomentRowProps } from './moment-row';
@@ -25,7 +26,7 @@ export function MomentRow({ mode, value, onChange, ...row }: MomentRowProps) {
           background: 'none',
           color: value ? colors.text : colors.secondary,
           fontFamily: systemFont,
-          fontSize: typeScale.body.fontSize,
+          fontSize: textSize('body').fontSize,
         }}
       />
     </FieldRow>
