@@ -5,6 +5,7 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 import { boundaries } from './scripts/eslint/boundaries.js';
 import { phoneGaps } from './scripts/eslint/phone-gaps.js';
+import { rawText } from './scripts/eslint/raw-text.js';
 import { restrictions } from './scripts/eslint/restrictions.js';
 
 export default defineConfig(
@@ -61,13 +62,18 @@ export default defineConfig(
   },
 
   {
-    plugins: { allone: { rules: { boundaries } } },
+    plugins: { allone: { rules: { boundaries, 'raw-text': rawText } } },
     rules: {
       'allone/boundaries': 'error',
       'max-lines': ['error', 300],
     },
   },
   { files: ['**/*.{test,spec}.*'], rules: { 'max-lines': 'off' } },
+  {
+    files: ['mobile/src/**/*.tsx'],
+    ignores: ['**/*.test.*', 'mobile/src/testing/**'],
+    rules: { 'allone/raw-text': 'error' },
+  },
   restrictions,
   phoneGaps,
 );

@@ -25,7 +25,7 @@ const eslint = new ESLint({
   overrideConfig: [
     ...config,
     typescript.configs.disableTypeChecked,
-    { settings: { react: { version: '19' } } },
+    { rules: { 'allone/raw-text': 'off' }, settings: { react: { version: '19' } } },
   ],
 });
 

@@ -5,7 +5,7 @@ import { t } from '@/text';
 import { Group } from '@/ui/group';
 
 import { ColumnChart } from '../charts/column-chart';
-import { Hint, type SectionProps } from './section';
+import { HintText, type SectionProps } from './section';
 
 export function Arrivals({ figures: { arrivals } }: SectionProps) {
   const { time } = useCompanyTime();
@@ -28,7 +28,7 @@ export function Arrivals({ figures: { arrivals } }: SectionProps) {
           restingAt={arrivals.indexOf(busiest)}
         />
       ) : (
-        <Hint>{t('dashboard.noArrivals')}</Hint>
+        <HintText>{t('dashboard.noArrivals')}</HintText>
       )}
     </Group>
   );

@@ -11,7 +11,7 @@ import { Text } from '@/ui/text';
 
 import { ShareBar } from '../charts/share-bar';
 import { formatPercent } from '../formats';
-import { Hint, type SectionProps } from './section';
+import { HintText, type SectionProps } from './section';
 import { expectedShares } from './shares';
 
 const SHOWN_AT_FIRST = 6;
@@ -75,7 +75,7 @@ export function Comparison({ figures, view }: SectionProps) {
       )}
       {all.length === 0 && (
         <YStack paddingHorizontal="$lg">
-          <Hint>{t('dashboard.nothingToCompare')}</Hint>
+          <HintText>{t('dashboard.nothingToCompare')}</HintText>
         </YStack>
       )}
     </Group>

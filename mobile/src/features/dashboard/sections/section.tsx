@@ -16,7 +16,7 @@ export function opening({ list, openList }: DashboardView, name: ListName) {
 }
 
 /** Stands in for a chart that has nothing to show yet. */
-export function Hint({ children }: { children: string }) {
+export function HintText({ children }: { children: string }) {
   return (
     <Text variant="detail" tone="secondary" textAlign="center" paddingVertical="$lg">
       {children}

@@ -11,7 +11,7 @@ import { XStack, YStack } from '@/ui/stack';
 
 import { ColumnChart } from '../charts/column-chart';
 import { RateChart } from '../charts/rate-chart';
-import { Hint } from './section';
+import { HintText } from './section';
 import { turnoutShares } from './shares';
 
 const spans = ['7', '30'] as const;
@@ -43,7 +43,7 @@ export function Trends({ filter, paired }: { filter: DashboardFilter; paired: bo
 
 function Charts({ days, paired }: { days: TrendDay[]; paired: boolean }) {
   const active = days.find((day) => day.present + day.absent + day.tasksFinished > 0);
-  if (!active) return <Hint>{t('dashboard.noTrend')}</Hint>;
+  if (!active) return <HintText>{t('dashboard.noTrend')}</HintText>;
 
   const pointsOf = (valuesOf: (day: TrendDay) => (number | null)[]) =>
     days.map((day) => ({
