@@ -8,18 +8,20 @@ import { EmptyState } from './empty-state';
 import { ErrorState } from './error-state';
 import { LoadingState } from './loading-state';
 
+type Request = Pick<UseQueryResult, 'error' | 'fetchStatus'> & { refetch: () => unknown };
+
 interface LoadedProps<Data> {
-  query: Pick<UseQueryResult, 'error' | 'fetchStatus'> & {
-    data: Data | undefined;
-    refetch: () => unknown;
-  };
+  query: Request & { data: Data | undefined };
   children: (data: Data) => ReactNode;
 }
 
 /** Old data beats a spinner or an error, so those show only when there is nothing else. */
 export function Loaded<Data>({ query, children }: LoadedProps<Data>) {
-  if (query.data !== undefined) return children(query.data);
+  return query.data === undefined ? <NotLoaded query={query} /> : children(query.data);
+}
 
+/** Why a query has no data: it is offline, has failed or is still loading. */
+export function NotLoaded({ query }: { query: Request }) {
   if (query.fetchStatus === 'paused') {
     return (
       <EmptyState

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { useApiQuery } from '@/platform/query';
 import { t } from '@/text';
-import { Loaded } from '@/ui/loaded';
+import { NotLoaded } from '@/ui/loaded';
 import { Screen } from '@/ui/screen';
 
 import { CorrectionForm } from './day/correction-form';
@@ -20,7 +20,7 @@ export function CorrectionScreen() {
   if (!day.data) {
     return (
       <Screen title={t('attendance.correction.request')} back="/attendance">
-        <Loaded query={day}>{() => null}</Loaded>
+        <NotLoaded query={day} />
       </Screen>
     );
   }

@@ -10,7 +10,7 @@ import { t } from '@/text';
 import { EmptyState } from '@/ui/empty-state';
 import { HAIRLINE } from '@/ui/hairline';
 import { HeaderBar } from '@/ui/header-bar';
-import { Loaded } from '@/ui/loaded';
+import { NotLoaded } from '@/ui/loaded';
 import { Screen } from '@/ui/screen';
 import { XStack, YStack } from '@/ui/stack';
 import { useIsWide } from '@/ui/use-is-wide';
@@ -43,7 +43,7 @@ function LiveDashboard() {
   if (!figures) {
     return (
       <Screen title={t('dashboard.title')}>
-        <Loaded query={query}>{() => null}</Loaded>
+        <NotLoaded query={query} />
       </Screen>
     );
   }

@@ -10,7 +10,7 @@ import { useApiQuery } from '@/platform/query';
 import { t } from '@/text';
 import { EmptyState } from '@/ui/empty-state';
 import type { HeaderAction } from '@/ui/header-bar';
-import { Loaded } from '@/ui/loaded';
+import { NotLoaded } from '@/ui/loaded';
 import { Screen } from '@/ui/screen';
 import { Segmented } from '@/ui/segmented';
 import { XStack } from '@/ui/stack';
@@ -32,7 +32,7 @@ export function DocumentScreen() {
   if (document) return <OpenDocument key={id} document={document} />;
   return (
     <Screen title={t('documents.document')} back="/documents">
-      <Loaded query={{ ...query, data: undefined }}>{() => null}</Loaded>
+      <NotLoaded query={query} />
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { Requires } from '@/features/accounts';
 import { useApiQuery } from '@/platform/query';
 import { t } from '@/text';
-import { Loaded } from '@/ui/loaded';
+import { NotLoaded } from '@/ui/loaded';
 import { Screen } from '@/ui/screen';
 
 import { DocumentForm } from './document-form';
@@ -23,7 +23,7 @@ function StoredDocument({ id }: { id: string }) {
   if (query.data) return <DocumentForm key={id} document={query.data} />;
   return (
     <Screen title={t('documents.edit')} back="/documents">
-      <Loaded query={query}>{() => null}</Loaded>
+      <NotLoaded query={query} />
     </Screen>
   );
 }

@@ -11,7 +11,7 @@ import { FormScreen } from '@/ui/form-screen';
 import { TextField } from '@/ui/form/text-field';
 import { goBack } from '@/ui/go-back';
 import { Group } from '@/ui/group';
-import { Loaded } from '@/ui/loaded';
+import { NotLoaded } from '@/ui/loaded';
 import { confirm } from '@/ui/overlay/ask';
 import { showFailure } from '@/ui/overlay/show-failure';
 import { toast } from '@/ui/overlay/toast';
@@ -31,7 +31,7 @@ export function EditBookScreen() {
         <BookForm key={id} book={book.data} />
       ) : (
         <Screen title={t('library.title')} back="/library">
-          <Loaded query={book}>{() => null}</Loaded>
+          <NotLoaded query={book} />
         </Screen>
       )}
     </Requires>

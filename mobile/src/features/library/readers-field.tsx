@@ -3,7 +3,7 @@ import { xor } from 'es-toolkit';
 import { useDepartments } from '@/features/staff';
 import { t } from '@/text';
 import { Group } from '@/ui/group';
-import { Loaded } from '@/ui/loaded';
+import { NotLoaded } from '@/ui/loaded';
 import { Row } from '@/ui/row';
 
 interface ReadersFieldProps {
@@ -28,7 +28,7 @@ export function ReadersField({ departmentIds, onChange }: ReadersFieldProps) {
           onPress={() => onChange(xor(departmentIds, [id]))}
         />
       ))}
-      {!query.data && <Loaded query={query}>{() => null}</Loaded>}
+      {!query.data && <NotLoaded query={query} />}
     </Group>
   );
 }

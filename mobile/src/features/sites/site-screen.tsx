@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { useApiQuery } from '@/platform/query';
 import { t } from '@/text';
-import { Loaded } from '@/ui/loaded';
+import { NotLoaded } from '@/ui/loaded';
 import { Screen } from '@/ui/screen';
 
 import { SiteForm } from './site-form';
@@ -18,7 +18,7 @@ export function SiteScreen() {
   if (site.data) return <SiteForm key={id} site={site.data} />;
   return (
     <Screen title={t('sites.site')} back="/sites">
-      <Loaded query={site}>{() => null}</Loaded>
+      <NotLoaded query={site} />
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import { useCompanyTime } from '@/platform/time';
 import { t } from '@/text';
-import { Loaded } from '@/ui/loaded';
+import { NotLoaded } from '@/ui/loaded';
 import { showFailure } from '@/ui/overlay/show-failure';
 import { Screen } from '@/ui/screen';
 
@@ -23,7 +23,7 @@ export function EditTaskScreen() {
   if (!opened) {
     return (
       <Screen title={t('tasks.editTask')} back="/tasks">
-        <Loaded query={query}>{() => null}</Loaded>
+        <NotLoaded query={query} />
       </Screen>
     );
   }

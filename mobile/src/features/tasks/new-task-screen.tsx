@@ -7,7 +7,7 @@ import { useApiQuery } from '@/platform/query';
 import { useAccount } from '@/platform/session';
 import { serverNow, useCompanyTime } from '@/platform/time';
 import { t } from '@/text';
-import { Loaded } from '@/ui/loaded';
+import { NotLoaded } from '@/ui/loaded';
 import { showFailure } from '@/ui/overlay/show-failure';
 import { toast } from '@/ui/overlay/toast';
 import { Screen } from '@/ui/screen';
@@ -29,7 +29,7 @@ function FromMessage({ messageId }: { messageId: string }) {
   if (!message.data) {
     return (
       <Screen title={t('tasks.new')} back="/tasks">
-        <Loaded query={message}>{() => null}</Loaded>
+        <NotLoaded query={message} />
       </Screen>
     );
   }

@@ -2,7 +2,7 @@ import type { Conversation } from '@allone/domain/chat';
 
 import { t } from '@/text';
 import { List } from '@/ui/list';
-import { Loaded } from '@/ui/loaded';
+import { NotLoaded } from '@/ui/loaded';
 import { Screen } from '@/ui/screen';
 
 import { useMembers } from '../use-members';
@@ -28,7 +28,7 @@ function Details({ conversation }: { conversation: Conversation }) {
         keyOf={(member) => member.id}
         renderItem={(member) => <MemberRow conversation={conversation} member={member} />}
         header={<DetailsHeader conversation={conversation} members={ownerFirst} />}
-        empty={<Loaded query={members}>{() => null}</Loaded>}
+        empty={<NotLoaded query={members} />}
         inset={68}
         rowHeight={64}
       />

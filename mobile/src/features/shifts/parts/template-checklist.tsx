@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 
 import { t } from '@/text';
 import { Group } from '@/ui/group';
-import { Loaded } from '@/ui/loaded';
+import { NotLoaded } from '@/ui/loaded';
 import { NoticeBar } from '@/ui/notice-bar';
 import { Row } from '@/ui/row';
 
@@ -34,7 +34,7 @@ export function TemplateChecklist({ value, onChange, help, error }: TemplateChec
             onPress={() => toggle(template.id)}
           />
         ))}
-        {!query.data && <Loaded query={query}>{() => null}</Loaded>}
+        {!query.data && <NotLoaded query={query} />}
         {query.data?.items.length === 0 && (
           <Row
             icon={Plus}

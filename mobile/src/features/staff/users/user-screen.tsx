@@ -7,7 +7,7 @@ import { useApiMutation, useApiQuery, useSubmit } from '@/platform/query';
 import { t } from '@/text';
 import { FormScreen } from '@/ui/form-screen';
 import { goBack } from '@/ui/go-back';
-import { Loaded } from '@/ui/loaded';
+import { NotLoaded } from '@/ui/loaded';
 import { NoticeBar } from '@/ui/notice-bar';
 import { toast } from '@/ui/overlay/toast';
 import { Screen } from '@/ui/screen';
@@ -23,7 +23,7 @@ export function UserScreen() {
   if (user.data) return <UserEditor key={id} user={user.data} />;
   return (
     <Screen title={t('staff.person.title')} back="/users">
-      <Loaded query={user}>{() => null}</Loaded>
+      <NotLoaded query={user} />
     </Screen>
   );
 }
