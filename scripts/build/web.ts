@@ -48,8 +48,7 @@ async function exportWeb(mode: WebMode) {
   try {
     await runQuietly('expo', ['export', '--platform', 'web', '--output-dir', folder], {
       cwd: fromRoot('mobile'),
-      // Metro keeps its cache in the temporary folder, where another user's would be in the way.
-      env: { ...EXPO_ENV, NODE_ENV: 'production', TMPDIR: fromRoot('.cache') },
+      env: { ...EXPO_ENV, NODE_ENV: 'production' },
     });
     await rm(path.join(folder, 'metadata.json'), { force: true });
     await deferSharedScript(folder);
