@@ -3,7 +3,7 @@ import type { Role } from '@allone/domain/permissions';
 import type { Person, User } from '@allone/domain/staff';
 import { compact } from 'es-toolkit';
 import { sql, type ExpressionBuilder, type InferResult } from 'kysely';
-import { prepareRemembered, type CompanyTables, type Db } from '#platform/database/index';
+import { prepare, prepareRemembered, type CompanyTables, type Db } from '#platform/database/index';
 import type { Ordering } from '#platform/database/paging';
 import { invalid, notFound } from '#platform/errors';
 import { loginKey } from './staff-record';
@@ -27,8 +27,12 @@ export const hasRole = (role: Role) => (row: ExpressionBuilder<CompanyTables, 'u
   return role === 'employee' ? matches : matches.and('role', '<>', sql.lit('employee'));
 };
 
+const findUser = prepare((db, { id }: { id: string }) =>
+  selectUsers(db).where('users.id', '=', id),
+);
+
 export async function requireUser(db: Db, id: string): Promise<UserRow> {
-  const user = await selectUsers(db).where('users.id', '=', id).executeTakeFirst();
+  const [user] = await findUser(db, { id });
   if (!user) throw notFound('Person');
   return user;
 }

@@ -9,14 +9,14 @@ import {
 } from '@allone/domain/shifts';
 import { compact, groupBy, uniq } from 'es-toolkit';
 import { peopleByIds } from '#modules/staff/index';
-import { prepare, type Db } from '#platform/database/index';
+import { prepare, prepareRemembered, type Db } from '#platform/database/index';
 import type { Reading } from '#platform/features/index';
 import { schedulesOf } from '../schedule/schedules';
 import { presentTimes } from '../slots/slot-queries';
 
 const COLLEAGUES_SHOWN = 8;
 
-const sitesWithIds = prepare((db, { ids }: { ids: string[] }) =>
+const sitesWithIds = prepareRemembered((db, { ids }: { ids: string[] }) =>
   db.selectFrom('sites').select(['id', 'name']).where('id', 'in', ids),
 );
 
