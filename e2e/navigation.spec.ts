@@ -79,9 +79,15 @@ test('the browser’s Back closes the top sheet or question, and only then leave
   await expect(dialogs).toHaveCount(0);
   await expect(page).toHaveURL('/more');
 
-  // Holding a move back has cost the history nothing.
-  await travel('forward');
+  // The app's own moves, as for a notification, are not held back. A sheet waits with its screen.
+  await button(page, /^Theme/).click();
+  await expect(dialogs).toBeVisible();
+  await page.evaluate(() => history.go(1));
   await expect(button(page, 'Add a department').first()).toBeVisible();
+  await expect(dialogs).toHaveCount(0);
+  await press(page, 'Back');
+  await expect(page).toHaveURL('/more');
+  await expect(dialogs).toBeVisible();
 });
 
 test('the wheel scrolls a list from the margin beside it', async ({ company, signIn }) => {

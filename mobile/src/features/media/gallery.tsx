@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,6 +22,7 @@ export function Gallery({ urls, first, onClose }: GalleryProps) {
   const { top, bottom } = useSafeAreaInsets();
   // By address, so that the same image stays while the list grows.
   const [shown, setShown] = useState(first);
+  if (!useIsFocused()) return null;
 
   return (
     <Layer label={t('media.gallery')} onClose={onClose}>

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
@@ -27,8 +28,11 @@ interface SheetProps {
   children: ReactNode;
 }
 
-export function Sheet({
-  open,
+export function Sheet({ open, ...sheet }: SheetProps) {
+  return open ? <OpenSheet {...sheet} /> : null;
+}
+
+function OpenSheet({
   onClose,
   title,
   action,
@@ -36,9 +40,10 @@ export function Sheet({
   scroll = true,
   dirty = false,
   children,
-}: SheetProps) {
-  useUnloadWarning(open && dirty);
-  if (!open) return null;
+}: Omit<SheetProps, 'open'>) {
+  useUnloadWarning(dirty);
+  // A notification can open another screen at any time. The sheet then waits with its own.
+  if (!useIsFocused()) return null;
 
   const close = async () => {
     if (!dirty || (await confirmDiscard())) onClose();

@@ -76,6 +76,7 @@ function PickMany({
 }: ManyProps) {
   const [chosen, setChosen] = useState([...value]);
   const toggle = (person: Person) => setChosen((now) => xorBy(now, [person], ({ id }) => id));
+  const dirty = xorBy(chosen, value, ({ id }) => id).length > 0;
   const confirm = {
     label: confirmLabel ?? t('common.done'),
     disabled: chosen.length === 0 && value.length === 0,
@@ -86,7 +87,7 @@ function PickMany({
   };
 
   return (
-    <Sheet open title={title} onClose={onClose} action={confirm} scroll={false}>
+    <Sheet open title={title} onClose={onClose} action={confirm} dirty={dirty} scroll={false}>
       <CandidateList
         {...candidates}
         role="checkbox"
