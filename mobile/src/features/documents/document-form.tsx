@@ -6,7 +6,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 
-import { pickFiles, useUploads, type PickedFile } from '@/features/media';
+import { pickFiles, titleFromFile, useUploads, type PickedFile } from '@/features/media';
 import { DepartmentField } from '@/features/staff';
 import { checkWith } from '@/platform/check-with';
 import { useApiMutation, useApiQuery, useSubmit } from '@/platform/query';
@@ -59,7 +59,10 @@ export function DocumentForm({
     const [picked] = await pickFiles({ kind: 'pdf' });
     if (!picked) return;
     setPdf(picked);
-    if (!form.getValues('title')) form.setValue('title', picked.file.name.replace(/\.pdf$/i, ''));
+    form.setValue(
+      'title',
+      titleFromFile(form.getValues('title'), picked.file.name, pdf?.file.name),
+    );
   }
 
   const { error, ...submit } = useSubmit(form, async (fields) => {

@@ -5,7 +5,7 @@ import { useController, useForm, useFormState } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Requires } from '@/features/accounts';
-import { useUploads } from '@/features/media';
+import { titleFromFile, useUploads } from '@/features/media';
 import { checkWith } from '@/platform/check-with';
 import { useApiMutation, useSubmit } from '@/platform/query';
 import { t } from '@/text';
@@ -46,10 +46,11 @@ function NewBookForm() {
   const create = useApiMutation('POST /books', { stale: ['/books'] });
 
   function choosePages(chosen: Pages) {
-    pages.onChange(chosen);
-    if (chosen.kind === 'pdf' && !form.getValues('title')) {
-      form.setValue('title', chosen.files[0]?.name.replace(/\.pdf$/i, '') ?? '');
+    if (chosen.kind === 'pdf') {
+      const [name, nameBefore] = [chosen.files[0]?.name, pages.value?.files[0]?.name];
+      form.setValue('title', titleFromFile(form.getValues('title'), name, nameBefore));
     }
+    pages.onChange(chosen);
   }
 
   const { error, ...submit } = useSubmit(form, async ({ file: { kind, files }, ...fields }) => {

@@ -8,6 +8,7 @@ export { forgetCachedMedia, forgetMedia, keepMedia, localMedia, openMedia } from
 export { MediaImage } from './media-image';
 export { pickFiles, pickImages, prepareImages } from './pick';
 export { PickedImages } from './picked-images';
+export { titleFromFile } from './title-from-file';
 export { uploadMedia, useUploads } from './upload';
 export { useMediaSource } from './use-media-source';
 export { ImagePager } from './viewer/lazy-image-pager';
