@@ -1,4 +1,4 @@
-import { Redirect, useLocalSearchParams, useUnstableGlobalHref } from 'expo-router';
+import { Redirect, useLocalSearchParams, useUnstableGlobalHref, type Href } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { useSession } from '@/platform/session';
@@ -24,5 +24,7 @@ export function Gate({ step, children }: { step: keyof typeof gates; children: R
   const destination = typeof next === 'string' && /^\/\w/.test(next) ? next : '/';
 
   if (phase === step || phase === 'restoring') return children;
-  return <Redirect href={phase === 'signedIn' ? destination : gateHref(phase, destination)} />;
+  return (
+    <Redirect href={phase === 'signedIn' ? (destination as Href) : gateHref(phase, destination)} />
+  );
 }

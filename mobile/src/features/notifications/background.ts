@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import { useEffect } from 'react';
 
 import { api } from '@/platform/api';
@@ -56,7 +56,7 @@ async function announce(id: string) {
 }
 
 function open({ id, path }: Pick<PushMessage, 'id' | 'path'>) {
-  router.navigate(path);
+  router.navigate(path as Href);
   if (!id.startsWith(STORED)) return;
   // If this fails, it only stays unread.
   api('POST /notifications/:id/read', { params: { id: id.slice(STORED.length) } }).catch(() => {});

@@ -1,5 +1,5 @@
 import type { Notification } from '@allone/domain/notifications';
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 
@@ -27,7 +27,7 @@ export function NotificationsScreen() {
 
   function open({ id, read, subject }: Notification) {
     if (!read) markOne.mutate({ params: { id } });
-    if (subject) router.push(subject.path);
+    if (subject) router.push(subject.path as Href);
   }
 
   const markAllAction = {
