@@ -57,6 +57,9 @@
       [aria-level='1']:focus-visible {
         outline: none;
       }
+      input {
+        text-overflow: ellipsis;
+      }
       button {
         text-align: inherit;
       }

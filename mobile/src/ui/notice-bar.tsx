@@ -8,9 +8,9 @@ import { Icon, type Glyph } from './icon';
 import { Pressable } from './pressable';
 import { XStack, YStack } from './stack';
 import { Text } from './text';
-import { TOUCH_TARGET } from './theme/metrics';
+import { TOUCH_TARGET, typeScale } from './theme/metrics';
 import { tones, type Tone } from './theme/tone';
-import { useLargeText } from './use-text-scale';
+import { useLargeText, useTextScale } from './use-text-scale';
 
 const icons: Record<Tone, Glyph> = {
   neutral: Info,
@@ -33,6 +33,7 @@ interface NoticeBarProps {
 export function NoticeBar({ message, title, tone = 'info', icon, action, flush }: NoticeBarProps) {
   const { ink, soft } = tones[tone];
   const stacked = useLargeText();
+  const firstLine = typeScale.detail.lineHeight * useTextScale();
   return (
     <XStack
       role={tone === 'danger' ? 'alert' : 'status'}
@@ -45,7 +46,9 @@ export function NoticeBar({ message, title, tone = 'info', icon, action, flush }
       backgroundColor={`$${soft}`}
     >
       <XStack flex={stacked ? undefined : 1} gap="$sm" paddingVertical="$md">
-        <Icon icon={icon ?? icons[tone]} size={20} color={ink} />
+        <YStack height={firstLine} justifyContent="center">
+          <Icon icon={icon ?? icons[tone]} size={20} color={ink} />
+        </YStack>
         <YStack flex={1}>
           {title ? (
             <Text variant="detail" weight="bold">

@@ -57,7 +57,7 @@ export function ScreenFrame({
           <HeaderBar title={title} leading={backButton} actions={actions} />
         </YStack>
       )}
-      {banner}
+      {banner && <YStack paddingBottom="$sm">{banner}</YStack>}
       {children}
     </YStack>
   );

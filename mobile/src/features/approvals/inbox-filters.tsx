@@ -23,17 +23,15 @@ export function InboxFilters({
 
   return (
     <YStack paddingBottom="$xs">
-      <YStack paddingHorizontal="$md">
-        <Segmented
-          label={t('approvals.reach')}
-          options={[
-            { value: 'mine', label: t('approvals.mine') },
-            { value: 'all', label: t('approvals.all') },
-          ]}
-          value={reach}
-          onChange={(chosen) => onChange({ reach: chosen })}
-        />
-      </YStack>
+      <Segmented
+        label={t('approvals.reach')}
+        options={[
+          { value: 'mine', label: t('approvals.mine') },
+          { value: 'all', label: t('approvals.all') },
+        ]}
+        value={reach}
+        onChange={(chosen) => onChange({ reach: chosen })}
+      />
       {kinds.length > 0 && (
         <ChipBar>
           <Chip

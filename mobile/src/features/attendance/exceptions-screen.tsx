@@ -120,7 +120,9 @@ function ExceptionRow({ item, checked, onToggle }: ExceptionRowProps) {
   const selectable = onToggle && {
     checked,
     onPress: onToggle,
-    control: <IconButton icon={ChevronRight} size={20} label={label} onPress={open} />,
+    control: (
+      <IconButton icon={ChevronRight} size={20} color="secondary" label={label} onPress={open} />
+    ),
   };
 
   return (

@@ -85,7 +85,8 @@ function PublishForm() {
           label={t('shifts.publish.weekdays')}
           error={weekdays.fieldState.error?.message}
         >
-          <XStack flex={1} flexWrap="wrap" gap="$md" paddingVertical="$md">
+          {/* Narrow enough that the weekend starts a line. */}
+          <XStack flex={1} maxWidth={320} flexWrap="wrap" gap="$md" paddingVertical="$md">
             {datesIn(week).map((date, index) => (
               <Chip
                 key={date}

@@ -3,7 +3,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { t } from '@/text';
 import { Screen } from '@/ui/screen';
 import { Segmented } from '@/ui/segmented';
-import { YStack } from '@/ui/stack';
 
 import { MyShifts } from './calendar/my-shifts';
 import { WeekCalendar } from './calendar/week-calendar';
@@ -22,17 +21,15 @@ export function ShiftsScreen() {
       actions={publish}
       scroll={false}
       toolbar={
-        <YStack paddingHorizontal="$md">
-          <Segmented
-            label={t('shifts.calendar.view')}
-            options={[
-              { value: 'calendar', label: t('shifts.calendar.open') },
-              { value: 'mine', label: t('shifts.calendar.mine') },
-            ]}
-            value={isMine ? 'mine' : 'calendar'}
-            onChange={(chosen) => router.setParams({ view: chosen })}
-          />
-        </YStack>
+        <Segmented
+          label={t('shifts.calendar.view')}
+          options={[
+            { value: 'calendar', label: t('shifts.calendar.open') },
+            { value: 'mine', label: t('shifts.calendar.mine') },
+          ]}
+          value={isMine ? 'mine' : 'calendar'}
+          onChange={(chosen) => router.setParams({ view: chosen })}
+        />
       }
     >
       {isMine ? <MyShifts /> : <WeekCalendar key={date} startDate={linkedDate(date)} />}

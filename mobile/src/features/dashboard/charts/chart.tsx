@@ -64,9 +64,11 @@ export function Chart(props: FrameProps) {
               {point.label}
             </Text>
             {readings(point).map(({ label: name, color, text }) => (
-              <XStack key={name} alignItems="center" gap="$xs">
+              <XStack key={name} alignItems="center" gap="$xs" maxWidth="100%">
                 <Swatch color={color} />
-                <Text variant="detail">{text}</Text>
+                <Text variant="detail" flexShrink={1}>
+                  {text}
+                </Text>
               </XStack>
             ))}
           </XStack>

@@ -8,6 +8,7 @@ import { Row } from '@/ui/row';
 import { Segmented } from '@/ui/segmented';
 import { YStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { useTextScale } from '@/ui/use-text-scale';
 
 import { ShareBar } from '../charts/share-bar';
 import { formatPercent } from '../formats';
@@ -24,6 +25,7 @@ const turnoutOf = ({ present, absent }: Compared) => percentOf(present, present 
 export function Comparison({ figures, view }: SectionProps) {
   const [angle, setAngle] = useState<(typeof angles)[number]>('departments');
   const [whole, setWhole] = useState(false);
+  const textScale = useTextScale();
   const key = filterKeys[angle];
   const all = orderBy(figures[angle], [(one) => turnoutOf(one) ?? Infinity], ['asc']);
   const shown = whole ? all : all.slice(0, SHOWN_AT_FIRST);
@@ -52,7 +54,7 @@ export function Comparison({ figures, view }: SectionProps) {
             one,
           )}
           trailing={
-            <Text weight="medium" minWidth={48} textAlign="right">
+            <Text weight="medium" minWidth={48 * textScale} textAlign="right">
               {formatPercent(turnoutOf(one))}
             </Text>
           }

@@ -45,7 +45,8 @@ export function Tasks({ figures: { tasks }, view }: SectionProps) {
         alignItems="center"
         gap="$lg"
         paddingLeft="$lg"
-        paddingVertical="$xs"
+        paddingTop={stacked ? '$lg' : '$xs'}
+        paddingBottom="$xs"
       >
         <RingChart shares={shares} unit={unit} />
         <YStack flexGrow={1} flexBasis={stacked ? 280 : 0}>

@@ -10,6 +10,7 @@ import { NoticeBar } from '@/ui/notice-bar';
 import { chooseAction } from '@/ui/overlay/ask';
 import { Screen } from '@/ui/screen';
 import { SearchBar } from '@/ui/search-bar';
+import { YStack } from '@/ui/stack';
 import { useIsWide } from '@/ui/use-is-wide';
 
 import { downloadTable } from '../download-table';
@@ -47,11 +48,13 @@ export function UsersScreen() {
   const toolbar = (
     <>
       {isStarting && (
-        <NoticeBar
-          flush
-          message={t('staff.users.start')}
-          action={{ label: t('staff.users.import'), onPress: () => router.push('/users/import') }}
-        />
+        <YStack paddingBottom="$sm">
+          <NoticeBar
+            flush
+            message={t('staff.users.start')}
+            action={{ label: t('staff.users.import'), onPress: () => router.push('/users/import') }}
+          />
+        </YStack>
       )}
       <SearchBar value={search} onChange={setSearch} placeholder={t('staff.users.search')} />
       <UserFilters filter={filter} onChange={setFilter} />
