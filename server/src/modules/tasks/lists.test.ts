@@ -1,8 +1,10 @@
-import { chunk, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
+import { reindex } from '#platform/search/index';
 import { bringTo, editTask, taskTeam } from '#testing/task-team';
 import { setUp } from '#testing/vitest';
 import { countByStatus, countFinishedPerDay, countTasks, nextDueAt } from './index';
+import { TASK_SHELF } from './store-task';
 
 /** Reads two at a time, so that every list is also a test of paging. */
 async function titles(person, filter = {}, cursor?) {
@@ -74,14 +76,28 @@ test('search ignores accents, follows edits and shows only what one may see', as
 });
 
 test('a word that many tasks share is searched in the order of the list', async () => {
-  const { hr } = await setUp();
+  const { server, company, hr } = await setUp();
   const add = (title, dueAt?) => hr.call('POST /tasks', { body: { title, dueAt } });
-  for (const some of chunk(range(501), 50)) await Promise.all(some.map(() => add('Count stock')));
+  await add('Count stock');
   await add('Order tea', '2027-01-13');
   await add('Move stock', '2027-01-14');
 
-  const { items } = await hr.call('GET /tasks', { query: { q: 'stock', limit: 2 } });
-  expect(items.map(({ title }) => title)).toEqual(['Move stock', 'Count stock']);
+  // How to search is decided by the number of entries in the index.
+  for (const count of [501, 4001]) {
+    const entries = range(count).map((at) => ({
+      shelf: TASK_SHELF,
+      recordId: `${at}`,
+      after: 'stock',
+    }));
+    await server
+      .app()
+      .database.transaction((handles) => reindex(handles.forCompany(company.id), entries));
+    expect(await titles(hr, { q: 'sto' })).toEqual(['Move stock', 'Count stock']);
+    const calendar = await hr.call('GET /tasks/calendar', {
+      query: { month: '2027-01', q: 'sto' },
+    });
+    expect(calendar.items).toMatchObject([{ date: '2027-01-14', count: 1 }]);
+  }
 });
 
 test('the company’s figures count what the same filters list', async () => {

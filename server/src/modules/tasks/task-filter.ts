@@ -9,8 +9,7 @@ import {
 import { teamOf } from '#modules/staff/index';
 import { prepareRemembered, type Db } from '#platform/database/index';
 import type { Reading, Scope } from '#platform/features/index';
-import { idsMatching } from '#platform/search/index';
-import { TASK_SHELF } from './store-task';
+import { searchTasks } from './task-search';
 import { dueDateIn, tasksOfShape, type Bounds, type Shape } from './task-shapes';
 import { nearestReports, tasksLeftToHr } from './to-review';
 
@@ -78,22 +77,12 @@ const details = [
 /** Whether the filter says more than a shape and its bounds can. */
 export const hasDetails = (filter: TaskFilter) => details.some((key) => filter[key] !== undefined);
 
-const FEW_MATCHES = 500;
-
-/** A few matches are looked up one by one. For more, walking the list in order is the short way. */
-async function search(db: Db, words: string) {
-  const all = idsMatching(db, TASK_SHELF, words);
-  const first = await all.limit(FEW_MATCHES + 1).execute();
-  const areFew = first.length <= FEW_MATCHES;
-  return { areFew, ids: areFew ? first.map(({ recordId }) => recordId) : all };
-}
-
 /** The one definition of a set of tasks, from which both its count and its list are made. */
 export async function filterTasks(context: Scope | Reading, filter: TaskFilter, due?: DateRange) {
   const { db } = context;
   const { shape, bounds } = await resolveFilter(context, filter);
   const { q, assigneeId, dueDate, finishedOn } = filter;
-  const found = q ? await search(db, q) : undefined;
+  const found = q ? await searchTasks(db, q, { isPaged: !due }) : undefined;
   const isNarrowed = Boolean(found?.areFew || assigneeId || dueDate || finishedOn || due);
   let tasks = tasksOfShape(db, { ...shape, isNarrowed }, bounds);
 
@@ -105,7 +94,7 @@ export async function filterTasks(context: Scope | Reading, filter: TaskFilter, 
   if (filter.departmentId) {
     tasks = tasks.where('assigneeId', 'in', membersOf(db, filter.departmentId));
   }
-  return found ? tasks.where('id', 'in', found.ids) : tasks;
+  return found ? tasks.where(found.condition) : tasks;
 }
 
 export function membersOf(db: Db, departmentId: string) {
