@@ -4,7 +4,7 @@ import { startTestServer } from '#testing/index';
 import { probes } from '#testing/probes/index';
 import { waysToAsk } from '#testing/ways-to-ask';
 
-/** What everybody does all day. */
+/** What everybody does all day, and what reads the longest table. */
 const hotPaths = [
   'GET /me',
   'GET /home',
@@ -13,6 +13,8 @@ const hotPaths = [
   'POST /attendance/check-out',
   'GET /attendance/month',
   'GET /attendance/timesheet',
+  'GET /attendance/exceptions',
+  'GET /attendance/unresolved',
   'GET /conversations',
   'GET /conversations/:id/messages',
   'message:send',
@@ -33,17 +35,24 @@ const unbounded = [
   /^SEARCH messages .*\(company_id=\? AND conversation_id=\?\)/,
 ];
 
-/** These stay short, however many people a company has and however long it has been there. */
-const shortTables = ['sites', 'timesheet_periods'];
+/** These stay short however long a company has been there: a few rows, or those that wait. */
+const short =
+  /^\w+ (sites|departments|timesheet_periods)\b|INDEX (\w+_waiting|attendance_to_review|one_open_record) /;
 
-// SQLite is told that the company has a million rows in each table, and few for any other value.
-// It finds a partial index empty when it looks while nobody is at work, or nothing is waiting.
-const STATISTICS = /* sql */ `
+/** For an index: how many rows it has, how many a company has, and so on for each column. */
+const statistics = [
+  // While nobody is at work and nothing is waiting, the partial indexes are empty.
+  { whole: '1000000 1000000 20 5 1', partial: '0 0 0 0 0' },
+  // One company among several, in the middle of a day.
+  { whole: '1000000 100000 200 5 1', partial: '1000 1000 50 1 1' },
+];
+
+const assuming = ({ whole, partial }) => /* sql */ `
 analyze sqlite_schema;
 delete from sqlite_stat1;
 insert into sqlite_stat1
   select tables.name, iif(tables.wr and origin = 'pk', tables.name, indexes.name),
-    iif(partial, '0 0 0 0 0', '1000000 1000000 20 5 1')
+    iif(partial, '${partial}', '${whole}')
   from pragma_table_list as tables, pragma_index_list(tables.name) as indexes
   where 'company_id' in (select name from pragma_table_info(tables.name));
 analyze sqlite_schema`;
@@ -60,7 +69,6 @@ beforeAll(async () => {
   company = await server.createCompany();
   const { engine } = server.app().database;
   ({ transaction } = engine);
-  await transaction(({ script }) => script(STATISTICS));
   Object.assign(engine.reader, recording(engine.reader));
   engine.transaction = (work) => transaction((connection) => work(recording(connection)));
 });
@@ -80,14 +88,17 @@ async function statementsOf(name) {
   return [...statements];
 }
 
-async function scansIn({ sql, parameters }) {
-  const explain = { sql: `explain query plan ${sql}`, parameters };
+async function scansIn({ sql, parameters }, { whole }) {
+  // The comment keeps a plan that was made with other statistics from being used again.
+  const explain = { sql: `explain query plan ${sql} -- ${whole}`, parameters };
   const steps = (await transaction(({ run }) => run(explain))).rows.map(({ detail }) => detail);
   const subqueries = steps.map((step) => /^(?:CO-ROUTINE|MATERIALIZE) (\w+)/.exec(step)?.[1]);
-  const harmless = [...shortTables, ...subqueries, 'json_each'];
+  const harmless = [...subqueries, 'json_each'];
   const scans = steps.filter(
     (step) =>
-      unbounded.some((pattern) => pattern.test(step)) && !harmless.includes(step.split(' ')[1]),
+      unbounded.some((pattern) => pattern.test(step)) &&
+      !short.test(step) &&
+      !harmless.includes(step.split(' ')[1]),
   );
   // A page that is read in the order of an index ends early.
   const isPage = / limit [^()]*$/.test(sql) && !steps.join().includes('FOR ORDER BY');
@@ -99,5 +110,9 @@ async function scansIn({ sql, parameters }) {
 test.for(hotPaths)('%s reads no long table from end to end', async (name) => {
   const made = await statementsOf(name);
   expect(made).not.toEqual([]);
-  expect((await Promise.all(made.map(scansIn))).flat()).toEqual([]);
+  for (const assumed of statistics) {
+    await transaction(({ script }) => script(assuming(assumed)));
+    const scans = await Promise.all(made.map((statement) => scansIn(statement, assumed)));
+    expect(scans.flat(), assumed.whole).toEqual([]);
+  }
 });

@@ -5,6 +5,7 @@ import type { Database } from './database';
 import type { Connection, Engine } from './engine';
 import { unscopedHandle, type UnscopedDb } from './handle';
 import { toSqlName } from './names';
+import { updateSqliteStatistics } from './statistics';
 import { untyped } from './whole-company';
 
 export interface Copying {
@@ -128,8 +129,7 @@ async function copyBatches(
 
 /** The planner needs them from the first request on, and on PostgreSQL to check the references. */
 async function gatherStatistics(engine: Engine, connection: Connection) {
+  if (engine.name === 'sqlite') return updateSqliteStatistics(connection);
   const tables = (await companyTables()).map(({ name }) => toSqlName(name));
-  await connection.script(
-    engine.name === 'sqlite' ? 'pragma main.optimize = 0x10012' : `analyze ${tables.join()}`,
-  );
+  await connection.script(`analyze ${tables.join()}`);
 }

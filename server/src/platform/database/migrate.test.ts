@@ -28,9 +28,10 @@ test('once a newer version has migrated the store, this one is not ready and wil
 
 test('SQLite knows the size of an added index at once', async () => {
   const engine = openSqlite(':memory:');
-  const first = { '001': 'create table notes (text string); insert into notes values (1), (2)' };
+  const notes = 'create table notes (text string); insert into notes values (1), (2)';
+  const first = { ...migrations, '900': notes };
   await migrate(engine, first);
-  await migrate(engine, { ...first, '002': 'create index notes_by_text on notes (text)' });
+  await migrate(engine, { ...first, '901': 'create index notes_by_text on notes (text)' });
   const sql = "select stat from sqlite_stat1 where idx = 'notes_by_text'";
   expect((await engine.reader.run({ sql, parameters: [] })).rows).toEqual([{ stat: '2 1' }]);
   await engine.close();

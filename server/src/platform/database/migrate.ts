@@ -2,6 +2,7 @@ import { OperatorError } from '../errors';
 import type { Connection, Engine, EngineName } from './engine';
 import { unscopedHandle } from './handle';
 import { migrations } from './migrations';
+import { updateSqliteStatistics } from './statistics';
 
 // Migrations are written once, with these three types of our own. Text is compared by code point
 // on both engines, so that they sort alike.
@@ -26,10 +27,10 @@ do $$ declare reference record; begin
   end loop;
 end $$`;
 
-const AFTER_MIGRATING: Record<EngineName, string> = {
+const afterMigrating: Record<EngineName, (connection: Connection) => Promise<void>> = {
   // SQLite takes an index without statistics for a tiny one, and would read it from end to end.
-  sqlite: 'pragma optimize = 0x10012',
-  postgres: MAKE_REFERENCES_DEFERRABLE,
+  sqlite: updateSqliteStatistics,
+  postgres: (connection) => connection.script(MAKE_REFERENCES_DEFERRABLE),
 };
 
 async function appliedMigrations(engine: Engine, connection: Connection) {
@@ -60,6 +61,6 @@ export async function migrate(engine: Engine, known: Record<string, string> = mi
       await connection.script(inDialect(engine.name, sql));
       await unscopedHandle(engine, connection).insertInto('migrations').values({ name }).execute();
     }
-    if (lacking.length > 0) await connection.script(AFTER_MIGRATING[engine.name]);
+    if (lacking.length > 0) await afterMigrating[engine.name](connection);
   });
 }

@@ -7,6 +7,7 @@ import { SqliteCompiler } from './compilers';
 import { lend, type Connection, type Engine } from './engine';
 import { createMemory } from './memory';
 import { sqliteConnection } from './sqlite-connection';
+import { updateSqliteStatistics } from './statistics';
 
 const MAX_WRITES_PER_COMMIT = 256;
 const CACHE_KB = 48 * 1024;
@@ -45,7 +46,7 @@ export function openSqlite(file: string): Engine {
   let draining: Promise<void> | null = null;
 
   // The planner's statistics, which it needs more as tables grow.
-  const optimize = () => enqueue((connection) => connection.script('pragma optimize = 0x10012'));
+  const optimize = () => enqueue(updateSqliteStatistics);
   const optimizer = setInterval(() => void optimize().catch(() => {}), OPTIMIZE_EVERY_MS).unref();
 
   function enqueue<Result>(work: (connection: Connection) => Promise<Result>) {

@@ -13,15 +13,18 @@ import type { Input, Reading, Scope } from '#platform/features/index';
 import { datesOf, hasLapsed, selectFullRecords, type FullRecord } from '../days/records';
 import { waitingAlerts } from './mock-alerts';
 
-/** Each part has an index. A record that has lapsed is listed before any sweep has marked it. */
+/**
+ * Each part has an index, which a plain `union` may pass over to get its rows sorted. A record that
+ * has lapsed is listed before any sweep has marked it.
+ */
 function selectExceptions(db: Db, now: Instant) {
   const records = db
     .selectFrom('attendanceRecords')
     .select(['id', 'date', 'userId', 'checkInAt as at']);
   const all = records
     .where((row) => row.ref('needsReview'))
-    .union(records.where(hasLapsed(now)))
-    .union(waitingAlerts(db).select(['id', 'date', 'userId', 'at']));
+    .unionAll(records.where(hasLapsed(now)).where((row) => row.not(row.ref('needsReview'))))
+    .unionAll(waitingAlerts(db).select(['id', 'date', 'userId', 'at']));
   return db.selectFrom(all.as('exceptions'));
 }
 

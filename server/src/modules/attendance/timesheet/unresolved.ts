@@ -19,7 +19,7 @@ function unsettledRecords(db: Db, { from, to }: DateRange) {
   const open = ids
     .where((row) => row.ref('isOpen'))
     .where((row) => row.between(sql<string>`date || ''`, from, to));
-  return selectFullRecords(db).where('records.id', 'in', flagged.union(open));
+  return selectFullRecords(db).where('records.id', 'in', flagged.unionAll(open));
 }
 
 const waitingRequests = (db: Db, { from, to }: DateRange) =>
