@@ -1,9 +1,10 @@
-import { useStyle, type StackStyleBase, type WithThemeValues } from '@tamagui/core';
+import type { StackStyleBase, WithThemeValues } from '@tamagui/core';
 import type { ReactNode } from 'react';
-import { Pressable as NativePressable, type Role, type ViewStyle } from 'react-native';
+import { Pressable as NativePressable, type Role } from 'react-native';
 
 import { controlProps } from './control-props';
 import { YStack } from './stack';
+import { useViewStyle } from './theme/flatten';
 
 export interface PressableProps extends WithThemeValues<StackStyleBase> {
   onPress?: () => void;
@@ -42,7 +43,7 @@ export function Pressable({
   children,
   ...styleProps
 }: PressableProps) {
-  const style = useStyle(styleProps, { resolveValues: 'value', noMedia: true }) as ViewStyle;
+  const style = useViewStyle(styleProps);
 
   return (
     <NativePressable

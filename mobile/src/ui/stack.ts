@@ -1,4 +1,6 @@
 import { styled, View } from '@tamagui/core';
 
-export const YStack = styled(View, { flexDirection: 'column' });
-export const XStack = styled(View, { flexDirection: 'row' });
+import { flatten } from './theme/flatten';
+
+export const YStack = flatten(styled(View, { flexDirection: 'column' }));
+export const XStack = flatten(styled(View, { flexDirection: 'row' }));

@@ -2,6 +2,7 @@ import { styled, Text as BaseText } from '@tamagui/core';
 import { mapValues } from 'es-toolkit';
 import type { TextProps } from 'react-native';
 
+import { flatten } from './theme/flatten';
 import { typeScale } from './theme/metrics';
 import { textSize } from './theme/text-size';
 
@@ -12,7 +13,7 @@ const sizes = mapValues(
       textSize(variant, props.maxFontSizeMultiplier ?? undefined),
 );
 
-export const Text = styled(BaseText, {
+const StyledText = styled(BaseText, {
   fontFamily: '$body',
   color: '$text',
 
@@ -35,3 +36,5 @@ export const Text = styled(BaseText, {
 
   defaultVariants: { variant: 'body' },
 });
+
+export const Text = flatten(StyledText);
