@@ -84,6 +84,13 @@ test('a pinned chat stays on top, the tab leads to unread chats, and search to a
   await expect(chatRow(page, 'Ben Carter')).toHaveAccessibleName(/Pinned/);
   await shot(page, 'chat-pinned');
 
+  await chatRow(page, 'Ben Carter').hover();
+  await page.mouse.wheel(200, 0);
+  await expect(page.getByText('Mute')).toBeInViewport({ ratio: 1 });
+  await page.getByText('Mute').click();
+  await expect(chatRow(page, 'Ben Carter')).toHaveAccessibleName(/Muted/);
+  await expect(page.getByText('Unpin')).not.toBeInViewport();
+
   await ana.call('POST /tasks', { body: { title: 'Order badges for Cleo', assigneeId: ana.id } });
   await button(page, 'Search').click();
   await page.getByRole('searchbox').fill('cleo');
