@@ -1,4 +1,4 @@
-import { QueryObserver } from '@tanstack/react-query';
+import { InfiniteQueryObserver, QueryObserver } from '@tanstack/react-query';
 
 import { markStale, queryClient } from './client';
 
@@ -35,4 +35,21 @@ test('a reply that was on its way during a change is fetched again', async () =>
 
   expect(observer.getCurrentResult().data).toBe('after');
   stop();
+});
+
+test('a long list that was closed asks for three pages when it opens again', async () => {
+  let requests = 0;
+  const observer = new InfiniteQueryObserver(queryClient, {
+    queryKey: ['/people', 'pages'],
+    queryFn: async () => ++requests,
+    initialPageParam: 0,
+    getNextPageParam: (page) => page,
+  });
+  const close = observer.subscribe(() => undefined);
+  while (requests < 20) await observer.fetchNextPage();
+  close();
+
+  requests = 0;
+  await observer.refetch();
+  expect(requests).toBe(3);
 });

@@ -1,7 +1,8 @@
 import { DAY, SECOND } from '@allone/domain/calendar';
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { QueryClient, type InfiniteData, type Query } from '@tanstack/react-query';
 
 import { hasCode, type ApiError } from '../api/api-error';
+import { firstPages } from './fit-cache';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -25,6 +26,13 @@ export const queryClient = new QueryClient({
     // A save fails at once when offline. What may wait goes through the outbox instead.
     mutations: { networkMode: 'always', gcTime: 0 },
   },
+});
+
+// A refetch asks for every loaded page in turn, and a list that was closed opens at its top anyway.
+queryClient.getQueryCache().subscribe(({ type, query }) => {
+  if (type !== 'observerRemoved' || query.getObserversCount() > 0) return;
+  const data = query.state.data as InfiniteData<unknown> | undefined;
+  if (query.queryKey[1] === 'pages' && data) query.setState({ data: firstPages(data) });
 });
 
 /** By whole segments: `/me` covers `/me/devices`, but not `/media`. */

@@ -35,6 +35,6 @@ function forSaving(query: SavedQuery): SavedQuery {
   };
 }
 
-function firstPages({ pages, pageParams }: InfiniteData<unknown>): InfiniteData<unknown> {
+export function firstPages({ pages, pageParams }: InfiniteData<unknown>): InfiniteData<unknown> {
   return { pages: pages.slice(0, SAVED_PAGES), pageParams: pageParams.slice(0, SAVED_PAGES) };
 }
