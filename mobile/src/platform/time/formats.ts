@@ -1,5 +1,6 @@
 import type { CalendarDate, CalendarMonth } from '@allone/domain/calendar';
 import { format } from 'date-fns/format';
+import { mapValues, memoize } from 'es-toolkit';
 
 import { t } from '@/text';
 
@@ -19,8 +20,13 @@ export type DateStyle = keyof typeof datePatterns;
 // Noon exists on every day in the device's own zone, which is the one that date-fns prints.
 const noonOf = (date: CalendarDate) => new Date(`${date}T12:00:00`);
 
+// A table asks for the same few days in every row.
+const formatters = mapValues(datePatterns, (pattern) =>
+  memoize((date: CalendarDate) => format(noonOf(date), pattern)),
+);
+
 export function formatDate(date: CalendarDate, style: DateStyle = 'full'): string {
-  return format(noonOf(date), datePatterns[style]);
+  return formatters[style](date);
 }
 
 export function formatMonth(month: CalendarMonth): string {

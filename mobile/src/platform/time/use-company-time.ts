@@ -5,7 +5,9 @@ import {
   zoneFromOffsets,
   type Instant,
   type Zone,
+  type ZoneOffset,
 } from '@allone/domain/calendar';
+import { memoize } from 'es-toolkit';
 
 import { useAccount } from '../session/store';
 import { useClock } from './clock';
@@ -18,16 +20,20 @@ const instantOf = (moment: Moment) => (typeof moment === 'string' ? Date.parse(m
 
 /** Today, and instants as the company's clocks show them. The device's zone plays no part. */
 export function useCompanyTime() {
-  const zone = zoneFromOffsets(useAccount().company.zoneOffsets);
-  const today = useClock((now) => dateIn(zone, now));
-  return { zone, today, ...formatsIn(zone) };
+  const formats = formatsOf(useAccount().company.zoneOffsets);
+  const today = useClock((now) => formats.dateOf(now));
+  return { today, ...formats };
 }
+
+// Every row of a list asks.
+const formatsOf = memoize((offsets: ZoneOffset[]) => formatsIn(zoneFromOffsets(offsets)));
 
 function formatsIn(zone: Zone) {
   const dateOf = (moment: Moment) => dateIn(zone, instantOf(moment));
   const time = (moment: Moment) => timeIn(zone, instantOf(moment));
   const date = (moment: Moment, style?: DateStyle) => formatDate(dateOf(moment), style);
   return {
+    zone,
     /** `2027-01-11`. */
     dateOf,
     /** `08:05`. */
