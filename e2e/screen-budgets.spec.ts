@@ -3,8 +3,11 @@ import { gzipSync } from 'node:zlib';
 import type { Locator, Page } from '@playwright/test';
 import { chunk, range } from 'es-toolkit';
 import { scrollUntil } from '../bench/src/screens/scroll-until';
-import { startDirect } from '../server/src/testing/chat';
+import { chatAs, startDirect, startGroup } from '../server/src/testing/chat';
 import { expect, test } from './support';
+import { bubble, chatRow, composerOf } from './support/chat';
+import { button } from './support/controls';
+import { countRenders, rendersOnTap } from './support/renders';
 
 const ROWS = 10_000;
 const MOST_MOUNTED = 60;
@@ -55,6 +58,40 @@ test('Home needs at most 800 kB of scripts, even with gzip', async ({
   );
   await page.goto('/');
   await expect(page.getByRole('button', { name: 'Check in' })).toBeVisible();
+});
+
+test('a tap renders little before its first frame, however long the lists', async ({
+  company,
+  signIn,
+}) => {
+  const ana = await company.hire();
+  for (const number of range(15)) await startGroup(company.hr, [ana], `Team ${number}`);
+  const group = await startGroup(company.hr, [ana]);
+  const hrs = await chatAs(company.hr);
+  await Promise.all(range(20).map((number) => hrs.say(group, `Parcel ${number}.`)));
+  const page = await signIn(ana, { path: '/healthz' });
+  await page.addInitScript(countRenders);
+  await page.goto('/');
+  const tab = (name) => page.getByRole('tab', { name });
+
+  async function tap(control: Locator, most: number, result: Locator) {
+    const renders = await rendersOnTap(control);
+    expect(renders).toBeGreaterThan(0);
+    expect(renders).toBeLessThan(most);
+    await expect(result).toBeVisible();
+  }
+
+  await tap(tab('Chat'), 150, chatRow(page, 'Launch'));
+  await tap(tab('More'), 150, button(page, 'Sign out'));
+  await expect(page.getByText('Launch')).toBeHidden();
+  await tap(tab('Chat'), 120, chatRow(page, 'Launch'));
+  await tap(chatRow(page, 'Launch'), 180, bubble(page, 'Parcel').first());
+  await tap(button(page, 'Back'), 100, chatRow(page, 'Launch'));
+  // This time its messages are on the device.
+  await tap(chatRow(page, 'Launch'), 180, bubble(page, 'Parcel').first());
+  await composerOf(page).fill('Thanks');
+  await tap(button(page, 'Send'), 60, bubble(page, 'Thanks'));
+  expect(await page.evaluate(() => window.renders.fullyStyled)).toBe(0);
 });
 
 test('a directory of 10,000 mounts only the rows near the window', async ({

@@ -3,9 +3,9 @@ import { useEffect, useRef, useState } from 'react';
 
 const focusedElement = () => document.activeElement as HTMLElement;
 
-/** The page's body, and whatever is hidden or removed, has no offset parent. */
+/** Asks nothing of the layout, which the browser would have to work out there and then. */
 const isShown = (element: HTMLElement | null): element is HTMLElement =>
-  Boolean(element?.offsetParent);
+  element !== document.body && !!element?.isConnected && !element.closest('[aria-hidden="true"]');
 
 /**
  * A ref for a screen. When the screen comes to the front, the focus goes back to the button that

@@ -35,6 +35,8 @@ interface ListProps<Item> {
   /** Where the hairlines start, or `false` for none. */
   inset?: number | false;
   rowHeight?: number;
+  /** Reuses rows that scroll away, which is right only if they hold no state of their own. */
+  recycle?: boolean;
   ref?: Ref<ListRef>;
 }
 
@@ -49,6 +51,7 @@ export function List<Item>({
   onRefresh,
   inset = space.lg,
   rowHeight = ROW_HEIGHT,
+  recycle = false,
   ref,
 }: ListProps<Item>) {
   const pull = usePullToRefresh(onRefresh);
@@ -78,7 +81,7 @@ export function List<Item>({
       )}
       // Rows are cached by item, so a change in what renders them has to be announced.
       extraData={renderItem}
-      recycleItems={false}
+      recycleItems={recycle}
       estimatedItemSize={rowHeight}
       onEndReached={loadMore}
       ListHeaderComponent={header}
@@ -102,7 +105,7 @@ function ListEnd({ paging, countText }: { paging?: Paging; countText?: string })
     const retry = { label: t('common.retry'), onPress: () => paging.fetchNextPage() };
     return <NoticeBar flush tone="danger" message={t('common.loadFailed')} action={retry} />;
   }
-  if (paging?.hasNextPage) return <LoadingState />;
+  if (paging?.hasNextPage) return <LoadingState spins={paging.isFetchingNextPage} />;
   if (!countText) return null;
   return (
     <YStack padding="$lg">

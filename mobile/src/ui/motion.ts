@@ -9,7 +9,10 @@ function remember(reduceMotion: boolean) {
 void AccessibilityInfo.isReduceMotionEnabled().then(remember);
 AccessibilityInfo.addEventListener('reduceMotionChanged', remember);
 
-/** False where the system asks for less motion. Pass it as `animated` to whatever scrolls. */
+/**
+ * False where the system asks for less motion. Pass it as `animated` to a ScrollView. A list always
+ * jumps: if a row changes size on the way, it stops short and retries for ever.
+ */
 export function mayAnimate(): boolean {
   return !reduced;
 }

@@ -2,6 +2,7 @@ import { use, type ReactNode } from 'react';
 import { RefreshControl, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AfterFirstFrame } from './deferred';
 import { InsetGroups } from './group';
 import { PaneContext } from './pane';
 import { ScreenFrame, type ScreenFrameProps } from './screen-frame';
@@ -38,6 +39,11 @@ export function Screen({
   const inset = roomy && (scroll || width !== 'full');
   // On a tab, the tab bar is what keeps clear of the home bar.
   const bottomInset = frame.back === false ? 0 : insets.bottom;
+  const content = (
+    <InsetGroups value={inset}>
+      <AfterFirstFrame>{children}</AfterFirstFrame>
+    </InsetGroups>
+  );
 
   return (
     <ScreenFrame {...frame} maxWidth={column.maxWidth}>
@@ -58,12 +64,12 @@ export function Screen({
               paddingHorizontal={inset ? '$md' : 0}
               paddingBottom={footer ? '$sm' : '$xl'}
             >
-              <InsetGroups value={inset}>{children}</InsetGroups>
+              {content}
             </YStack>
           </ScrollView>
         ) : (
           <YStack {...column} flex={1} paddingHorizontal={inset ? '$md' : 0}>
-            <InsetGroups value={inset}>{children}</InsetGroups>
+            {content}
           </YStack>
         )}
         {footer && (
@@ -73,7 +79,7 @@ export function Screen({
             paddingHorizontal={inset ? '$md' : '$lg'}
             paddingVertical="$md"
           >
-            {footer}
+            <AfterFirstFrame>{footer}</AfterFirstFrame>
           </YStack>
         )}
       </YStack>

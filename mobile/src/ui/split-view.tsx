@@ -5,6 +5,7 @@ import { EmptyState } from './empty-state';
 import { HAIRLINE } from './hairline';
 import type { Glyph } from './icon';
 import { PaneContext } from './pane';
+import { sceneLayout } from './scenes';
 import { ScreenBanner } from './screen-banner';
 import { XStack, YStack } from './stack';
 import { useIsWide } from './use-is-wide';
@@ -38,7 +39,10 @@ export function SplitView({ href, list, prompt, icon }: SplitViewProps) {
         <IndexContent value={wide ? <EmptyState icon={icon} message={prompt} /> : list}>
           <PaneContext value={{ visibleList: wide ? href : undefined }}>
             <ScreenBanner value={wide ? null : banner}>
-              <Stack screenOptions={{ headerShown: false, animation: wide ? 'none' : 'default' }} />
+              <Stack
+                layout={sceneLayout}
+                screenOptions={{ headerShown: false, animation: wide ? 'none' : 'default' }}
+              />
             </ScreenBanner>
           </PaneContext>
         </IndexContent>

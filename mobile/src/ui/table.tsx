@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, Platform } from 'react-native';
 
+import { Lagging } from './deferred';
 import { Hairline } from './hairline';
 import { List, type Paging } from './list';
 import { Pressable } from './pressable';
@@ -32,7 +33,16 @@ interface TableProps<Item> {
   paging?: Paging;
 }
 
-export function Table<Item>({
+/** Other columns mean every cell anew, so the tap that asks for them is answered first. */
+export function Table<Item>(props: TableProps<Item>) {
+  return (
+    <Lagging>
+      <Grid {...props} />
+    </Lagging>
+  );
+}
+
+function Grid<Item>({
   label,
   rows,
   keyOf,
@@ -91,6 +101,7 @@ export function Table<Item>({
           paging={paging}
           inset={0}
           rowHeight={TOUCH_TARGET}
+          recycle
         />
       </YStack>
     </Animated.ScrollView>

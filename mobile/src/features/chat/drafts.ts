@@ -19,7 +19,8 @@ const useDrafts = createAccountStore('chat-drafts', { drafts: {} as Record<strin
 
 export const useDraft = (id: string) => useDrafts(({ drafts }) => drafts[id] ?? EMPTY_DRAFT);
 
-export const useDraftIds = () => useDrafts(useShallow(({ drafts }) => Object.keys(drafts)));
+export const useDraftsAmong = (ids: string[]) =>
+  useDrafts(useShallow(({ drafts }) => ids.filter((id) => id in drafts)));
 
 export const allDrafts = () => useDrafts.getState().drafts;
 

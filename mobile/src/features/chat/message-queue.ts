@@ -92,5 +92,5 @@ export function queueMessage(payload: Outgoing, file?: Upload) {
 }
 
 export function useUnsent(conversationId: string): Unsent[] {
-  return useQueued(messageQueue).filter(({ lane }) => lane === conversationId);
+  return useQueued(messageQueue, ({ lane }) => lane === conversationId);
 }

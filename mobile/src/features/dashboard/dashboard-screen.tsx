@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Requires } from '@/features/accounts';
 import { refreshAll } from '@/platform/query';
 import { t } from '@/text';
+import { AfterFirstFrame } from '@/ui/deferred';
 import { EmptyState } from '@/ui/empty-state';
 import { HAIRLINE } from '@/ui/hairline';
 import { HeaderBar } from '@/ui/header-bar';
@@ -49,10 +50,10 @@ function LiveDashboard() {
   }
 
   const toolbar = (
-    <>
+    <AfterFirstFrame>
       <Freshness figures={figures} live={live} />
       <FilterBar view={view} />
-    </>
+    </AfterFirstFrame>
   );
   const drillDown = view.list && openDrillDown(view.list, figures);
   if (drillDown && !wide) {

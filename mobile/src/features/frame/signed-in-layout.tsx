@@ -8,6 +8,7 @@ import { useIsOffline } from '@/platform/connectivity';
 import { useSession } from '@/platform/session';
 import { t } from '@/text';
 import { NoticeBar } from '@/ui/notice-bar';
+import { sceneLayout } from '@/ui/scenes';
 import { ScreenBanner } from '@/ui/screen-banner';
 import { XStack, YStack } from '@/ui/stack';
 import { useIsWide } from '@/ui/use-is-wide';
@@ -33,7 +34,7 @@ function Workspace() {
       {wide && <Rail />}
       <YStack role="main" flex={1}>
         <ScreenBanner value={banner}>
-          <Stack screenOptions={{ headerShown: false }} />
+          <Stack layout={sceneLayout} screenOptions={{ headerShown: false }} />
         </ScreenBanner>
       </YStack>
     </XStack>

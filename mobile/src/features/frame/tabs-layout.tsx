@@ -1,12 +1,19 @@
 import { Tabs } from 'expo-router/js-tabs';
 
 import { TabBar } from '@/features/shell';
+import { sceneLayout } from '@/ui/scenes';
+import { YStack } from '@/ui/stack';
 import { useIsWide } from '@/ui/use-is-wide';
 
 import { useTabs } from './tabs';
 
 export function TabsLayout() {
-  return <Tabs screenOptions={{ headerShown: false }} tabBar={() => <PhoneTabBar />} />;
+  return (
+    <YStack flex={1}>
+      <Tabs layout={sceneLayout} screenOptions={{ headerShown: false }} tabBar={() => null} />
+      <PhoneTabBar />
+    </YStack>
+  );
 }
 
 function PhoneTabBar() {

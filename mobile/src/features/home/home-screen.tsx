@@ -1,4 +1,5 @@
 import { useIsFocused } from 'expo-router';
+import { useDeferredValue } from 'react';
 
 import { CheckInCard, HistoryRow, TeamRow } from '@/features/attendance';
 import { DashboardTile } from '@/features/dashboard';
@@ -21,10 +22,17 @@ import { useHome } from './use-home';
 import { Waiting } from './waiting';
 
 export function HomeScreen() {
-  const query = useHome();
+  // So that the tap which leaves Home or returns to it does not wait for Home to render.
+  return <Home inFront={useDeferredValue(useIsFocused())} />;
+}
+
+function Home({ inFront }: { inFront: boolean }) {
+  const query = useHome(inFront);
   const bell = useNotificationBell();
   const overseesCompany = useCan('overseeCompany');
   const leadsTeam = useCan('leadTeam');
+  // A phone's Home stays one request, and a hidden one follows no list.
+  const listsTasks = useIsWide() && inFront;
   const { today } = useCompanyTime();
 
   return (
@@ -51,7 +59,7 @@ export function HomeScreen() {
             second={
               <>
                 <Waiting home={home} />
-                <DesktopTasks />
+                {listsTasks && <NextTasks />}
                 <Group inset={68}>
                   {leadsTeam && !overseesCompany && <TeamRow />}
                   <HistoryRow />
@@ -63,10 +71,4 @@ export function HomeScreen() {
       </Loaded>
     </Screen>
   );
-}
-
-/** A phone's Home stays one request, and a hidden one follows no list. */
-function DesktopTasks() {
-  const inFront = useIsFocused();
-  return useIsWide() && inFront && <NextTasks />;
 }

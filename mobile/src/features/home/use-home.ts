@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
 import { markStale, useApiQuery } from '@/platform/query';
@@ -15,9 +14,9 @@ const madeFrom = [
 const madeFromForAdmin = [...madeFrom, '/sites', '/users'];
 
 /** Home's tab stays mounted, so while it is covered, changes wait until it is seen again. */
-export function useHome() {
+export function useHome(inFront: boolean) {
   const alsoStaleOn = useCan('administer') ? madeFromForAdmin : madeFrom;
-  const query = useApiQuery('GET /home', {}, { alsoStaleOn, enabled: useIsFocused() });
+  const query = useApiQuery('GET /home', {}, { alsoStaleOn, enabled: inFront });
 
   const { today } = useCompanyTime();
   const fetchedOn = query.data?.attendance.date ?? today;

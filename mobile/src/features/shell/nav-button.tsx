@@ -1,4 +1,5 @@
-import { router, usePathname } from 'expo-router';
+import { router } from 'expo-router';
+import { memo } from 'react';
 
 import { tellTabPressedAgain } from '@/platform/tab-press';
 import { Badged, labelWithCount } from '@/ui/badge';
@@ -12,14 +13,20 @@ import type { NavItem } from './nav-item';
 interface NavButtonProps extends PressableProps {
   item: NavItem;
   active: boolean;
+  /** Its own screen is showing, and not only one that it covers. */
+  isHere: boolean;
 }
 
-export function NavButton({ item, active, ...layout }: NavButtonProps) {
-  const pathname = usePathname();
+export const NavButton = memo(function NavButton({
+  item,
+  active,
+  isHere,
+  ...layout
+}: NavButtonProps) {
   const open = () => {
+    if (isHere) return tellTabPressedAgain(item.href);
     // Singular, or each trip along the rail would leave one more copy of a screen mounted.
-    if (pathname !== item.href) router.navigate(item.href, { dangerouslySingular: true });
-    else tellTabPressedAgain(pathname);
+    router.navigate(item.href, { dangerouslySingular: true });
   };
 
   return (
@@ -51,4 +58,4 @@ export function NavButton({ item, active, ...layout }: NavButtonProps) {
       </Text>
     </Pressable>
   );
-}
+});

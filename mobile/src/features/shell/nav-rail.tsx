@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import { usePathname } from 'expo-router';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +7,8 @@ import { t } from '@/text';
 import { Hairline, HAIRLINE } from '@/ui/hairline';
 import { Logo } from '@/ui/logo';
 import { YStack } from '@/ui/stack';
+import { BAR_TEXT_SCALE } from '@/ui/theme/metrics';
+import { useTextScale } from '@/ui/use-text-scale';
 
 import { NavButton } from './nav-button';
 import { activeItem, type NavItem } from './nav-item';
@@ -18,13 +21,16 @@ interface NavRailProps {
 
 export function NavRail({ items, extras = [] }: NavRailProps) {
   const insets = useSafeAreaInsets();
-  const active = activeItem([...items, ...extras], usePathname());
+  const scale = clamp(useTextScale(), 1, BAR_TEXT_SCALE);
+  const pathname = usePathname();
+  const active = activeItem([...items, ...extras], pathname);
 
   const renderItem = (item: NavItem) => (
     <NavButton
       key={item.href}
       item={item}
       active={item === active}
+      isHere={item.href === pathname}
       minHeight={52}
       paddingTop="$xs"
       borderRadius="$md"
@@ -34,7 +40,7 @@ export function NavRail({ items, extras = [] }: NavRailProps) {
   return (
     <YStack
       role="navigation"
-      width={84 + insets.left}
+      width={84 * scale + insets.left}
       paddingTop={insets.top}
       paddingBottom={insets.bottom}
       paddingLeft={insets.left}

@@ -10,7 +10,8 @@ import { activeItem, type NavItem } from './nav-item';
 
 export function TabBar({ items }: { items: readonly NavItem[] }) {
   const insets = useSafeAreaInsets();
-  const active = activeItem(items, usePathname());
+  const pathname = usePathname();
+  const active = activeItem(items, pathname);
 
   return (
     <XStack
@@ -26,6 +27,7 @@ export function TabBar({ items }: { items: readonly NavItem[] }) {
           key={item.href}
           item={item}
           active={item === active}
+          isHere={item.href === pathname}
           flex={1}
           minHeight={58}
           paddingTop="$xs"

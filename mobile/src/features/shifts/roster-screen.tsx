@@ -10,6 +10,7 @@ import { useCan } from '@/platform/session';
 import { useCompanyTime } from '@/platform/time';
 import { t } from '@/text';
 import { Chip, ChipBar } from '@/ui/chip';
+import { AfterFirstFrame } from '@/ui/deferred';
 import { FilterChip } from '@/ui/filter-chip';
 import { Loaded } from '@/ui/loaded';
 import { confirm } from '@/ui/overlay/ask';
@@ -85,7 +86,7 @@ function Roster() {
       scroll={false}
       actions={[copyWeek, ...publish]}
       toolbar={
-        <>
+        <AfterFirstFrame>
           <PeriodStepper
             label={label}
             onPrevious={() => setDate(before)}
@@ -108,7 +109,7 @@ function Roster() {
             />
             <PersonChip person={person} onChange={setPerson} />
           </ChipBar>
-        </>
+        </AfterFirstFrame>
       }
     >
       <Loaded query={roster}>

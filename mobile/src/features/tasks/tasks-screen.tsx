@@ -11,6 +11,7 @@ import { useCan } from '@/platform/session';
 import { useSearchText } from '@/platform/use-search-text';
 import { t } from '@/text';
 import { Badge } from '@/ui/badge';
+import { AfterFirstFrame } from '@/ui/deferred';
 import { EmptyState } from '@/ui/empty-state';
 import { Group } from '@/ui/group';
 import { HAIRLINE } from '@/ui/hairline';
@@ -94,7 +95,7 @@ function TaskViews() {
       title={t('shell.tasks')}
       back={false}
       actions={useCan('leadTeam') ? [workload, add] : [add]}
-      toolbar={toolbar}
+      toolbar={<AfterFirstFrame>{toolbar}</AfterFirstFrame>}
       scroll={false}
       width={state.view === 'board' ? 'full' : 'regular'}
     >

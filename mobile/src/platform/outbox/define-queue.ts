@@ -45,10 +45,13 @@ export function defineQueue<Payload>(kind: string, send: Send<Payload>): Queue<P
 }
 
 /** The items of a queue that have not reached the server, oldest first. */
-export function useQueued<Payload>({ kind }: Queue<Payload>): OutboxItem<Payload>[] {
+export function useQueued<Payload>(
+  { kind }: Queue<Payload>,
+  isWanted: (item: OutboxItem<Payload>) => boolean = () => true,
+): OutboxItem<Payload>[] {
   return useStore(
     outbox.store,
-    useShallow(({ items }) => ofKind<Payload>(items, kind)),
+    useShallow(({ items }) => ofKind<Payload>(items, kind).filter(isWanted)),
   );
 }
 

@@ -1,13 +1,13 @@
 import type { Conversation, Message } from '@allone/domain/chat';
 import { router, useLocalSearchParams } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAccount } from '@/platform/session';
 import { t } from '@/text';
+import { AfterFirstFrame, Lagging } from '@/ui/deferred';
 import { AboveKeyboard } from '@/ui/keyboard';
-import type { ListRef } from '@/ui/list';
 import { Loaded } from '@/ui/loaded';
 import { NoticeBar } from '@/ui/notice-bar';
 import { ScreenFrame } from '@/ui/screen-frame';
@@ -38,35 +38,14 @@ export function ConversationScreen() {
   );
 }
 
-function OpenConversation(props: { conversation: Conversation; opening: Opening }) {
-  const { conversation, opening } = props;
-  const { id, type, memberCount, faces } = conversation;
-  const { messageId } = useLocalSearchParams<{ messageId?: string }>();
-  const userId = useAccount().user.id;
-  const insets = useSafeAreaInsets();
-  const isSeen = useOnScreen(id);
-  const timeline = useChat(({ timelines }) => timelines[id]);
-  const unsent = useUnsent(id);
-  const hasSpoken = timeline?.messages.some(({ senderId }) => senderId === userId) ?? false;
-  const members = useMembers(id, hasSpoken).data;
-  const { position, jumpTo, jumpToEnd } = usePosition(id, messageId);
-  const list = useRef<ListRef>(null);
-  const [overlay, setOverlay] = useState<Overlay | null>(null);
-  const [editing, setEditing] = useState<Message | null>(null);
+interface Props {
+  conversation: Conversation;
+  opening: Opening;
+}
 
-  const room: Room = {
-    conversation,
-    members,
-    markedSeq: typeof position?.at === 'number' ? position.at : undefined,
-    jumpTo,
-    show: (what, message) => setOverlay({ what, seq: message.seq }),
-  };
-  // If a row changes size during an animated scroll, the list stops short and retries for ever.
-  const showLatest = () =>
-    timeline?.hasNewer ? jumpToEnd() : void list.current?.scrollToEnd({ animated: false });
-  const leaver = type === 'direct' && faces[0]?.status === 'disabled' && faces[0];
+function OpenConversation({ conversation, opening }: Props) {
+  const { id, type, memberCount } = conversation;
   const title = titleOf(conversation);
-  const shownAt = (timeline || unsent.length > 0) && position ? position : undefined;
 
   return (
     <ScreenFrame
@@ -80,45 +59,82 @@ function OpenConversation(props: { conversation: Conversation; opening: Opening 
         },
       ]}
     >
-      <RoomContext value={room}>
-        <AnnouncementBar conversation={conversation} />
-        <AboveKeyboard>
-          {/* Squeezed to nothing as a window narrows, the list would lose its place. */}
-          <YStack flex={1} minWidth={280}>
-            <Loaded query={{ ...opening, data: shownAt }}>
-              {(at) => (
+      <AfterFirstFrame>
+        <ConversationBody conversation={conversation} opening={opening} />
+      </AfterFirstFrame>
+    </ScreenFrame>
+  );
+}
+
+function ConversationBody({ conversation, opening }: Props) {
+  const { id, type, faces } = conversation;
+  const { messageId } = useLocalSearchParams<{ messageId?: string }>();
+  const userId = useAccount().user.id;
+  const insets = useSafeAreaInsets();
+  const isSeen = useOnScreen(id);
+  const timeline = useChat(({ timelines }) => timelines[id]);
+  const unsent = useUnsent(id);
+  const hasSpoken = timeline?.messages.some(({ senderId }) => senderId === userId) ?? false;
+  const members = useMembers(id, hasSpoken).data;
+  const { position, jumpTo, jumpToEnd, scrollToEnd } = usePosition(id, messageId);
+  const [overlay, setOverlay] = useState<Overlay | null>(null);
+  const [editing, setEditing] = useState<Message | null>(null);
+
+  const room: Room = {
+    isGroup: type === 'group',
+    members,
+    markedSeq: typeof position?.at === 'number' ? position.at : undefined,
+    jumpTo,
+    show: (what, message) => setOverlay({ what, seq: message.seq }),
+  };
+  const showLatest = timeline?.hasNewer ? jumpToEnd : scrollToEnd;
+  const leaver = type === 'direct' && faces[0]?.status === 'disabled' && faces[0];
+  const shownAt = (timeline || unsent.length > 0) && position ? position : undefined;
+
+  return (
+    <RoomContext value={room}>
+      <AnnouncementBar conversation={conversation} />
+
+      <AboveKeyboard>
+        {/* Squeezed to nothing as a window narrows, the list would lose its place. */}
+        <YStack flex={1} minWidth={280}>
+          <Loaded query={{ ...opening, data: shownAt }}>
+            {(at) => (
+              // New rows are slow to place, so Send is answered first.
+              <Lagging>
                 <MessageList
-                  list={list}
                   position={at}
-                  {...{ timeline, unsent, isSeen }}
+                  {...{ conversation, timeline, unsent, isSeen }}
                   onShowLatest={showLatest}
                 />
-              )}
-            </Loaded>
-          </YStack>
-          <TypingLine conversationId={id} />
-          {leaver ? (
-            <NoticeBar
-              flush
-              tone="neutral"
-              message={t('chat.partnerLeft', { name: leaver.fullName })}
-            />
-          ) : editing ? (
-            <EditComposer key={editing.id} message={editing} onDone={() => setEditing(null)} />
-          ) : (
-            <Composer conversation={conversation} onSend={showLatest} />
-          )}
-        </AboveKeyboard>
-        <YStack height={insets.bottom} backgroundColor="$bar" />
-        {overlay && timeline && (
-          <MessageOverlay
-            overlay={overlay}
-            messages={timeline.messages}
-            onEdit={setEditing}
-            onClose={() => setOverlay(null)}
+              </Lagging>
+            )}
+          </Loaded>
+        </YStack>
+        <TypingLine conversationId={id} />
+        {leaver ? (
+          <NoticeBar
+            flush
+            tone="neutral"
+            message={t('chat.partnerLeft', { name: leaver.fullName })}
           />
+        ) : editing ? (
+          <EditComposer key={editing.id} message={editing} onDone={() => setEditing(null)} />
+        ) : (
+          <Composer conversation={conversation} onSend={showLatest} />
         )}
-      </RoomContext>
-    </ScreenFrame>
+      </AboveKeyboard>
+      <YStack height={insets.bottom} backgroundColor="$bar" />
+
+      {overlay && timeline && (
+        <MessageOverlay
+          conversation={conversation}
+          overlay={overlay}
+          messages={timeline.messages}
+          onEdit={setEditing}
+          onClose={() => setOverlay(null)}
+        />
+      )}
+    </RoomContext>
   );
 }

@@ -20,6 +20,23 @@ interface Reader {
   dateOf: (instant: number) => string;
 }
 
+/** A message keeps its key from "sending" to "sent", and so its place on the screen. */
+const keyOf = (senderId: string, tempId: string) => `${senderId} ${tempId}`;
+
+const messageEntries = new WeakMap<Message, Said>();
+
+/** The same entry for the same message, or the list would render and measure every row again. */
+function entryOfMessage(message: Message): Said {
+  const entry = messageEntries.get(message) ?? {
+    kind: 'message',
+    key: keyOf(message.senderId, message.tempId),
+    at: Date.parse(message.sentAt),
+    message,
+  };
+  messageEntries.set(message, entry);
+  return entry;
+}
+
 export function entriesOf(
   timeline: Timeline | undefined,
   unsent: Unsent[],
@@ -28,15 +45,8 @@ export function entriesOf(
   const { userId, dateOf } = reader;
   const messages = timeline?.messages ?? [];
   const firstUnread = timeline && firstUnreadIn(timeline, reader);
-  // A message keeps its key from "sending" to "sent", and so its place on the screen.
-  const keyOf = (senderId: string, tempId: string) => `${senderId} ${tempId}`;
 
-  const sent = messages.map((message): Said => ({
-    kind: 'message',
-    key: keyOf(message.senderId, message.tempId),
-    at: Date.parse(message.sentAt),
-    message,
-  }));
+  const sent = messages.map(entryOfMessage);
   const keys = new Set(sent.map(({ key }) => key));
   const waiting = unsent
     .map((item): Said => ({

@@ -1,8 +1,8 @@
+import type { Conversation } from '@allone/domain/chat';
 import { LegendList } from '@legendapp/list/react-native';
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useEffect, useState, type RefObject } from 'react';
-import { View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
 
 import { useAccount } from '@/platform/session';
 import { useCompanyTime } from '@/platform/time';
@@ -22,25 +22,26 @@ import { chat } from '../session';
 import type { Timeline } from '../sync/state';
 import { entriesOf, seqUpTo, type Entry } from './entries';
 import { EntryRow } from './entry-row';
-import { useRoom } from './room';
-import { usePlace } from './use-place';
+import { startOf } from './start';
 import type { Position } from './use-position';
 
 interface Props {
+  conversation: Conversation;
   timeline: Timeline | undefined;
   unsent: Unsent[];
   position: Position;
   /** Messages count as read only while this is true. */
   isSeen: boolean;
   onShowLatest: () => void;
-  list: RefObject<ListRef | null>;
 }
 
 const VIEWABILITY = { itemVisiblePercentThreshold: 1 };
 const renderItem = ({ item }: { item: Entry }) => <EntryRow entry={item} />;
 
-export function MessageList({ timeline, unsent, position, isSeen, onShowLatest, list }: Props) {
-  const { id, unreadCount, readSeq, lastMessage } = useRoom().conversation;
+export function MessageList(props: Props) {
+  const { conversation, timeline, unsent, position, isSeen, onShowLatest } = props;
+  const list = useRef<ListRef>(null);
+  const { id, unreadCount, readSeq, lastMessage } = conversation;
   const userId = useAccount().user.id;
   const { dateOf } = useCompanyTime();
   const [markAtOpening] = useState(unreadCount > 0 ? readSeq : null);
@@ -48,7 +49,6 @@ export function MessageList({ timeline, unsent, position, isSeen, onShowLatest, 
   const [failedLoad, setFailedLoad] = useState<'loadOlder' | 'loadNewer' | null>(null);
 
   const entries = entriesOf(timeline, unsent, { userId, readSeq: markAtOpening, dateOf });
-  const place = usePlace(list, position, entries);
   const lowest = entries.findIndex(({ key }) => key === lowestKey);
   const seenSeq = seqUpTo(entries, lowest);
 
@@ -57,6 +57,10 @@ export function MessageList({ timeline, unsent, position, isSeen, onShowLatest, 
     chat().markRead(id, seenSeq);
     withdrawAlert(id);
   }, [id, isSeen, seenSeq]);
+
+  useEffect(() => {
+    if (position.endRequests > 0) void list.current?.scrollToEnd({ animated: false });
+  }, [position.endRequests]);
 
   function load(more: 'loadOlder' | 'loadNewer') {
     setFailedLoad(null);
@@ -73,7 +77,8 @@ export function MessageList({ timeline, unsent, position, isSeen, onShowLatest, 
       />
     );
   }
-  const isBehind = timeline?.hasNewer || (lowest >= 0 && lowest < entries.length - 2);
+  const below = lowest < 0 ? [] : entries.slice(lowest + 1).filter(({ kind }) => kind !== 'time');
+  const isBehind = timeline?.hasNewer || below.length > 1;
   const hasNews = unreadCount > 0 && seenSeq < (lastMessage?.seq ?? 0);
 
   return (
@@ -86,33 +91,28 @@ export function MessageList({ timeline, unsent, position, isSeen, onShowLatest, 
           action={{ label: t('common.retry'), onPress: () => load(failedLoad) }}
         />
       )}
-      <View style={{ flex: 1 }} onLayout={place.onLayout}>
-        {place.isShown && (
-          <LegendList
-            key={position.visit}
-            ref={list}
-            aria-label={t('chat.messages')}
-            data={entries}
-            keyExtractor={(entry) => entry.key}
-            renderItem={renderItem}
-            recycleItems={false}
-            estimatedItemSize={88}
-            {...place.start}
-            onScroll={place.remember}
-            maintainVisibleContentPosition
-            maintainScrollAtEnd={!timeline?.hasNewer}
-            maintainScrollAtEndThreshold={0.12}
-            onStartReached={() => load('loadOlder')}
-            onStartReachedThreshold={1}
-            onEndReached={() => load('loadNewer')}
-            viewabilityConfig={VIEWABILITY}
-            onViewableItemsChanged={({ viewableItems }) => setLowestKey(viewableItems.at(-1)?.key)}
-            keyboardDismissMode="interactive"
-            keyboardShouldPersistTaps="handled"
-            style={{ flex: 1 }}
-          />
-        )}
-      </View>
+      <LegendList
+        key={position.visit}
+        ref={list}
+        aria-label={t('chat.messages')}
+        data={entries}
+        keyExtractor={(entry) => entry.key}
+        renderItem={renderItem}
+        recycleItems={false}
+        estimatedItemSize={88}
+        {...startOf(position, entries)}
+        maintainVisibleContentPosition
+        maintainScrollAtEnd={!timeline?.hasNewer}
+        maintainScrollAtEndThreshold={0.12}
+        onStartReached={() => load('loadOlder')}
+        onStartReachedThreshold={1}
+        onEndReached={() => load('loadNewer')}
+        viewabilityConfig={VIEWABILITY}
+        onViewableItemsChanged={({ viewableItems }) => setLowestKey(viewableItems.at(-1)?.key)}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        style={{ flex: 1 }}
+      />
       {isBehind && <LatestPill count={hasNews ? unreadCount : 0} onPress={onShowLatest} />}
     </>
   );

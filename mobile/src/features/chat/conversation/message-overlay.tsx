@@ -1,4 +1,4 @@
-import { isSaid, type Message } from '@allone/domain/chat';
+import { isSaid, type Conversation, type Message } from '@allone/domain/chat';
 
 import { Gallery } from '@/features/media';
 
@@ -13,6 +13,7 @@ export interface Overlay {
 }
 
 interface Props {
+  conversation: Conversation;
   overlay: Overlay;
   messages: Message[];
   onEdit: (message: Message) => void;
@@ -20,13 +21,13 @@ interface Props {
 }
 
 /** What opens over a message. It follows the message's changes, and goes if that is recalled. */
-export function MessageOverlay({ overlay, messages, onEdit, onClose }: Props) {
+export function MessageOverlay({ conversation, overlay, messages, onEdit, onClose }: Props) {
   const message = messages.find(({ seq }) => seq === overlay.seq);
   if (!message || !isSaid(message)) return null;
 
   switch (overlay.what) {
     case 'actions':
-      return <ActionsSheet message={message} onEdit={onEdit} onClose={onClose} />;
+      return <ActionsSheet {...{ conversation, message, onEdit, onClose }} />;
     case 'receipts':
       return <ReceiptsSheet message={message} onClose={onClose} />;
     case 'forward':

@@ -1,9 +1,10 @@
-import type { Conversation, Member, Message } from '@allone/domain/chat';
+import type { Member, Message } from '@allone/domain/chat';
 import { createContext, use } from 'react';
 
 /** What the rows of an open conversation know and can ask for. */
 export interface Room {
-  conversation: Conversation;
+  /** Not the conversation itself, which changes with every message and would render every row. */
+  isGroup: boolean;
   /** Undefined until they are needed and loaded. */
   members: Member[] | undefined;
   /** The message that was jumped to. */

@@ -9,13 +9,16 @@ import { chat } from '../session';
 export interface Position {
   visit: number;
   at: number | 'unread' | 'end';
+  /** How often the end has been asked for since. */
+  endRequests: number;
 }
 
 /** Jumps within a conversation, loading the stretch to show first. */
 export function usePosition(conversationId: string, messageId: string | undefined) {
-  const [position, setPosition] = useState<Position>({ visit: 0, at: 'unread' });
+  const [position, setPosition] = useState<Position>({ visit: 0, at: 'unread', endRequests: 0 });
   const [settledId, setSettledId] = useState<string>();
-  const arrive = (at: Position['at']) => setPosition(({ visit }) => ({ visit: visit + 1, at }));
+  const arrive = (at: Position['at']) =>
+    setPosition(({ visit }) => ({ visit: visit + 1, at, endRequests: 0 }));
 
   async function jumpTo(seq: number) {
     await chat().loadAround(conversationId, seq);
@@ -36,6 +39,7 @@ export function usePosition(conversationId: string, messageId: string | undefine
     /** Null while the message that the link names is being looked up. */
     position: messageId && messageId !== settledId ? null : position,
     jumpTo: (seq: number) => void jumpTo(seq).catch(showFailure),
+    scrollToEnd: () => setPosition((last) => ({ ...last, endRequests: last.endRequests + 1 })),
     jumpToEnd: () =>
       void chat()
         .loadLatest(conversationId)

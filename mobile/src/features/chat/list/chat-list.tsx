@@ -1,5 +1,3 @@
-import type { Conversation } from '@allone/domain/chat';
-import { usePathname } from 'expo-router';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Search from 'lucide-react-native/icons/search';
@@ -17,17 +15,17 @@ import { YStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
 import { useCatchUp } from '../background';
-import { useDraftIds } from '../drafts';
+import { useDraftsAmong } from '../drafts';
 import { messageQueue } from '../message-queue';
 import { THE_LIST, useOnScreen } from '../on-screen';
 import { useChat, useUnreadCount } from '../store';
 import { inListOrder } from '../sync/state';
+import { useOpenAmong } from './chat-path';
 import { ChatRow } from './chat-row';
 import { useNewChat } from './use-new-chat';
 import { useScrollToUnread } from './use-scroll-to-unread';
 
 export function ChatList() {
-  useOnScreen(THE_LIST);
   const catchUp = useCatchUp();
   const conversations = useListed();
   const list = useScrollToUnread(conversations);
@@ -70,18 +68,31 @@ export function ChatList() {
         )}
       </Loaded>
       {newChat.sheets}
+      <NoteOnScreen />
     </Screen>
   );
+}
+
+/** Apart, so that coming to the front and leaving it render nothing else. */
+function NoteOnScreen() {
+  useOnScreen(THE_LIST);
+  return null;
 }
 
 /** A direct chat in which nothing has been said shows only to the one who has begun to write. */
 function useListed() {
   const conversations = useChat((state) => state.conversations);
-  const begun = [...useDraftIds(), ...useQueued(messageQueue).map(({ lane }) => lane)];
-  const pathname = usePathname();
-  const isListed = ({ id, type, lastMessage }: Conversation) =>
-    type === 'group' || lastMessage !== null || begun.includes(id) || pathname.includes(id);
-  return conversations && inListOrder(conversations).filter(isListed);
+  const all = conversations && inListOrder(conversations);
+  const silent = (all ?? [])
+    .filter(({ type, lastMessage }) => type === 'direct' && !lastMessage)
+    .map(({ id }) => id);
+  const queued = useQueued(messageQueue, ({ lane }) => silent.includes(lane));
+  const begun = [
+    useOpenAmong(silent),
+    ...useDraftsAmong(silent),
+    ...queued.map(({ lane }) => lane),
+  ];
+  return all?.filter(({ id }) => !silent.includes(id) || begun.includes(id));
 }
 
 function SearchButton() {

@@ -1,9 +1,7 @@
 import type { Conversation } from '@allone/domain/chat';
 import { compact } from 'es-toolkit';
-import { usePathname } from 'expo-router';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Pin from 'lucide-react-native/icons/pin';
-import { memo } from 'react';
 
 import { haptics } from '@/platform/device/haptics';
 import { useAccount } from '@/platform/session';
@@ -23,22 +21,11 @@ import { changeSettings } from '../own-settings';
 import { chat } from '../session';
 import { useStamp } from '../use-stamp';
 import { previewOf, titleOf } from '../wording';
+import { useOpenAmong } from './chat-path';
 
-/** Hears of every navigation and every queued message, and passes on only what changes the row. */
 export function ChatRow({ conversation }: { conversation: Conversation }) {
-  const selected = usePathname().startsWith(`/chat/${conversation.id}`);
+  const selected = useOpenAmong([conversation.id]) !== undefined;
   const { flag, preview } = usePreview(conversation, selected);
-  return <RowFace conversation={conversation} selected={selected} flag={flag} preview={preview} />;
-}
-
-interface RowFaceProps {
-  conversation: Conversation;
-  selected: boolean;
-  flag?: string;
-  preview: string;
-}
-
-const RowFace = memo(function RowFace({ conversation, selected, flag, preview }: RowFaceProps) {
   const { id, pinned, muted, unreadCount, lastMessage } = conversation;
   const open = useOpenDetail();
   const stamp = useStamp();
@@ -125,7 +112,7 @@ const RowFace = memo(function RowFace({ conversation, selected, flag, preview }:
       </Pressable>
     </SwipeActions>
   );
-});
+}
 
 function UnreadDot() {
   return (

@@ -19,9 +19,9 @@ import { StatusLine } from './status-line';
 
 export function MessageRow({ message }: { message: Message }) {
   const { seq, sender, text, imageUrl, attachment, replyTo } = message;
-  const { conversation, markedSeq, jumpTo, show } = useRoom();
+  const { isGroup, markedSeq, jumpTo, show } = useRoom();
   const isOwn = useAccount().user.id === sender.id;
-  const isInGroup = conversation.type === 'group' && !isOwn;
+  const isInGroup = isGroup && !isOwn;
 
   function showActions() {
     haptics.selection();

@@ -30,17 +30,17 @@ export function StatusLine({ message, isOwn }: { message: Message; isOwn: boolea
 }
 
 function Ticks({ message }: { message: Message }) {
-  const { conversation, members, show } = useRoom();
+  const { isGroup, members, show } = useRoom();
   const receipts = members && receiptsOf(message, members);
   const read = (receipts?.read ?? message.readBy).length;
 
   if (read === 0) return <Status icon={Check} text={t('chat.sent')} />;
-  if (conversation.type === 'direct' || !receipts) {
+  if (!isGroup || !receipts) {
     return <Status icon={CheckCheck} tone="brand" text={t('chat.read')} />;
   }
   const text = t('chat.readBy', { read, total: read + receipts.unread.length });
   return (
-    <Pressable onPress={() => show('receipts', message)} reach={13} borderRadius="$xs">
+    <Pressable onPress={() => show('receipts', message)} reach={14} borderRadius="$xs">
       <Status icon={CheckCheck} tone="brand" text={text} />
     </Pressable>
   );

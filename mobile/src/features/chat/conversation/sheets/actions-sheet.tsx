@@ -1,4 +1,10 @@
-import { mayEdit, mayRecall, reactionEmojis, type Message } from '@allone/domain/chat';
+import {
+  mayEdit,
+  mayRecall,
+  reactionEmojis,
+  type Conversation,
+  type Message,
+} from '@allone/domain/chat';
 import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import { ScrollView } from 'react-native';
@@ -17,6 +23,7 @@ import { askToRecall, copyText, toggleReaction } from '../message-actions';
 import { useRoom } from '../room';
 
 interface Props {
+  conversation: Conversation;
   message: Message;
   onEdit: (message: Message) => void;
   onClose: () => void;
@@ -28,9 +35,9 @@ interface Choice {
   tone?: 'danger';
 }
 
-export function ActionsSheet({ message, onEdit, onClose }: Props) {
+export function ActionsSheet({ conversation, message, onEdit, onClose }: Props) {
   const { id, seq, text, conversationId, senderId, reactions } = message;
-  const { conversation, show } = useRoom();
+  const { show } = useRoom();
   const userId = useAccount().user.id;
   const closeAnd = (run: () => unknown) => () => {
     onClose();
