@@ -8,7 +8,7 @@ import { Row } from '@/ui/row';
 import { Segmented } from '@/ui/segmented';
 import { YStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { useTextScale } from '@/ui/use-text-scale';
+import { useLargeText, useTextScale } from '@/ui/use-text-scale';
 
 import { ShareBar } from '../charts/share-bar';
 import { formatPercent } from '../formats';
@@ -25,6 +25,7 @@ const turnoutOf = ({ present, absent }: Compared) => percentOf(present, present 
 export function Comparison({ figures, view }: SectionProps) {
   const [angle, setAngle] = useState<(typeof angles)[number]>('departments');
   const [whole, setWhole] = useState(false);
+  const stacked = useLargeText();
   const textScale = useTextScale();
   const key = filterKeys[angle];
   const all = orderBy(figures[angle], [(one) => turnoutOf(one) ?? Infinity], ['asc']);
@@ -54,7 +55,7 @@ export function Comparison({ figures, view }: SectionProps) {
             one,
           )}
           trailing={
-            <Text weight="medium" minWidth={48 * textScale} textAlign="right">
+            <Text weight="medium" minWidth={48 * textScale} textAlign={stacked ? 'left' : 'right'}>
               {formatPercent(turnoutOf(one))}
             </Text>
           }
