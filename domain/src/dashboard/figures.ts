@@ -22,13 +22,15 @@ export function countsAs(mark: Mark, figure: PeopleFigure): boolean {
   return figure === 'late' ? mark.late : figureOfStanding[mark.standing] === figure;
 }
 
-export function countPeople(marks: readonly Mark[]): PeopleCounts {
-  const counts = { present: 0, late: 0, absent: 0, notDue: 0, onLeave: 0, off: 0 };
-  for (const { standing, late } of marks) {
-    counts[figureOfStanding[standing]] += 1;
-    if (late) counts.late += 1;
-  }
-  return { headcount: marks.length, ...counts };
+export function nobody(): PeopleCounts {
+  return { headcount: 0, present: 0, late: 0, absent: 0, notDue: 0, onLeave: 0, off: 0 };
+}
+
+/** Adds one person to the counts. */
+export function countPerson(counts: PeopleCounts, { standing, late }: Mark) {
+  counts.headcount += 1;
+  counts[figureOfStanding[standing]] += 1;
+  if (late) counts.late += 1;
 }
 
 /** A whole percentage, or null out of nothing. Only none is 0, and only all is 100. */

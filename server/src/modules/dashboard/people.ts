@@ -1,13 +1,15 @@
 import { addDays, startOfDay, toIso } from '@allone/domain/calendar';
 import {
   countArrivals,
-  countPeople,
+  countPerson,
   countsAs,
+  nobody,
   type CountedPerson,
   type Mark,
+  type PeopleCounts,
 } from '@allone/domain/dashboard';
 import { fold } from '@allone/domain/search';
-import { groupBy, pick } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 import { peopleByIds } from '#modules/staff/index';
 import type { Input } from '#platform/features/index';
 import type { Member } from './memory/members';
@@ -32,12 +34,35 @@ function* rowsOf({ filter }: View, members: Member[], roll: Roll, part: Part): I
   }
 }
 
-const marksIn = (rows: Iterable<Row>) => [...rows].map(({ mark }) => mark);
-
 export function turnoutOf(view: View, members: Member[], roll: Roll, part: Part) {
-  return roll.derive(members, `turnout ${part} ${keyOf({ ...view.filter, date: undefined })}`, () =>
-    pick(countPeople(marksIn(rowsOf(view, members, roll, part))), ['present', 'late', 'absent']),
-  );
+  const key = `turnout ${part} ${keyOf({ ...view.filter, date: undefined })}`;
+  return roll.derive(members, key, () => {
+    const counts = nobody();
+    for (const { mark } of rowsOf(view, members, roll, part)) countPerson(counts, mark);
+    return pick(counts, ['present', 'late', 'absent']);
+  });
+}
+
+/** In one pass, since during a rush every request finds the day changed. */
+function countDay(view: View, members: Member[], day: Roll) {
+  const counts = nobody();
+  const bySite = new Map<string, PeopleCounts>();
+  const byDepartment = new Map<string, PeopleCounts>();
+  const marks: Mark[] = [];
+  for (const { member, mark } of rowsOf(view, members, day, 'day')) {
+    countPerson(counts, mark);
+    countPerson(countsIn(bySite, mark.siteId ?? ''), mark);
+    countPerson(countsIn(byDepartment, member.departmentId), mark);
+    marks.push(mark);
+  }
+  const arrivals = countArrivals(marks, startOfDay(view.company.zone, view.date));
+  return { counts, arrivals, bySite, byDepartment };
+}
+
+function countsIn(groups: Map<string, PeopleCounts>, id: string) {
+  let counts = groups.get(id);
+  if (!counts) groups.set(id, (counts = nobody()));
+  return counts;
 }
 
 async function readDayAndEve(view: View) {
@@ -49,20 +74,9 @@ async function readDayAndEve(view: View) {
 export async function attendanceFigures(view: View) {
   const { eve, day, members } = await readDayAndEve(view);
   const key = `day ${keyOf(view.filter)}`;
-  const { counts, arrivals, bySite, byDepartment } = day.derive(members, key, () => {
-    const rows = [...rowsOf(view, members, day, 'day')];
-    const marks = marksIn(rows);
-    const countBy = (idOf: (row: Row) => string) =>
-      new Map(
-        Object.entries(groupBy(rows, idOf)).map(([id, own]) => [id, countPeople(marksIn(own))]),
-      );
-    return {
-      counts: countPeople(marks),
-      arrivals: countArrivals(marks, startOfDay(view.company.zone, view.date)),
-      bySite: countBy(({ mark }) => mark.siteId ?? ''),
-      byDepartment: countBy(({ member }) => member.departmentId),
-    };
-  });
+  const { counts, arrivals, bySite, byDepartment } = day.derive(members, key, () =>
+    countDay(view, members, day),
+  );
 
   const compare = (all: Named[], countsOf: typeof bySite) =>
     all.flatMap((named) => {

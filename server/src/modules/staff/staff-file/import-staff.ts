@@ -6,6 +6,7 @@ import { lockRows } from '#platform/database/index';
 import { conflict, Refusal } from '#platform/errors';
 import type { Input, Staging } from '#platform/features/index';
 import { newId } from '#platform/ids';
+import { giveWay } from '#platform/jobs/give-way';
 import { addDepartments } from '../edit-departments';
 import { catchUpSearch } from '../people-search';
 import { lockStaffList, saveStaff, staffVersion } from '../save-staff';
@@ -30,7 +31,9 @@ export async function importStaff(context: Staging, { file, query }: Input<'POST
   for (let attempt = 1; attempt <= MOST_ATTEMPTS; attempt++) {
     const list = await readStaffList(db);
     const plan = await planImport(staffFile.rows, list, { now, today });
+    await giveWay();
     const report = reportImport(staffFile, list, plan);
+    await giveWay();
     if (query.dryRun) return report;
     if (report.problems.length > 0) throw refusalOf(report);
     if (plan.changes.length === 0) return report;
