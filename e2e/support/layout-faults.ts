@@ -1,5 +1,5 @@
 /**
- * Runs in the page. Lists text that sticks out of its box or breaks inside a word, and controls
+ * Runs in the page. Lists text that sticks out of its box or the window or breaks inside a word, and controls
  * that are smaller than 44 points.
  */
 export function layoutFaults() {
@@ -7,6 +7,11 @@ export function layoutFaults() {
   const isShown = (element) =>
     element.checkVisibility({ opacityProperty: true }) &&
     !element.closest('[aria-hidden="true"], svg');
+
+  const scrollsSideways = (element) =>
+    element &&
+    (/auto|scroll/.test(getComputedStyle(element).overflowX) ||
+      scrollsSideways(element.parentElement));
 
   function piecesOf(text, start, end) {
     const range = new Range();
@@ -24,7 +29,8 @@ export function layoutFaults() {
     if (display === 'inline' || textOverflow === 'ellipsis' || webkitLineClamp !== 'none') continue;
 
     const box = element.parentElement.getBoundingClientRect();
-    const sticksOut = ({ left, right }) => left < box.left - 2 || right > box.right + 2;
+    const limit = scrollsSideways(element) ? box.right : Math.min(box.right, innerWidth);
+    const sticksOut = ({ left, right }) => left < box.left - 2 || right > limit + 2;
     // Word by word, since the space at the end of a line may hang outside.
     for (const { 0: word, index } of text.data.matchAll(/[\p{L}\d]+/gu)) {
       const pieces = piecesOf(text, index, index + word.length);

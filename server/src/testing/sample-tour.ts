@@ -20,7 +20,7 @@ const listsByPath: Record<string, [RouteName, Record<string, string>?]> = {
   '/shifts/slots': ['GET /shifts/slots', { from: '2027-01-13', to: '2027-01-17' }],
   '/shifts/templates': ['GET /shifts/templates'],
   '/sites': ['GET /sites'],
-  '/tasks': ['GET /tasks'],
+  '/tasks': ['GET /tasks', { view: 'mine', status: 'open' }],
   '/users': ['GET /users'],
 };
 
@@ -47,9 +47,11 @@ export async function prepareTour(server: TestServer) {
     const [list, query] = listsByPath[before] ?? [];
     if (!list) throw new Error(`Say in sample-tour.ts where ${path} gets a record`);
     const { items } = (await server.client(accessToken).call(list, { query })) as unknown as {
-      items: { id: string }[];
+      items: { id: string; lastMessage?: unknown }[];
     };
-    return `${before}/${items[0]?.id}${after}`;
+    // An empty chat would show little.
+    const record = items.find(({ lastMessage }) => lastMessage !== null);
+    return `${before}/${record?.id}${after}`;
   }
 
   return {
