@@ -23,6 +23,7 @@ const hotPaths = [
   'GET /tasks/calendar',
   'PATCH /tasks/:id',
   'GET /shifts/mine',
+  'GET /shifts/leave/team',
   'GET /posts',
   'GET /notifications',
 ];

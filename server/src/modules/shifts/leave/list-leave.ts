@@ -28,12 +28,13 @@ export async function previewCost(context: Reading, { query }: Input<'GET /shift
 }
 
 function teamLeave({ db, actor }: Reading, { from, to }: DateRange, departmentId?: string) {
+  const membersOf = (id: string) =>
+    db.selectFrom('users').select('id').where('departmentId', '=', id);
   return selectLeave(db)
-    .innerJoin('users', 'users.id', 'leaveRequests.userId')
     .where('toDate', '>=', from)
     .where('fromDate', '<=', to)
     .where('leaveRequests.status', 'in', STANDING)
-    .$if(departmentId !== undefined, (all) => all.where('departmentId', '=', departmentId!))
+    .$if(departmentId !== undefined, (all) => all.where('userId', 'in', membersOf(departmentId!)))
     .$if(!can(actor, 'overseeCompany'), (all) => all.where('userId', 'in', teamOf(db, actor.id)));
 }
 
