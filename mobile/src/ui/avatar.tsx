@@ -77,6 +77,8 @@ function Portrait({ name, source, size }: Face & { size: number }) {
       {source && (
         <Image
           source={source}
+          // A table's row is reused for somebody else.
+          recyclingKey={source.uri}
           alt=""
           // A second copy on the disk would outlive sign-out.
           cachePolicy="memory"

@@ -22,8 +22,8 @@ function createStyler(config: StaticConfig) {
   const known = new Map<string, Props>();
 
   return (style: Props): Props => {
-    let key = '';
-    for (const name in style) key += `${name}:${style[name]};`;
+    // An undefined prop switches a default off, so it must count, and JSON would leave it out.
+    const key = JSON.stringify(style) + Object.keys(style).join();
     let attributes = known.get(key);
     if (!attributes) {
       const props = mergeProps(getDefaultProps(config) ?? {}, style);
