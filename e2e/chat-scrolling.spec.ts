@@ -1,7 +1,8 @@
 import { range } from 'es-toolkit';
 import { chatAs, startGroup } from '../server/src/testing/chat';
+import { upload } from '../server/src/testing/files';
 import { expect, shot, test } from './support';
-import { bubble, chatRow, hireThree, write } from './support/chat';
+import { bubble, chatRow, hireThree, watchCopies, write } from './support/chat';
 import { button } from './support/controls';
 
 /** Ben has written so many messages to Ana's group, and she has read some of them. */
@@ -10,9 +11,9 @@ async function fillGroup(company, { written, read, textOf }) {
   const group = await startGroup(ben, [ana, cleo]);
   const bens = await chatAs(ben);
   const benSays = (text) => bens.say(group, text);
-  await Promise.all(range(1, written + 1).map((number) => benSays(textOf(number))));
+  const [first] = await Promise.all(range(1, written + 1).map((number) => benSays(textOf(number))));
   await (await chatAs(ana)).send('message:read', { conversationId: group.id, seq: read });
-  return { ana, benSays };
+  return { ana, ben, benSays, first };
 }
 
 test('long history keeps its place, and a search result opens at the message', async ({
@@ -85,4 +86,28 @@ test('on a slow phone, sending shows the message, and the chat then follows the 
   await expect(page.getByText('Sent', { exact: true })).toBeInViewport();
   await benSays('Followed');
   await expect(bubble(page, 'Followed')).toBeInViewport();
+});
+
+test('a jump far up the history leaves no copy of the photo that was on screen', async ({
+  company,
+  signIn,
+}) => {
+  const textOf = (number) => `Parcel ${number}.`;
+  const { ana, ben, benSays, first } = await fillGroup(company, { written: 60, read: 60, textOf });
+  const page = await signIn(ana, { path: '/chat' });
+  await chatRow(page, 'Launch').click();
+  await expect(bubble(page, 'Parcel').first()).toBeAttached();
+  const copies = await watchCopies(page);
+  await benSays({ imageKey: await upload(ben), replyToId: first.id });
+  await expect.poll(copies).toBe(1);
+
+  await page
+    .getByRole('article')
+    .getByRole('button', { name: /Parcel/ })
+    .click();
+  await expect(bubble(page, 'Parcel 2.')).toBeInViewport();
+  // A download that the jump set off is over by the time that this has arrived.
+  await benSays('Later');
+  await expect(button(page, '1 new message')).toBeVisible();
+  expect(await copies()).toBe(0);
 });

@@ -9,8 +9,10 @@ import { haptics } from '@/platform/device/haptics';
 import { useAccount } from '@/platform/session';
 import { t } from '@/text';
 import { Pressable } from '@/ui/pressable';
+import { YStack } from '@/ui/stack';
 
 import { allDrafts, changeDraft, EMPTY_DRAFT } from '../../drafts';
+import { useChat } from '../../store';
 import { useRoom } from '../room';
 import { BubbleFrame } from './bubble-frame';
 import { FileCard, imageBox, MessageText, QuoteBlock } from './parts';
@@ -59,7 +61,7 @@ export function MessageRow({ message }: { message: Message }) {
           onPress={() => show('gallery', message)}
           onLongPress={showActions}
         >
-          <MediaImage url={imageUrl} {...imageBox(attachment ?? {})} />
+          <Photo url={imageUrl} message={message} />
         </Pressable>
       ) : (
         attachment && <AttachedFile file={attachment} onLongPress={showActions} />
@@ -67,6 +69,21 @@ export function MessageRow({ message }: { message: Message }) {
       {text ? <MessageText text={text} mentions={message.mentions} /> : null}
     </BubbleFrame>
   );
+}
+
+/** A row outlives its message by a frame, in which it would fetch the copy that was just removed. */
+function Photo({
+  url,
+  message: { conversationId, attachment },
+}: {
+  url: string;
+  message: Message;
+}) {
+  const isHeld = useChat(({ timelines }) =>
+    timelines[conversationId]?.messages.some(({ imageUrl }) => imageUrl === url),
+  );
+  const box = imageBox(attachment ?? {});
+  return isHeld ? <MediaImage url={url} {...box} /> : <YStack {...box} />;
 }
 
 function AttachedFile({ file, onLongPress }: { file: Media; onLongPress: () => void }) {
