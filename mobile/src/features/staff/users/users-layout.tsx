@@ -1,11 +1,12 @@
 import { Stack } from 'expo-router';
 
 import { Requires } from '@/features/accounts';
+import { sceneLayout } from '@/ui/scenes';
 
 export function UsersLayout() {
   return (
     <Requires ability="administer">
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack layout={sceneLayout} screenOptions={{ headerShown: false }} />
     </Requires>
   );
 }
