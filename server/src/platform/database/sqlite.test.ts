@@ -39,3 +39,26 @@ test('a long log is copied into the main file with no further write, and starts 
     { size: 4 },
   ]);
 });
+
+test('reads that run beside a write are planned with the latest statistics too', async () => {
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  onTestFinished(() => vi.useRealTimers());
+  const { engine, write, read } = await store();
+  await write(`create table companies (id); create table seats (number, hall, holder);
+    create index by_number on seats (number); create index by_hall on seats (hall);
+    analyze sqlite_schema`);
+  const planBesideWrite = () =>
+    engine.transaction(async () => {
+      await read('select * from seats limit 1');
+      const steps = await read(
+        'explain query plan select * from seats where number = 1 and hall = 1',
+      );
+      return steps[0].detail;
+    });
+  expect(await planBesideWrite()).toContain('by_hall');
+
+  await write(`with recursive numbers(n) as (select 1 union all select n + 1 from numbers limit 5000)
+    insert into seats select n, 1, null from numbers`);
+  vi.advanceTimersToNextTimer();
+  await expect.poll(planBesideWrite).toContain('by_number');
+});

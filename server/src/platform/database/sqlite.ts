@@ -46,7 +46,11 @@ export function openSqlite(file: string): Engine {
   let draining: Promise<void> | null = null;
 
   // The planner's statistics, which it needs more as tables grow.
-  const optimize = () => enqueue(updateSqliteStatistics);
+  async function optimize() {
+    await enqueue(updateSqliteStatistics);
+    // Any other connection keeps the statistics that it has until it reads the schema again.
+    if (reading !== writing) reading.pragma('writable_schema = reset');
+  }
   const optimizer = setInterval(() => void optimize().catch(() => {}), OPTIMIZE_EVERY_MS).unref();
 
   function enqueue<Result>(work: (connection: Connection) => Promise<Result>) {
