@@ -26,7 +26,7 @@ export function createRegister() {
   let membersByName: Member[] = [];
   let staffChangesHeard = 1;
   let staffChangesRead = 0;
-  let lastStepComputed = false;
+  let lastStepLeftWork = false;
   let stepsBegun = 0;
 
   async function heedNews({ db }: Scope) {
@@ -65,17 +65,17 @@ export function createRegister() {
     const wanted = dates.map(rollOn);
     if (wanted.every(({ wholeAtStep }) => wholeAtStep > askedAfterStep)) return wanted;
 
-    // Readers queue for their steps, and would otherwise run them back to back.
-    const days = lastStepComputed ? await nextStep(DAYS_PER_STEP) : DAYS_PER_STEP;
+    // Readers queue for their steps, and would otherwise run a long read's back to back.
+    const days = lastStepLeftWork ? await nextStep(DAYS_PER_STEP) : DAYS_PER_STEP;
     const thisStep = ++stepsBegun;
     await heedNews(scope);
     const now = scope.services.clock.now();
     for (const roll of wanted) roll.advanceTo(now);
 
-    lastStepComputed = wanted.some(isBehind);
-    if (lastStepComputed) await recompute({ ...scope, now }, wanted, days);
+    if (wanted.some(isBehind)) await recompute({ ...scope, now }, wanted, days);
     for (const roll of wanted) if (!isBehind(roll)) roll.wholeAtStep = thisStep;
-    return wanted.some(isBehind) ? null : wanted;
+    lastStepLeftWork = wanted.some(isBehind);
+    return lastStepLeftWork ? null : wanted;
   }
 
   /** About that many of the outdated days of these consecutive rolls. */
