@@ -26,7 +26,7 @@ export function createRegister() {
   let membersByName: Member[] = [];
   let staffChangesHeard = 1;
   let staffChangesRead = 0;
-  let lastStepLeftWork = false;
+  let computedInThisTurn = false;
   let stepsBegun = 0;
 
   async function heedNews({ db }: Scope) {
@@ -65,8 +65,8 @@ export function createRegister() {
     const wanted = dates.map(rollOn);
     if (wanted.every(({ wholeAtStep }) => wholeAtStep > askedAfterStep)) return wanted;
 
-    // Readers queue for their steps, and would otherwise run a long read's back to back.
-    const days = lastStepLeftWork ? await nextStep(DAYS_PER_STEP) : DAYS_PER_STEP;
+    // Readers queue for their steps, and would otherwise run them back to back.
+    const days = computedInThisTurn ? await nextStep(DAYS_PER_STEP) : DAYS_PER_STEP;
     const thisStep = ++stepsBegun;
     await heedNews(scope);
     const now = scope.services.clock.now();
@@ -74,8 +74,7 @@ export function createRegister() {
 
     if (wanted.some(isBehind)) await recompute({ ...scope, now }, wanted, days);
     for (const roll of wanted) if (!isBehind(roll)) roll.wholeAtStep = thisStep;
-    lastStepLeftWork = wanted.some(isBehind);
-    return lastStepLeftWork ? null : wanted;
+    return wanted.some(isBehind) ? null : wanted;
   }
 
   /** About that many of the outdated days of these consecutive rolls. */
@@ -85,6 +84,8 @@ export function createRegister() {
     const range = { from: span[0]!.date, to: span.at(-1)!.date };
     const entryOf = await readEntries(scope, userIds, range, members);
     for (const roll of span) for (const id of userIds) roll.put(id, entryOf(id, roll.date));
+    computedInThisTurn = true;
+    setImmediate(() => (computedInThisTurn = false));
   }
 
   return {
