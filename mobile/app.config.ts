@@ -79,7 +79,7 @@ const config: ExpoConfig = {
     '@react-native-community/datetimepicker',
     './plugins/keep-out-of-icloud',
   ],
-  experiments: { reactCompiler: true },
+  experiments: { reactCompiler: true, typedRoutes: true },
   extra: {
     serverUrl,
     // Android crashes when a map is mounted without a key, so the app asks first.

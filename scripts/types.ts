@@ -1,5 +1,8 @@
 // npm run types -- [domain] [server] [mobile] [tooling] [service-worker]
-import { Failure, main } from './lib/run';
+import { existsSync } from 'node:fs';
+import { EXPO_ENV } from './lib/expo';
+import { fromRoot } from './lib/root';
+import { Failure, main, runQuietly } from './lib/run';
 import { runSteps, type Step } from './lib/steps';
 
 const PROJECTS = new Map([
@@ -17,6 +20,18 @@ function typeCheck(name: string): Step {
   return { name: `types of ${name}`, command: ['tsc', '--noEmit', '--project', folder, ...cache] };
 }
 
-await main((names) =>
-  runSteps((names.length > 0 ? names : [...PROJECTS.keys()]).map(typeCheck), 2),
-);
+/** Without these any text passes for an `href`. This command writes them with no dev server. */
+async function writeRouteTypes() {
+  const options = { cwd: fromRoot('mobile'), env: EXPO_ENV };
+  const output = await runQuietly('expo', ['customize', 'tsconfig.json'], options);
+  // It reports a failure only in words.
+  if (!existsSync(fromRoot('mobile/.expo/types/router.d.ts')))
+    throw new Failure(`${output}Expo wrote no types for the routes.`);
+}
+
+await main(async (chosen) => {
+  const names = chosen.length > 0 ? chosen : [...PROJECTS.keys()];
+  const steps = names.map(typeCheck);
+  if (names.includes('mobile')) await writeRouteTypes();
+  await runSteps(steps, 2);
+});
