@@ -106,7 +106,8 @@ export function MessageList(props: Props) {
         maintainScrollAtEndThreshold={0.12}
         onStartReached={() => load('loadOlder')}
         onStartReachedThreshold={1}
-        onEndReached={() => load('loadNewer')}
+        // Once it has told of one end, the list keeps quiet about a jump straight to the other.
+        onEndReached={timeline?.hasNewer ? () => load('loadNewer') : undefined}
         viewabilityConfig={VIEWABILITY}
         onViewableItemsChanged={({ viewableItems }) => setLowestKey(viewableItems.at(-1)?.key)}
         keyboardDismissMode="interactive"
