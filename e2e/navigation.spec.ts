@@ -51,6 +51,22 @@ test('the browser’s Back asks before it drops what was typed', async ({ compan
   await expect(page).toHaveURL('/tasks');
 });
 
+test('a form that was left by Forward asks again when it is back', async ({ company, signIn }) => {
+  const page = await signIn(company.hr, { path: '/shifts/publish' });
+  await press(page, 'Add template');
+  await expect(page).toHaveURL('/shifts/templates');
+  await page.evaluate(() => history.back());
+  await page.getByRole('checkbox', { name: 'Sun' }).click();
+  await page.evaluate(() => history.forward());
+  await press(page, 'Discard');
+  await expect(page).toHaveURL('/shifts/templates');
+
+  await page.evaluate(() => history.back());
+  await page.getByRole('checkbox', { name: 'Sat' }).click();
+  await press(page, 'Back');
+  await expect(button(page, 'Keep editing')).toBeVisible();
+});
+
 test('the browser’s Back closes the top sheet or question, and only then leaves', async ({
   company,
   signIn,

@@ -15,9 +15,10 @@ export function useLeaveGuard(dirty: boolean, ask = confirmDiscard): () => void 
   const inFront = useIsFocused();
   const allowed = useRef(false);
 
+  // A form that was left by the browser's Forward stays mounted, and can come back.
   useEffect(() => {
-    if (dirty) allowed.current = false;
-  }, [dirty]);
+    if (dirty && inFront) allowed.current = false;
+  }, [dirty, inFront]);
 
   async function askToLeave(leave: () => void) {
     if (!allowed.current) allowed.current = await ask();

@@ -1,4 +1,5 @@
 import type { CompanyDocument } from '@allone/domain/documents';
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
@@ -24,8 +25,13 @@ interface SignSheetProps {
   onSigned: () => void;
 }
 
+/** A covered pad loses its picture, so signing starts over: nobody confirms what they cannot see. */
+export function SignSheet(props: SignSheetProps) {
+  return useIsFocused() ? <Signing {...props} /> : null;
+}
+
 /** The drawing first, and on confirming it the password. The pad never shares with a keyboard. */
-export function SignSheet({ document, onClose, onSigned }: SignSheetProps) {
+function Signing({ document, onClose, onSigned }: SignSheetProps) {
   const params = { id: document.id };
   const form = useForm({ defaultValues: { signature: '', password: '' } });
   const signature = useController({ control: form.control, name: 'signature' });
