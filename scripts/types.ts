@@ -1,4 +1,4 @@
-// npm run types -- [domain] [server] [mobile] [tooling] [service-worker]
+// npm run types -- [domain] [server] [mobile] [service-worker]
 import { existsSync } from 'node:fs';
 import { EXPO_ENV } from './lib/expo';
 import { fromRoot } from './lib/root';
@@ -7,8 +7,8 @@ import { runSteps, type Step } from './lib/steps';
 
 const PROJECTS = new Map([
   ['mobile', 'mobile'],
-  ['server', 'server'],
-  ['tooling', '.'],
+  // With the scripts and benchmarks, which import most of it.
+  ['server', '.'],
   ['domain', 'domain'],
   ['service-worker', 'scripts/service-worker'],
 ]);
