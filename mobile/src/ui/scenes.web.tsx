@@ -25,7 +25,9 @@ export function sceneLayout({ state, descriptors }: Navigation) {
 
 // Tamagui has no prop for content-visibility.
 const SHOWN = { position: 'absolute', inset: 0, zIndex: 0 } as const;
-const HIDDEN = { ...SHOWN, zIndex: -1, contentVisibility: 'hidden' } as const;
+// Safari before 18 has only `visibility`, which is slower: it restyles every element within.
+const hiding = CSS.supports('content-visibility', 'hidden') ? 'contentVisibility' : 'visibility';
+const HIDDEN = { ...SHOWN, zIndex: -1, [hiding]: 'hidden' } as const;
 
 /** Mounts when it first comes to the front, and from then on keeps its sizes and scroll position. */
 function Scene({ inFront, children }: { inFront: boolean; children: ReactNode }) {
