@@ -45,21 +45,6 @@ export default defineConfig(
       eqeqeq: ['error', 'smart'],
     },
   },
-  {
-    files: ['{domain,server,mobile}/src/**/*.{ts,tsx}', '{bench,scripts}/**/*.ts'],
-    ignores: ['**/*.test.*', '**/__mocks__/**', 'mobile/src/testing/**'],
-    languageOptions: {
-      parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
-    },
-    rules: {
-      '@typescript-eslint/await-thenable': 'error',
-      '@typescript-eslint/no-floating-promises': 'error',
-      '@typescript-eslint/no-misused-promises': [
-        'error',
-        { checksVoidReturn: { attributes: false } },
-      ],
-    },
-  },
 
   {
     plugins: { allone: { rules: { boundaries, 'raw-text': rawText } } },

@@ -1,4 +1,4 @@
-// npm run lint -- [paths] [options of ESLint]
+// npm run lint -- [paths] [--fix]
 import { existsSync } from 'node:fs';
 import { copyFile, rename, rm } from 'node:fs/promises';
 import { fingerprint } from './lib/fingerprint';
@@ -8,8 +8,8 @@ import { main, run } from './lib/run';
 await main(async (args) => {
   // ESLint notices a changed configuration, but not a changed rule of our own.
   const cache = fromRoot('.cache', `eslint-${fingerprint(['scripts/eslint/**'])}`);
-  // Only a clean run is remembered. A cycle or a floating promise can be mended in another file,
-  // and a cached complaint would outlive that.
+  // Only a clean run is remembered. A cycle can be mended in another file, and a cached complaint
+  // would outlive that.
   const draft = `${cache}.${process.pid}`;
   if (existsSync(cache)) await copyFile(cache, draft);
   try {
@@ -18,4 +18,5 @@ await main(async (args) => {
   } finally {
     await rm(draft, { force: true });
   }
+  await run('oxlint', ['--type-aware', '--no-error-on-unmatched-pattern', ...args]);
 });

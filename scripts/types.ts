@@ -13,11 +13,13 @@ const PROJECTS = new Map([
   ['service-worker', 'scripts/service-worker'],
 ]);
 
+// TypeScript 7 checks six times as fast. ESLint and the build still need the API of version 6.
+const TSC = 'node_modules/typescript-native/bin/tsc';
+
 function typeCheck(name: string): Step {
   const folder = PROJECTS.get(name);
   if (!folder) throw new Failure(`Choose from: ${[...PROJECTS.keys()].join(', ')}`);
-  const cache = ['--incremental', '--tsBuildInfoFile', `.cache/tsc/${name}.tsbuildinfo`];
-  return { name: `types of ${name}`, command: ['tsc', '--noEmit', '--project', folder, ...cache] };
+  return { name: `types of ${name}`, command: [process.execPath, TSC, '--project', folder] };
 }
 
 /** Without these any text passes for an `href`. This command writes them with no dev server. */
