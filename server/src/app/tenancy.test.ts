@@ -1,11 +1,11 @@
 import { clientEvents, routes } from '@allone/domain/contract';
 import { cloneDeep, flattenObject } from 'es-toolkit';
 import { get, set } from 'es-toolkit/compat';
-import { describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { z } from 'zod';
 import { companyRows, UUID } from '#testing/company-rows';
 import { probes } from '#testing/probes/index';
-import { setUp } from '#testing/vitest';
+import { setUp, startTestServer } from '#testing/vitest';
 
 const publicRoutes = Object.keys(routes).filter((name) => routes[name].access === 'public');
 const guardedRoutes = Object.keys(routes).filter((name) => !publicRoutes.includes(name));
@@ -74,12 +74,17 @@ test('every other route refuses a request with no token or a made-up one', async
 });
 
 describe("another company's ids", () => {
+  let server;
+  beforeAll(async () => {
+    server = await startTestServer();
+  });
+  afterAll(() => server.close());
+
   test.for([...guardedRoutes, ...Object.keys(clientEvents)])('%s', async (name) => {
     const probe = probes[name];
     expect(probe, `Add a probe for ${name} in testing/probes`).toBeDefined();
 
-    const { server, company } = await setUp();
-    const other = await server.createCompany();
+    const [company, other] = [await server.createCompany(), await server.createCompany()];
     const { as: person = company.hr, ignoresUnknownIds, ...own } = await probe(company);
     const requests = withVariants(own);
     const theirRequests = withVariants(await probe(other));
