@@ -57,6 +57,9 @@ export default defineConfig(
   {
     files: ['mobile/src/**/*.tsx'],
     ignores: ['**/*.test.*', 'mobile/src/testing/**'],
+    languageOptions: {
+      parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
+    },
     rules: { 'allone/raw-text': 'error' },
   },
   restrictions,

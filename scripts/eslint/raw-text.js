@@ -18,21 +18,22 @@ export const rawText = {
   create(context) {
     const { sourceCode } = context;
 
-    function reportUnlessInText(node) {
+    const report = (node) => context.report({ node, messageId: 'raw' });
+
+    function isInText(node) {
       const element = sourceCode.getAncestors(node).findLast(({ type }) => type === 'JSXElement');
-      if (element && holdsText(sourceCode.getText(element.openingElement.name))) return;
-      context.report({ node, messageId: 'raw' });
+      return element && holdsText(sourceCode.getText(element.openingElement.name));
     }
 
     return {
       JSXText(node) {
         // JSX drops blank text only if it spans lines.
-        if (!/^\s*\n\s*$/.test(node.value)) reportUnlessInText(node);
+        if (!/^\s*\n\s*$/.test(node.value) && !isInText(node)) report(node);
       },
       ':matches(JSXElement, JSXFragment) > JSXExpressionContainer'({ expression }) {
-        if (expression.type === 'JSXEmptyExpression') return;
+        if (expression.type === 'JSXEmptyExpression' || isInText(expression)) return;
         const type = sourceCode.parserServices.getTypeAtLocation(expression);
-        if (canBeText(type)) reportUnlessInText(expression);
+        if (canBeText(type)) report(expression);
       },
     };
   },
