@@ -8,8 +8,8 @@ export default defineConfig({
   outputDir: '../test-results',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  // A worker's server and browser mostly wait for each other, so together they fill under one core.
-  workers: availableParallelism() + 1,
+  // A worker's server and browser mostly wait for each other, so together they fill about one core.
+  workers: availableParallelism(),
   reporter: 'list',
   // Time limits only catch a hang, so they leave room for a busy machine.
   timeout: 300_000,
