@@ -78,7 +78,10 @@ test('a sign-out made offline ends the session once the network is back', async 
   await expect.poll(() => savedKeys(page)).toContain(company.hr.id);
   await page.context().route('**/api/**', (route) => route.abort());
   const [cookie] = await page.context().cookies();
+  // The sign-in screen shows before the first try, which must not find the network back.
+  const firstTry = page.waitForEvent('requestfailed', (sent) => sent.url().endsWith('/logout'));
   await signOut(page);
+  await firstTry;
   expect(await savedKeys(page)).not.toContain(company.hr.id);
 
   await page.context().unrouteAll();
