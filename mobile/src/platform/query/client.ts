@@ -1,5 +1,6 @@
 import { DAY, SECOND } from '@allone/domain/calendar';
 import { QueryClient, type InfiniteData, type Query } from '@tanstack/react-query';
+import { sumBy } from 'es-toolkit';
 
 import { hasCode, type ApiError } from '../api/api-error';
 import { firstPages } from './fit-cache';
@@ -28,11 +29,15 @@ export const queryClient = new QueryClient({
   },
 });
 
+function pagesOf({ queryKey, state }: Pick<Query, 'queryKey' | 'state'>) {
+  return queryKey[1] === 'pages' ? (state.data as InfiniteData<unknown> | undefined) : undefined;
+}
+
 // A refetch asks for every loaded page in turn, and a list that was closed opens at its top anyway.
 queryClient.getQueryCache().subscribe(({ type, query }) => {
   if (type !== 'observerRemoved' || query.getObserversCount() > 0) return;
-  const data = query.state.data as InfiniteData<unknown> | undefined;
-  if (query.queryKey[1] === 'pages' && data) query.setState({ data: firstPages(data) });
+  const data = pagesOf(query);
+  if (data) query.setState({ data: firstPages(data) });
 });
 
 /** By whole segments: `/me` covers `/me/devices`, but not `/media`. */
@@ -40,14 +45,18 @@ export function isBelow(path: string, prefix: string): boolean {
   return `${path}/`.startsWith(prefix.endsWith('/') ? prefix : `${prefix}/`);
 }
 
-/** Refetches what is on screen from below these paths, and the rest when it is next shown. */
-export async function markStale(paths: string[]) {
-  const predicate = ({ queryKey, meta }: Query) =>
+function madeFrom(paths: string[]) {
+  return ({ queryKey, meta }: Query) =>
     paths.some(
       (changed) =>
         isBelow(String(queryKey[0]), changed) ||
         meta?.alsoStaleOn?.some((source) => isBelow(source, changed) || isBelow(changed, source)),
     );
+}
+
+/** Refetches what is on screen from below these paths, and the rest when it is next shown. */
+export async function markStale(paths: string[]) {
+  const predicate = madeFrom(paths);
 
   // A reply that is on its way may predate the change, so it is awaited and then asked for again.
   // Cancelling it would starve a list whose data changes faster than it loads.
@@ -57,6 +66,12 @@ export async function markStale(paths: string[]) {
     { predicate: (query) => underWay.includes(query) },
     { cancelRefetch: false },
   );
+}
+
+/** How many calls `markStale` makes for these paths: one for each loaded page of a list. */
+export function countRefetches(paths: string[]): number {
+  const shown = queryClient.getQueryCache().findAll({ predicate: madeFrom(paths), type: 'active' });
+  return sumBy(shown, (query) => pagesOf(query)?.pages.length ?? 1);
 }
 
 /** For pull to refresh, and after any gap in which events were missed. */

@@ -1,25 +1,16 @@
 import { SECOND } from '@allone/domain/calendar';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { throttle } from 'es-toolkit';
 import { useEffect } from 'react';
 
 import { hasNetwork, onNetworkChange } from '../connectivity';
 import { onForegroundChange } from '../device/foreground';
 import { updateAccount } from '../session/lifecycle';
 import { onConnect, useIsLive, useServerEvent } from '../socket';
-import { markStale, queryClient, refreshAll } from './client';
+import { refetchChanged } from './changes';
+import { queryClient, refreshAll } from './client';
 import { useApiQuery } from './use-api-query';
 
 const POLL_INTERVAL = 15 * SECOND;
-
-const changedPaths = new Set<string>();
-
-// The first event acts at once, and a stream of them twice a second: somebody who hears of the
-// whole company's changes would otherwise fetch until they met their rate limit.
-const refetchChanged = throttle(() => {
-  void markStale([...changedPaths]);
-  changedPaths.clear();
-}, SECOND / 2);
 
 export function followDevice() {
   onlineManager.setOnline(hasNetwork());
@@ -29,10 +20,7 @@ export function followDevice() {
 
 /** Keeps all cached data and the account current. Mounted once, behind sign-in. */
 export function useFreshData() {
-  useServerEvent('stale', ({ paths }) => {
-    for (const path of paths) changedPaths.add(path);
-    refetchChanged();
-  });
+  useServerEvent('stale', ({ paths }) => refetchChanged(paths));
 
   // Events are not replayed, and a socket can look connected long after it has died.
   useEffect(() => onConnect(() => void refreshAll()), []);
