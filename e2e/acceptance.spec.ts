@@ -9,7 +9,8 @@ import { checkIn, EVENING_BEFORE, playTenPeople } from '../server/src/testing/te
 import { addOffice, expect, fixAt, moveTo, shot, submitSignInForm, test } from './support';
 import { attach, bubble, chatRow, queuedFileCount, savedOnDevice, write } from './support/chat';
 import { button, tile } from './support/controls';
-import { choosePdf, drawAndConfirm, enterPassword } from './support/documents';
+import { choosePdf, draw, enterPassword } from './support/documents';
+import { followNotification } from './support/notifications';
 import { passForPhoneOnWifi } from './support/phone';
 
 test('1. Disabled account', async ({ company, openApp }) => {
@@ -172,7 +173,13 @@ test('8. Signing order', async ({ company, signIn }) => {
   await firstPage.getByRole('button', { name: /Your turn/ }).click();
   await expect(firstPage.getByRole('img', { name: '1 / 3. Page 1' })).toBeVisible();
   await shot(firstPage, 'documents-viewer');
-  await drawAndConfirm(firstPage);
+  await button(firstPage, 'Sign').click();
+  await draw(firstPage);
+  // A covered pad loses its picture, so what was drawn on it must go too.
+  await followNotification(firstPage, company.hr, first);
+  await button(firstPage, 'Back').click();
+  await draw(firstPage);
+  await button(firstPage, 'Confirm').click();
   await enterPassword(firstPage, 'not the password');
   await expect(firstPage.getByText('Wrong password')).toBeVisible();
   await shot(firstPage, 'documents-password');
@@ -181,7 +188,9 @@ test('8. Signing order', async ({ company, signIn }) => {
   await expect(hrPage.getByRole('img', { name: `Signature of ${first.fullName}` })).toBeVisible();
   await shot(hrPage, 'documents-signers');
 
-  await drawAndConfirm(secondPage);
+  await button(secondPage, 'Sign').click();
+  await draw(secondPage);
+  await button(secondPage, 'Confirm').click();
   await enterPassword(secondPage, second.credentials.password);
   await expect(secondPage.getByText('Completed').last()).toBeVisible();
   await expect(hrPage.getByText('Completed')).toBeVisible();

@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 import { chatAs, startDirect, startGroup } from '../server/src/testing/chat';
 import { upload } from '../server/src/testing/files';
 import { expect, shot, test } from './support';
+import { expectAccessibleDialog } from './support/axe';
 import {
   actOn,
   bubble,
@@ -46,6 +47,7 @@ test('a group is renamed, added to and handed over, with a dropped file and a co
   await expect(chatRow(page, 'Opening')).toBeVisible();
   await button(page, 'Add members').click();
   await page.getByRole('checkbox', { name: /Cleo Park/ }).click();
+  await expectAccessibleDialog(page);
   await page.getByRole('dialog').getByRole('button', { name: /^Add/ }).click();
   await expect(page.getByText('3 members')).toBeVisible();
   await button(page, 'Cleo Park').click();

@@ -2,6 +2,7 @@ import { HOUR, MINUTE, SECOND } from '@allone/domain/calendar';
 import { at, dayOf, punchClock } from '../server/src/testing/attendance';
 import { givePattern } from '../server/src/testing/shifts';
 import { addOffice, expect, fixAt, moveTo, shot, submitSignInForm, test } from './support';
+import { expectAccessible } from './support/axe';
 
 test.beforeEach(async ({ company }) => {
   await company.hr.call('PATCH /company', { body: { browserCheckIn: true } });
@@ -29,6 +30,7 @@ test('a first day at work, seen live by leadership', async ({
   });
   await page.getByLabel('New password', { exact: true }).fill('a password of my own');
   await page.getByLabel('Repeat it', { exact: true }).fill('a password of my own');
+  await expectAccessible(page);
   await shot(page, 'set-password');
   await page.getByRole('button', { name: 'Save' }).click();
 

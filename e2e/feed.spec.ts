@@ -1,5 +1,6 @@
 import { imageFile, upload } from '../server/src/testing/files';
 import { expect, shot, test } from './support';
+import { expectAccessibleDialog } from './support/axe';
 import { chooseFiles } from './support/files';
 
 test('a post with images survives a failed upload, and is then seen and deleted', async ({
@@ -40,6 +41,7 @@ test('a post with images survives a failed upload, and is then seen and deleted'
   await page.getByRole('button', { name: 'Image 2 of 4' }).click();
   const gallery = page.getByRole('dialog');
   await expect(gallery.getByRole('img', { name: 'Image 2 of 4' })).toBeVisible();
+  await expectAccessibleDialog(page);
   await shot(page, 'gallery');
   await page.keyboard.press('ArrowRight');
   await expect(gallery.getByRole('img', { name: 'Image 3 of 4' })).toBeVisible();

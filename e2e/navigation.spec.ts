@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 import { expect, test } from './support';
+import { expectAccessibleDialog } from './support/axe';
 import { button, field, press } from './support/controls';
 
 test('the keyboard alone goes along the rail, into a screen and a sheet, and back', async ({
@@ -77,9 +78,11 @@ test('the browser’s Back closes the top sheet or question, and only then leave
   await press(page, 'Departments');
   await button(page, 'Add a department').first().click();
   await field(page, 'Name').fill('Kitchen');
+  await expectAccessibleDialog(page);
 
   await travel('back');
   await expect(button(page, 'Keep editing')).toBeVisible();
+  await expectAccessibleDialog(page);
   await travel('back');
   await expect(button(page, 'Keep editing')).toBeHidden();
   await expect(field(page, 'Name')).toHaveValue('Kitchen');
@@ -97,7 +100,7 @@ test('the browser’s Back closes the top sheet or question, and only then leave
 
   // The app's own moves, as for a notification, are not held back. A sheet waits with its screen.
   await button(page, /^Theme/).click();
-  await expect(dialogs).toBeVisible();
+  await expectAccessibleDialog(page);
   await page.evaluate(() => history.go(1));
   await expect(button(page, 'Add a department').first()).toBeVisible();
   await expect(dialogs).toHaveCount(0);

@@ -1,4 +1,7 @@
 import { expect, test } from './support';
+import { expectAccessibleDialog } from './support/axe';
+import { press } from './support/controls';
+import { followNotification } from './support/notifications';
 
 test('the bell on Home counts what is unread, as it arrives', async ({ company, signIn }) => {
   const worker = await company.hire();
@@ -20,32 +23,17 @@ test('the bell on Home counts what is unread, as it arrives', async ({ company, 
   await expect(bell).toHaveText('');
 });
 
-test('pressing a system notification opens its subject and reads it', async ({
+test('pressing a system notification drops an open question, opens its subject and reads it', async ({
   company,
   signIn,
 }) => {
   const worker = await company.hire();
-  const page = await signIn(worker);
-  const bell = page.getByRole('button', { name: /^Notifications/ });
-  await expect(bell).toBeVisible();
-  // A browser in the background, whose person presses whatever it shows.
-  await page.evaluate(() => {
-    document.hasFocus = () => false;
-    window.Notification = class {
-      static permission = 'granted';
-      set onclick(press) {
-        setTimeout(press);
-      }
-      close() {}
-    };
-  });
+  const page = await signIn(worker, { path: '/more' });
+  await press(page, 'Sign out');
+  await expectAccessibleDialog(page);
 
-  // Again until the socket is up, which nothing on the screen tells.
-  const body = { kind: 'recognition', honoreeId: worker.id, recognitionTitle: 'Star' };
-  await expect(async () => {
-    await company.hr.call('POST /posts', { body });
-    await expect(page).toHaveURL(/\/posts\//, { timeout: 5000 });
-  }).toPass();
+  await followNotification(page, company.hr, worker);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect
     .poll(async () => (await worker.call('GET /notifications')).items.some(({ read }) => read))
     .toBe(true);

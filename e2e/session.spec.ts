@@ -1,5 +1,6 @@
 import { DAY } from '@allone/domain/calendar';
 import { expect, shot, submitSignInForm, test } from './support';
+import { expectAccessible } from './support/axe';
 
 const savedKeys = (page) => page.evaluate(() => Object.keys(localStorage).join());
 
@@ -44,8 +45,9 @@ test('somebody who is disabled is thrown out, and their data wiped', async ({
   signIn,
 }) => {
   const person = await company.hire();
-  const page = await signIn(person);
+  const page = await signIn(person, { path: '/more' });
   await expect.poll(() => savedKeys(page)).toContain(person.id);
+  await page.getByRole('button', { name: 'Clear cache' }).click();
 
   await company.hr.call('PATCH /users/:id', {
     params: { id: person.id },
@@ -53,6 +55,8 @@ test('somebody who is disabled is thrown out, and their data wiped', async ({
   });
 
   await expect(page.getByText('Account disabled')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expectAccessible(page);
   await expect(page.getByLabel('Company code', { exact: true })).toHaveValue(company.code);
   await expect.poll(() => savedKeys(page)).not.toContain(person.id);
 });

@@ -2,6 +2,7 @@ import { chatAs, startGroup } from '../server/src/testing/chat';
 import { imageFile } from '../server/src/testing/files';
 import { bringTo, taskTeam } from '../server/src/testing/task-team';
 import { expect, shot, test } from './support';
+import { expectAccessibleDialog } from './support/axe';
 import { signedInStorage } from './support/sign-in';
 import { button } from './support/controls';
 
@@ -90,6 +91,7 @@ test('a task goes from its form to review, and comes back with a request', async
   await expect(page.getByText('Ready, @Lina Okafor')).toBeVisible();
   await button(page, 'Request changes').click();
   await page.getByLabel('What should be changed?').fill('The van is missing');
+  await expectAccessibleDialog(page);
   await page.getByRole('dialog').getByRole('button', { name: 'Send' }).click();
   await expect(workers.getByText('The van is missing')).toBeVisible();
   await expect(button(workers, 'Send for review')).toBeVisible();

@@ -7,8 +7,8 @@ export async function choosePdf(page, { name, bytes }) {
   await (await chooser).setFiles({ name, mimeType: 'application/pdf', buffer: bytes });
 }
 
-export async function drawAndConfirm(page) {
-  await button(page, 'Sign').click();
+/** Signs on a pad that must be blank. */
+export async function draw(page) {
   await expect(button(page, 'Confirm')).toBeDisabled();
   const pad = page.getByRole('img', { name: 'Signature pad' });
   await pad.hover({ position: { x: 40, y: 140 } });
@@ -23,8 +23,8 @@ export async function drawAndConfirm(page) {
     await page.mouse.move(x + dx, y + dy, { steps: 4 });
   }
   await page.mouse.up();
+  await expect(button(page, 'Confirm')).toBeEnabled();
   await shot(page, 'documents-pad');
-  await button(page, 'Confirm').click();
 }
 
 export async function enterPassword(page, password) {

@@ -1,6 +1,9 @@
-import { countUnsentWork, signOut } from '@/platform/session';
+import { countUnsentWork, onSignOut, signOut } from '@/platform/session';
 import { t } from '@/text';
-import { chooseAction } from '@/ui/overlay/ask';
+import { chooseAction, dismissQuestions } from '@/ui/overlay/ask';
+
+// What was typed in a question must not stay for whoever signs in next.
+onSignOut(dismissQuestions);
 
 export async function askToSignOut() {
   const count = countUnsentWork();

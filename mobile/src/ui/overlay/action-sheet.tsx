@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { t } from '@/text';
@@ -8,14 +9,23 @@ import { Text } from '../text';
 import type { ActionChoice, Answer } from './ask';
 import { ChoiceButton } from './choice-button';
 import { Panel } from './panel';
+import { useScreenChange } from './use-screen-change';
 
-export function ActionSheet({ title, actions, answer }: ActionChoice<string> & { answer: Answer }) {
+interface ActionSheetProps extends ActionChoice<string> {
+  answer: Answer;
+  /** Stands in place of the title, which then only names the sheet for a screen reader. */
+  header?: ReactNode;
+}
+
+export function ActionSheet({ title, header, actions, answer }: ActionSheetProps) {
   const cancel = () => answer(null);
+  useScreenChange(cancel);
 
   return (
     <Panel shape="sheet" label={title ?? t('common.choose')} onClose={cancel}>
       <ScrollView style={{ flexGrow: 0 }}>
-        {title ? (
+        {header}
+        {title && !header ? (
           <YStack padding="$lg">
             <Text variant="detail" tone="secondary" textAlign="center">
               {title}

@@ -10,6 +10,7 @@ import { useLargeText } from '../use-text-scale';
 import type { Confirmation } from './ask';
 import { ChoiceButton } from './choice-button';
 import { Panel } from './panel';
+import { useScreenChange } from './use-screen-change';
 
 interface DialogProps extends Confirmation {
   onConfirm: () => void;
@@ -29,6 +30,7 @@ export function Dialog({
   confirmDisabled,
   children,
 }: DialogProps) {
+  useScreenChange(onCancel);
   const stacked = useLargeText();
   const half = stacked ? undefined : 1;
 

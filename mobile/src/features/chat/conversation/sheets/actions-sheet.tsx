@@ -7,15 +7,12 @@ import {
 } from '@allone/domain/chat';
 import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
-import { ScrollView } from 'react-native';
 
 import { useAccount } from '@/platform/session';
 import { t } from '@/text';
-import { Hairline } from '@/ui/hairline';
-import { ChoiceButton } from '@/ui/overlay/choice-button';
-import { Panel } from '@/ui/overlay/panel';
+import { ActionSheet } from '@/ui/overlay/action-sheet';
 import { Pressable } from '@/ui/pressable';
-import { XStack, YStack } from '@/ui/stack';
+import { XStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
 import { changeDraft } from '../../drafts';
@@ -32,17 +29,13 @@ interface Props {
 interface Choice {
   label: string;
   run: () => unknown;
-  tone?: 'danger';
+  danger?: boolean;
 }
 
 export function ActionsSheet({ conversation, message, onEdit, onClose }: Props) {
-  const { id, seq, text, conversationId, senderId, reactions } = message;
+  const { id, seq, text, conversationId, senderId } = message;
   const { show } = useRoom();
   const userId = useAccount().user.id;
-  const closeAnd = (run: () => unknown) => () => {
-    onClose();
-    run();
-  };
 
   const choices = compact<Choice | false>([
     { label: t('chat.reply'), run: () => changeDraft(conversationId, { replyTo: { id, seq } }) },
@@ -61,48 +54,58 @@ export function ActionsSheet({ conversation, message, onEdit, onClose }: Props) 
     mayRecall(message, conversation, userId) && {
       label: t('chat.recall'),
       run: () => askToRecall(message),
-      tone: 'danger',
+      danger: true,
     },
   ]);
 
+  function answer(chosen: string | null) {
+    onClose();
+    choices.find(({ label }) => label === chosen)?.run();
+  }
+
   return (
-    <Panel shape="sheet" label={t('chat.actions')} onClose={onClose}>
-      <ScrollView style={{ flexGrow: 0 }}>
-        <XStack justifyContent="space-evenly" paddingVertical="$sm">
-          {reactionEmojis.map((emoji) => {
-            const isMine = reactions.some(
-              (one) => one.emoji === emoji && one.userIds.includes(userId),
-            );
-            return (
-              <Pressable
-                key={emoji}
-                label={t('chat.react', { emoji })}
-                selected={isMine}
-                onPress={closeAnd(() => toggleReaction(message, emoji, userId))}
-                width={48}
-                height={48}
-                alignItems="center"
-                justifyContent="center"
-                borderRadius="$full"
-                backgroundColor={isMine ? '$brandWash' : undefined}
-              >
-                <Text variant="figure" maxFontSizeMultiplier={1}>
-                  {emoji}
-                </Text>
-              </Pressable>
-            );
-          })}
-        </XStack>
-        {choices.map(({ label, run, tone }) => (
-          <YStack key={label}>
-            <Hairline />
-            <ChoiceButton label={label} tone={tone} onPress={closeAnd(run)} />
-          </YStack>
-        ))}
-      </ScrollView>
-      <YStack borderTopWidth={8} borderColor="$fill">
-        <ChoiceButton label={t('common.cancel')} onPress={onClose} />
-      </YStack>
-    </Panel>
+    <ActionSheet
+      title={t('chat.actions')}
+      header={<Emojis message={message} onChosen={onClose} />}
+      actions={choices.map(({ label, danger }) => ({ value: label, label, danger }))}
+      answer={answer}
+    />
+  );
+}
+
+function Emojis({ message, onChosen }: { message: Message; onChosen: () => void }) {
+  const userId = useAccount().user.id;
+
+  function react(emoji: (typeof reactionEmojis)[number]) {
+    onChosen();
+    toggleReaction(message, emoji, userId);
+  }
+
+  return (
+    <XStack justifyContent="space-evenly" paddingVertical="$sm">
+      {reactionEmojis.map((emoji) => {
+        const isMine = message.reactions.some(
+          (one) => one.emoji === emoji && one.userIds.includes(userId),
+        );
+        return (
+          <Pressable
+            key={emoji}
+            label={t('chat.react', { emoji })}
+            selected={isMine}
+            onPress={() => react(emoji)}
+            width={48}
+            height={48}
+            alignItems="center"
+            justifyContent="center"
+            borderRadius="$full"
+            backgroundColor={isMine ? '$brandWash' : undefined}
+          >
+            <Text variant="figure" maxFontSizeMultiplier={1}>
+              {emoji}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </XStack>
   );
 }
