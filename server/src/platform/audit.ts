@@ -1,4 +1,5 @@
-import { chunk, isEqual, pick } from 'es-toolkit';
+import { isEqual, pick } from 'es-toolkit';
+import { perStatement } from './database';
 import type { Change } from './features';
 import { newId } from './ids';
 
@@ -29,7 +30,7 @@ export async function audit({ db, actorId, now }: Change, ...entries: AuditEntry
       after: kept.after ? JSON.stringify(kept.after) : null,
     };
   });
-  for (const some of chunk(rows, 500)) await db.insertInto('auditEntries').values(some).execute();
+  for (const some of perStatement(rows)) await db.insertInto('auditEntries').values(some).execute();
 }
 
 function differences({ before, after }: Pick<AuditEntry, 'before' | 'after'>) {

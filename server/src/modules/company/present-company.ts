@@ -1,20 +1,18 @@
 import { DAY, toIsoDate, type Instant, type ZoneOffset } from '@allone/domain/calendar';
 import type { Company } from '@allone/domain/company';
 import { offsetsBetween } from '@allone/domain/zones';
-import { LRUCache } from 'lru-cache';
 import type { Scope } from '#platform/features/index';
+import { keepRecent } from '#platform/keep-recent';
 
 const YEAR = 366 * DAY;
 
 /** Finding them means looking at every day of seven years. */
-const offsets = new LRUCache<string, ZoneOffset[], () => ZoneOffset[]>({
-  max: 500,
-  memoMethod: (_key, _stale, { context: find }) => find(),
-});
+const keptOffsets = keepRecent<ZoneOffset[]>(500);
 
 function offsetsAround({ timezone, zone }: Scope['company'], now: Instant) {
-  const context = () => offsetsBetween(zone, now - 5 * YEAR, now + 2 * YEAR);
-  return offsets.memo(`${timezone} ${toIsoDate(now)}`, { context });
+  return keptOffsets(`${timezone} ${toIsoDate(now)}`, () =>
+    offsetsBetween(zone, now - 5 * YEAR, now + 2 * YEAR),
+  );
 }
 
 export function presentCompany({ company, now }: Pick<Scope, 'company' | 'now'>): Company {

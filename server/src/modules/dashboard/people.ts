@@ -97,15 +97,15 @@ export async function attendanceFigures(view: View) {
 export async function listPeople(view: View, query: Input<'GET /dashboard/lists/people'>['query']) {
   const { eve, day, members } = await readDayAndEve(view);
   const [roll, part] = query.lastNight ? ([eve, 'night'] as const) : ([day, 'day'] as const);
+  const key = `list ${part} ${query.figure} ${keyOf(view.filter)}`;
+  const counted = roll.derive(members, key, () =>
+    [...rowsOf(view, members, roll, part)].filter(({ mark }) => countsAs(mark, query.figure)),
+  );
   const words = fold(query.search ?? '').split(/\s+/);
-  function* matching() {
-    for (const row of rowsOf(view, members, roll, part)) {
-      const isNamed = (word: string) => row.member.sortName.includes(word);
-      if (countsAs(row.mark, query.figure) && words.every(isNamed)) yield row;
-    }
-  }
+  const isNamed = ({ member }: Row) => words.every((word) => member.sortName.includes(word));
+  const found = query.search ? counted.filter(isNamed) : counted;
 
-  const { rows, nextCursor } = pageOf(matching(), query, ({ member }) => member.rank);
+  const { rows, nextCursor } = pageOf(found, query, ({ member }) => member.rank);
   const people = await peopleByIds(
     view.db,
     rows.map(({ member }) => member.id),

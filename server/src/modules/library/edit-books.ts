@@ -1,8 +1,8 @@
 import type { ShelvedBook } from '@allone/domain/library';
-import { chunk, difference, uniq } from 'es-toolkit';
+import { difference, uniq } from 'es-toolkit';
 import { claimMedia } from '#modules/media/index';
 import { audit } from '#platform/audit';
-import { lockRows, type Db } from '#platform/database/index';
+import { lockRows, perStatement, type Db } from '#platform/database/index';
 import { notFound } from '#platform/errors';
 import type { Input, Writing } from '#platform/features/index';
 import { newId } from '#platform/ids';
@@ -49,7 +49,7 @@ export async function createBook(change: Writing, { body }: Pick<Input<'POST /bo
     })
     .execute();
   const pages = pageKeys.map((mediaKey, index) => ({ bookId: id, number: index + 1, mediaKey }));
-  for (const some of chunk(pages, 500)) await db.insertInto('bookPages').values(some).execute();
+  for (const some of perStatement(pages)) await db.insertInto('bookPages').values(some).execute();
 
   const book = await getBook(change, id);
   const after = await audited(db, book);

@@ -1,5 +1,4 @@
-import { chunk } from 'es-toolkit';
-import type { Row } from '#platform/database/index';
+import { perStatement, type Row } from '#platform/database/index';
 import { extensionPoint, type Change, type Scope } from '#platform/features/index';
 import { giveWay } from '#platform/jobs/give-way';
 
@@ -11,7 +10,7 @@ export async function deliver(change: Change, parts: Part[]) {
     change.publish(userIds, 'notification:new', { id });
     return userIds.map((userId) => ({ userId, id, kind, subjectId, actorId, createdAt }));
   });
-  for (const some of chunk(rows, 500)) {
+  for (const some of perStatement(rows)) {
     await change.db.insertInto('notifications').values(some).execute();
   }
 }
@@ -21,7 +20,7 @@ export const noticesQueued = extensionPoint<(scope: Scope) => Promise<void>>();
 
 export async function enqueue(change: Change, parts: Part[]) {
   const rows = parts.map((part) => ({ ...part, userIds: JSON.stringify(part.userIds) }));
-  for (const some of chunk(rows, 500)) {
+  for (const some of perStatement(rows)) {
     await change.db.insertInto('queuedNotices').values(some).execute();
   }
   for (const react of noticesQueued.providers(change)) change.afterCommit(() => react(change));

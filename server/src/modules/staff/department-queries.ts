@@ -31,3 +31,8 @@ export async function defaultDepartment(db: Db, exceptId = ''): Promise<Departme
   if (!department) throw conflict('last_department', 'A company needs at least one department');
   return department;
 }
+
+/** A subquery for a department's people, leavers included. */
+export function membersOf(db: Db, departmentId: string) {
+  return db.selectFrom('users').select('users.id').where('departmentId', '=', departmentId);
+}

@@ -1,7 +1,6 @@
 import type { Department } from '@allone/domain/staff';
-import { chunk } from 'es-toolkit';
 import { audit } from '#platform/audit';
-import type { Db } from '#platform/database/index';
+import { perStatement, type Db } from '#platform/database/index';
 import { conflict } from '#platform/errors';
 import type { Change, Input } from '#platform/features/index';
 import { newId } from '#platform/ids';
@@ -26,7 +25,7 @@ export async function createDepartment(
 }
 
 export async function addDepartments(change: Change, departments: { id: string; name: string }[]) {
-  for (const some of chunk(departments, 500)) {
+  for (const some of perStatement(departments)) {
     const rows = some.map(({ id, name }) => ({ id, name, nameKey: departmentKey(name) }));
     await change.db.insertInto('departments').values(rows).execute();
     await audit(

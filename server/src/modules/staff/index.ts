@@ -33,6 +33,7 @@ export {
   type StaffRecord,
 } from './extension-points';
 export { peopleMatching, searchTextOf } from './people-search';
+export { membersOf } from './department-queries';
 export { isAbove, managersOf, teamOf, teamsOf } from './reporting-lines';
 export { lockStaffList } from './save-staff';
 export { prepareSlip, prepareSlips } from './slips';

@@ -1,5 +1,5 @@
 import { dateIn } from '@allone/domain/calendar';
-import { chunk } from 'es-toolkit';
+import { perStatement } from '#platform/database/index';
 import type { Change } from '#platform/features/index';
 import { selectDepartments } from './department-queries';
 import type { StaffRecord } from './extension-points';
@@ -17,7 +17,7 @@ export async function keepEarlierTerms({ db, company, now }: Change, edits: Edit
 
   const changedOn = dateIn(company.zone, now);
   const names = new Map((await selectDepartments(db).execute()).map(({ id, name }) => [id, name]));
-  for (const some of chunk(changed, 500)) {
+  for (const some of perStatement(changed)) {
     const rows = some.map(({ before: { id: userId, attendanceExempt, departmentId } }) => {
       const department = names.get(departmentId)!;
       return { userId, changedOn, attendanceExempt, departmentId, department };
@@ -38,7 +38,7 @@ export async function keepEarlierEmployments({ db }: Change, edits: Edit[]) {
       ? { userId, startDate, lastDay }
       : [],
   );
-  for (const some of chunk(rows, 500)) {
+  for (const some of perStatement(rows)) {
     await db
       .insertInto('earlierEmployments')
       .values(some)

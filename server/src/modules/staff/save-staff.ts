@@ -1,4 +1,4 @@
-import { chunk, isNil, omitBy, pick } from 'es-toolkit';
+import { isNil, omitBy, pick } from 'es-toolkit';
 import { audit, type AuditEntry } from '#platform/audit';
 import {
   accessChanged,
@@ -6,7 +6,7 @@ import {
   saveCredentials,
   type Credential,
 } from '#platform/auth/index';
-import { lockRows, type Db } from '#platform/database/index';
+import { lockRows, perStatement, type Db } from '#platform/database/index';
 import { conflict } from '#platform/errors';
 import type { Change } from '#platform/features/index';
 import { activeAdminIds } from './authority';
@@ -81,7 +81,7 @@ export async function saveStaff(
 }
 
 async function writeRows(db: Db, changes: StaffChange[]) {
-  for (const some of chunk(changes, 500)) {
+  for (const some of perStatement(changes)) {
     const rows = some.map(({ before, after }) => {
       const indexed = before ? searchTextOf(before) : '';
       const indexedText = indexed === searchTextOf(after) ? null : indexed;

@@ -7,9 +7,10 @@ import {
   type TaskStatus,
 } from '@allone/domain/tasks';
 import { sql } from 'kysely';
+import { membersOf } from '#modules/staff/index';
 import { prepare, wholeList } from '#platform/database/index';
 import type { Input, Reading, Scope } from '#platform/features/index';
-import { filterTasks, hasDetails, membersOf, resolveFilter } from './task-filter';
+import { filterTasks, hasDetails, resolveFilter } from './task-filter';
 import { perShape, tasksOfShape, type Bounds } from './task-shapes';
 
 const howMany = sql<number>`count(*)`.as('count');

@@ -6,8 +6,8 @@ import {
   placeWhenClosedAt,
   type TaskFilter,
 } from '@allone/domain/tasks';
-import { teamOf } from '#modules/staff/index';
-import { prepareRemembered, type Db } from '#platform/database/index';
+import { membersOf, teamOf } from '#modules/staff/index';
+import { prepareRemembered } from '#platform/database/index';
 import type { Reading, Scope } from '#platform/features/index';
 import { searchTasks } from './task-search';
 import { dueDateIn, tasksOfShape, type Bounds, type Shape } from './task-shapes';
@@ -82,7 +82,8 @@ export async function filterTasks(context: Scope | Reading, filter: TaskFilter, 
   const { db } = context;
   const { shape, bounds } = await resolveFilter(context, filter);
   const { q, assigneeId, dueDate, finishedOn } = filter;
-  const found = q ? await searchTasks(db, q, { isPaged: !due }) : undefined;
+  const among = { isCompanyWide: shape.whose === 'company', isPaged: !due };
+  const found = q ? await searchTasks(db, q, among) : undefined;
   const isNarrowed = Boolean(found?.areFew || assigneeId || dueDate || finishedOn || due);
   let tasks = tasksOfShape(db, { ...shape, isNarrowed }, bounds);
 
@@ -95,8 +96,4 @@ export async function filterTasks(context: Scope | Reading, filter: TaskFilter, 
     tasks = tasks.where('assigneeId', 'in', membersOf(db, filter.departmentId));
   }
   return found ? tasks.where(found.condition) : tasks;
-}
-
-export function membersOf(db: Db, departmentId: string) {
-  return db.selectFrom('users').select('users.id').where('departmentId', '=', departmentId);
 }

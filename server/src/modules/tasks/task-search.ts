@@ -10,11 +10,17 @@ const MOST_LISTED = 4000;
 
 const task = expressionBuilder<CompanyTables, 'tasks'>();
 
-export async function searchTasks(db: Db, words: string, { isPaged }: { isPaged: boolean }) {
+interface Among {
+  /** Otherwise they are some people's tasks, which are few enough to test each. */
+  isCompanyWide: boolean;
+  isPaged: boolean;
+}
+
+export async function searchTasks(db: Db, words: string, { isCompanyWide, isPaged }: Among) {
   const search = await searchLongShelf(db, TASK_SHELF, words);
-  const ids = await search.idsUpTo(MOST_LISTED);
+  const ids = await search.idsUpTo(isCompanyWide ? MOST_LISTED : FEW_MATCHES);
   if (ids) return { areFew: ids.length <= FEW_MATCHES, condition: task('id', 'in', ids) };
-  const oneByOne = isPaged ? search.testOf('tasks.id') : null;
+  const oneByOne = isPaged || !isCompanyWide ? search.testOf('tasks.id') : null;
   return {
     areFew: false,
     condition: oneByOne ?? task('id', 'in', idsMatching(db, TASK_SHELF, words)),

@@ -1,5 +1,4 @@
-import { chunk } from 'es-toolkit';
-import type { Db } from '../database';
+import { perStatement, type Db } from '../database';
 import type { Credential } from './passwords';
 
 export function findCredential(db: Db, userId: string): Promise<Credential | undefined> {
@@ -11,7 +10,7 @@ export function findCredential(db: Db, userId: string): Promise<Credential | und
 }
 
 export async function saveCredentials(db: Db, credentials: (Credential & { userId: string })[]) {
-  for (const rows of chunk(credentials, 500)) {
+  for (const rows of perStatement(credentials)) {
     await db
       .insertInto('credentials')
       .values(rows)

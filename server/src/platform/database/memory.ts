@@ -4,6 +4,8 @@ import type { Outcome, Statement } from './engine';
 
 const MAX_ROWS = 40_000;
 const MAX_ROWS_PER_ANSWER = 500;
+/** A key of this length weighs as much as a row. */
+const CHARACTERS_PER_ROW = 200;
 
 /** What a statement can change: these columns of a table or, without them, any of its rows. */
 export interface Reach {
@@ -46,7 +48,7 @@ export function createMemory(writing: Sqlite.Database) {
   const answers = new LRUCache<string, Outcome>({
     maxSize: MAX_ROWS,
     maxEntrySize: MAX_ROWS_PER_ANSWER,
-    sizeCalculation: ({ rows }) => rows.length + 1,
+    sizeCalculation: ({ rows }, key) => rows.length + Math.ceil(key.length / CHARACTERS_PER_ROW),
   });
   let knownCommits: number | undefined;
   let editions = 0;

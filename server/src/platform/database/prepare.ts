@@ -5,8 +5,8 @@ import type { EngineName } from './engine';
 import { BINDING, type Db } from './handle';
 import { OnlyItem, Placeholder, placeholders, placeholdersForOne } from './placeholders';
 
-/** A longer list of arguments is unlikely to come again. */
-const MAX_REMEMBERED_ARGUMENTS = 1000;
+/** In characters: the ids of the people on one page. A longer list is unlikely to come again. */
+const MAX_REMEMBERED_ARGUMENTS = 4000;
 
 type Build<Row, Args> = (db: Db, args: Args) => Compilable<Row>;
 

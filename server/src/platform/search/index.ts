@@ -1,6 +1,6 @@
 import { searchTerms } from '@allone/domain/search';
-import { chunk, difference } from 'es-toolkit';
-import type { Db } from '../database';
+import { difference } from 'es-toolkit';
+import { perStatement, type Db } from '../database';
 
 export { idsMatching, searchLongShelf, searchShelves } from './find-records';
 
@@ -31,7 +31,7 @@ export async function reindex(db: Db, changes: TextChange[]) {
     for (const term of terms) added.push({ shelf, term, recordId });
   }
 
-  for (const rows of chunk(added, 500)) {
+  for (const rows of perStatement(added)) {
     await db
       .insertInto('searchTerms')
       .values(rows)

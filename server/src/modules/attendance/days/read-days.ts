@@ -9,11 +9,11 @@ import {
 import { datesIn, type CalendarDate, type DateRange } from '@allone/domain/calendar';
 import { withNeighbours } from '@allone/domain/shifts';
 import { groupBy, memoize } from 'es-toolkit';
-import { LRUCache } from 'lru-cache';
 import { schedulesOf } from '#modules/shifts/index';
 import { prepare } from '#platform/database/index';
 import { notFound } from '#platform/errors';
 import type { Scope } from '#platform/features/index';
+import { keepRecent } from '#platform/keep-recent';
 import { employmentsOf } from './employments';
 import { fullRecordsOf, recordsOfPeople, type FullRecord, type StoredRecord } from './records';
 
@@ -39,17 +39,12 @@ const inOrder = <Record extends WorkRecord>(records: Record[]) =>
   );
 
 /** An export asks for the same dates at each of its thousand steps. */
-const companyDates = new LRUCache<string, CompanyDate, () => CompanyDate>({
-  max: 2000,
-  memoMethod: (_key, _stale, { context: make }) => make(),
-});
+const keptDate = keepRecent<CompanyDate>(2000);
 
 function datesOfCompany({ company }: Scope, holidays: CalendarDate[]) {
   const calendar = [company.timezone, ...holidays].join();
   return memoize((date: CalendarDate) =>
-    companyDates.memo(`${date} ${calendar}`, {
-      context: () => companyDate(company.zone, date, holidays),
-    }),
+    keptDate(`${date} ${calendar}`, () => companyDate(company.zone, date, holidays)),
   );
 }
 

@@ -1,5 +1,5 @@
 import { LISTED_PEOPLE } from '@allone/domain/chat';
-import { chunk } from 'es-toolkit';
+import { perStatement } from '#platform/database/index';
 import type { Change } from '#platform/features/index';
 
 // Whoever calls these holds the conversation's row.
@@ -11,7 +11,7 @@ export async function admit(
   userIds: string[],
 ) {
   const place = { conversationId, joinedSeq: lastSeq + 1, readSeq: lastSeq };
-  for (const some of chunk(userIds, 500)) {
+  for (const some of perStatement(userIds)) {
     await change.db
       .insertInto('conversationMembers')
       .values(some.map((userId) => ({ ...place, userId })))

@@ -2,7 +2,7 @@ import { datesIn, rangeOfMonth, type DateRange } from '@allone/domain/calendar';
 import { can } from '@allone/domain/permissions';
 import { leaveCost } from '@allone/domain/shifts';
 import { requireDecider } from '#modules/approvals/index';
-import { requireUser, teamOf } from '#modules/staff/index';
+import { membersOf, requireUser, teamOf } from '#modules/staff/index';
 import { fetchPage, wholeList } from '#platform/database/index';
 import type { Input, Reading } from '#platform/features/index';
 import { presentLeave, selectLeave, shiftsDuring, STANDING } from './leave-queries';
@@ -28,13 +28,13 @@ export async function previewCost(context: Reading, { query }: Input<'GET /shift
 }
 
 function teamLeave({ db, actor }: Reading, { from, to }: DateRange, departmentId?: string) {
-  const membersOf = (id: string) =>
-    db.selectFrom('users').select('id').where('departmentId', '=', id);
   return selectLeave(db)
     .where('toDate', '>=', from)
     .where('fromDate', '<=', to)
     .where('leaveRequests.status', 'in', STANDING)
-    .$if(departmentId !== undefined, (all) => all.where('userId', 'in', membersOf(departmentId!)))
+    .$if(departmentId !== undefined, (all) =>
+      all.where('userId', 'in', membersOf(db, departmentId!)),
+    )
     .$if(!can(actor, 'overseeCompany'), (all) => all.where('userId', 'in', teamOf(db, actor.id)));
 }
 

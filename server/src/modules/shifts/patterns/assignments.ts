@@ -1,7 +1,7 @@
 import { addDays, dateIn, type CalendarDate } from '@allone/domain/calendar';
 import { OPEN_END } from '@allone/domain/shifts';
-import { chunk, minBy, partition, range } from 'es-toolkit';
-import type { Db } from '#platform/database/index';
+import { minBy, partition, range } from 'es-toolkit';
+import { perStatement, type Db } from '#platform/database/index';
 import type { Scope } from '#platform/features/index';
 import { schedulesOf } from '../schedule/schedules';
 
@@ -72,7 +72,7 @@ export async function startAssignments(db: Db, { userIds, from }: Starters, patt
       crew: crewOf(userId),
     };
   });
-  for (const some of chunk(rows, 500))
+  for (const some of perStatement(rows))
     await db.insertInto('patternAssignments').values(some).execute();
 }
 

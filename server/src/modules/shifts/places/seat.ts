@@ -1,7 +1,7 @@
 import { busyObstacle, fullObstacle, type Obstacle } from '@allone/domain/shifts';
-import { chunk, groupBy, keyBy, uniq } from 'es-toolkit';
+import { groupBy, keyBy, uniq } from 'es-toolkit';
 import { closeRequests } from '#modules/approvals/index';
-import { lockRows, type Db } from '#platform/database/index';
+import { lockRows, perStatement, type Db } from '#platform/database/index';
 import { notFound } from '#platform/errors';
 import type { Writing } from '#platform/features/index';
 import { newId } from '#platform/ids';
@@ -80,7 +80,7 @@ async function savePlaces(
     selfApproved: userId === decidedBy,
     createdAt: now,
   }));
-  for (const some of chunk(rows, 500)) {
+  for (const some of perStatement(rows)) {
     await db
       .insertInto('shiftRegistrations')
       .values(some)

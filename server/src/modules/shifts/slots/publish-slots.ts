@@ -1,8 +1,9 @@
 import { datesIn, weekdayOf, type CalendarDate } from '@allone/domain/calendar';
 import { shiftOn, type ShiftTemplate } from '@allone/domain/shifts';
-import { chunk, omit, uniq } from 'es-toolkit';
+import { omit, uniq } from 'es-toolkit';
 import { sitesInUse } from '#modules/sites/index';
 import { audit } from '#platform/audit';
+import { perStatement } from '#platform/database/index';
 import { conflict } from '#platform/errors';
 import type { Change, Input } from '#platform/features/index';
 import { newId } from '#platform/ids';
@@ -30,7 +31,7 @@ export async function insertSlots(change: Change, slots: NewSlot[]) {
   });
 
   const created = [];
-  for (const some of chunk(rows, 500)) {
+  for (const some of perStatement(rows)) {
     const inserted = db
       .insertInto('shiftSlots')
       .values(some)
