@@ -21,6 +21,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     // Precaching the build in every test is slow. A test of offline reloads allows it.
     serviceWorkers: 'block',
-    launchOptions: launchOptions(),
+    // A test's pages are too short-lived to earn back what optimising their code costs.
+    launchOptions: launchOptions('--js-flags=--no-turbofan --no-maglev'),
   },
 });

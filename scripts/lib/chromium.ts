@@ -22,10 +22,10 @@ const UNWANTED_FEATURES = [
   'OptimizationHints,NetworkTimeServiceQuerying,AimEnabled,PreconnectToSearch',
 ];
 
-export function launchOptions() {
+export function launchOptions(...flags: string[]) {
   return {
     executablePath: chromiumPath(),
-    args: [`--disable-features=${UNWANTED_FEATURES.join()}`],
+    args: [`--disable-features=${UNWANTED_FEATURES.join()}`, ...flags],
   };
 }
 

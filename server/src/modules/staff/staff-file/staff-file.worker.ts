@@ -4,11 +4,13 @@ import { Refusal } from '#platform/errors';
 import type { Answer } from './read-in-worker';
 import { readStaffFile } from './read-staff-file';
 
-const answer = (message: Answer) => parentPort?.postMessage(message);
-
-try {
-  answer({ file: await readStaffFile(workerData as Uint8Array) });
-} catch (error) {
-  if (!(error instanceof Refusal)) throw error;
-  answer({ refusal: pick(error, ['status', 'code', 'message']) });
+async function answerFor(bytes: Uint8Array): Promise<Answer> {
+  try {
+    return { file: await readStaffFile(bytes) };
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    return { refusal: pick(error, ['status', 'code', 'message']) };
+  }
 }
+
+void answerFor(workerData as Uint8Array).then((answer) => parentPort?.postMessage(answer));
