@@ -8,6 +8,10 @@ import { phoneGaps } from './scripts/eslint/phone-gaps.js';
 import { rawText } from './scripts/eslint/raw-text.js';
 import { restrictions } from './scripts/eslint/restrictions.js';
 
+const rulesOfHooks = expo
+  .flatMap(({ rules = {} }) => Object.keys(rules))
+  .filter((rule) => rule.startsWith('react-hooks/'));
+
 export default defineConfig(
   globalIgnores([
     '{.cache,data,dist,playwright-report,test-results}/',
@@ -19,8 +23,11 @@ export default defineConfig(
   {
     files: ['mobile/**/*.{js,ts,tsx}'],
     extends: [expo],
-    // The compiler checks these, and they would parse every library again.
     rules: {
+      // Oxlint has these.
+      ...Object.fromEntries(rulesOfHooks.map((rule) => [rule, 'off'])),
+      // The compiler checks these, and most would parse every library again.
+      '@typescript-eslint/no-redeclare': 'off',
       'import/export': 'off',
       'import/named': 'off',
       'import/namespace': 'off',

@@ -23,7 +23,7 @@ export function useDrag(handlers: DragHandlers) {
     latest.current = handlers;
   });
 
-  // eslint-disable-next-line react-hooks/refs -- The ref is read in the gestures' callbacks only.
+  // oxlint-disable-next-line react/refs -- The ref is read in the gestures' callbacks only.
   const [props] = useState(() => {
     const shared: Parameters<typeof PanResponder.create>[0] = {
       onPanResponderTerminationRequest: () => false,
