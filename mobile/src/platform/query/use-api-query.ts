@@ -3,10 +3,12 @@ import {
   useInfiniteQuery,
   useQuery,
   type InfiniteData,
+  type QueryKey,
 } from '@tanstack/react-query';
 
 import { call } from '../api/call';
 import type { AnyInput, Arguments, Reply } from '../api/route';
+import { queryClient } from './client';
 import { keyOf, type ItemOf, type ListRoute, type Page, type ReadRoute } from './keys';
 
 export interface ReadOptions {
@@ -20,9 +22,16 @@ export interface ReadOptions {
   staleTime?: number;
 }
 
-function toQueryOptions({ persist, alsoStaleOn, keepPrevious, ...rest }: ReadOptions = {}) {
+function toQueryOptions(
+  queryKey: QueryKey,
+  { persist, alsoStaleOn, keepPrevious, ...rest }: ReadOptions = {},
+) {
   return {
     ...rest,
+    queryKey,
+    // A component hears only of the fields that were read. Its content is drawn a frame later, and
+    // would go on loading for ever after a failure that came before that.
+    notifyOnChangeProps: () => (queryClient.getQueryData(queryKey) ? undefined : ('all' as const)),
     meta: { persist, alsoStaleOn },
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   };
@@ -34,9 +43,8 @@ export function useApiQuery<Name extends ReadRoute>(
   ...[input, options]: Arguments<Name, ReadOptions>
 ) {
   return useQuery<Reply<Name>>({
-    queryKey: keyOf('one', route, input),
     queryFn: ({ signal }) => call(route, input ?? {}, { signal }),
-    ...toQueryOptions(options),
+    ...toQueryOptions(keyOf('one', route, input), options),
   });
 }
 
@@ -47,7 +55,6 @@ export function useApiList<Name extends ListRoute>(
 ) {
   const given: AnyInput = input ?? {};
   return useInfiniteQuery({
-    queryKey: keyOf('pages', route, given),
     queryFn: async ({ pageParam: cursor, signal }) => {
       const query = { ...(given.query ?? {}), ...(cursor && { cursor }) };
       const page: unknown = await call(route, { ...given, query }, { signal });
@@ -56,7 +63,7 @@ export function useApiList<Name extends ListRoute>(
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: flatten<ItemOf<Name>>,
-    ...toQueryOptions(options),
+    ...toQueryOptions(keyOf('pages', route, given), options),
   });
 }
 
