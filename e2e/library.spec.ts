@@ -62,7 +62,7 @@ test('HR makes a book from a PDF for a department, where it is read', async ({
   await hr.getByRole('button', { name: 'Edit Safety' }).click();
   await hr.getByRole('button', { name: 'Delete book' }).click();
   await hr.getByRole('button', { name: 'Delete', exact: true }).click();
-  await expect(page.getByText('This book is not available')).toBeVisible();
+  await expect(page.getByText('This is not available')).toBeVisible();
 });
 
 test('page images go in the order of their names', async ({ company, signIn }) => {

@@ -1,7 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 
+import { hasCode } from '@/platform/api';
 import { t } from '@/text';
 
 import { EmptyState } from './empty-state';
@@ -15,13 +17,24 @@ interface LoadedProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Old data beats a spinner or an error, so those show only when there is nothing else. */
-export function Loaded<Data>({ query, children }: LoadedProps<Data>) {
-  return query.data === undefined ? <NotLoaded query={query} /> : children(query.data);
+/** A cached copy must not outlive its deletion, or the right to see it. */
+export function isGone(query: Pick<Request, 'error'>): boolean {
+  return hasCode(query.error, 'not_found');
 }
 
-/** Why a query has no data: it is offline, has failed or is still loading. */
+/** Old data beats a spinner or an error, so those show only when there is nothing else. */
+export function Loaded<Data>({ query, children }: LoadedProps<Data>) {
+  if (query.data === undefined || isGone(query)) return <NotLoaded query={query} />;
+  return children(query.data);
+}
+
+/** Why a query has no data: it is gone, is offline, has failed or is still loading. */
 export function NotLoaded({ query }: { query: Request }) {
+  if (isGone(query)) {
+    return (
+      <EmptyState icon={SearchX} title={t('common.goneTitle')} message={t('common.goneMessage')} />
+    );
+  }
   if (query.fetchStatus === 'paused') {
     return (
       <EmptyState

@@ -10,7 +10,7 @@ import { useApiQuery } from '@/platform/query';
 import { t } from '@/text';
 import { EmptyState } from '@/ui/empty-state';
 import type { HeaderAction } from '@/ui/header-bar';
-import { NotLoaded } from '@/ui/loaded';
+import { isGone, NotLoaded } from '@/ui/loaded';
 import { Screen } from '@/ui/screen';
 import { Segmented } from '@/ui/segmented';
 import { XStack } from '@/ui/stack';
@@ -27,9 +27,7 @@ export function DocumentScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApiQuery('GET /documents/:id', { params: { id } });
 
-  // A copy that is cached must not outlive its deletion, or the right to see it.
-  const document = query.error?.status === 404 ? undefined : query.data;
-  if (document) return <OpenDocument key={id} document={document} />;
+  if (query.data && !isGone(query)) return <OpenDocument key={id} document={query.data} />;
   return (
     <Screen title={t('documents.document')} back="/documents">
       <NotLoaded query={query} />

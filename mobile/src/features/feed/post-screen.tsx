@@ -1,13 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
-import Newspaper from 'lucide-react-native/icons/newspaper';
 import { useEffect, useRef } from 'react';
 import { ScrollView } from 'react-native';
 
 import { CommentComposer, Comments } from '@/features/comments';
-import { hasCode } from '@/platform/api';
 import { useApiQuery } from '@/platform/query';
 import { t } from '@/text';
-import { EmptyState } from '@/ui/empty-state';
 import { goBack } from '@/ui/go-back';
 import { AboveKeyboard } from '@/ui/keyboard';
 import { Loaded } from '@/ui/loaded';
@@ -29,26 +26,22 @@ export function PostScreen() {
 
   return (
     <Screen title={t('feed.post')} back="/feed" scroll={false}>
-      {hasCode(query.error, 'not_found') ? (
-        <EmptyState icon={Newspaper} title={t('feed.gone')} />
-      ) : (
-        <Loaded query={query}>
-          {(post) => (
-            <AboveKeyboard>
-              <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
-                <YStack gap="$sm" paddingBottom="$sm">
-                  <PostCard post={post} onDeleted={() => goBack('/feed')} />
-                  <Comments parent={parent} />
-                </YStack>
-              </ScrollView>
-              <CommentComposer
-                parent={parent}
-                onQueued={() => scroller.current?.scrollToEnd({ animated: mayAnimate() })}
-              />
-            </AboveKeyboard>
-          )}
-        </Loaded>
-      )}
+      <Loaded query={query}>
+        {(post) => (
+          <AboveKeyboard>
+            <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+              <YStack gap="$sm" paddingBottom="$sm">
+                <PostCard post={post} onDeleted={() => goBack('/feed')} />
+                <Comments parent={parent} />
+              </YStack>
+            </ScrollView>
+            <CommentComposer
+              parent={parent}
+              onQueued={() => scroller.current?.scrollToEnd({ animated: mayAnimate() })}
+            />
+          </AboveKeyboard>
+        )}
+      </Loaded>
     </Screen>
   );
 }

@@ -17,7 +17,9 @@ test("every screen renders with the sample company's data", async () => {
   for (const path of paths) {
     openApp(path);
     await waitFor(() => expect(queryClient.isFetching()).toBe(0));
-    const crashed = screen.queryByText(/^(Something went wrong|This could not be loaded)$/);
+    const crashed = screen.queryByText(
+      /^(Something went wrong|This could not be loaded|This is not available)$/,
+    );
     const [title] = screen.queryAllByRole('heading');
     if (crashed || !title) broken.push(path);
     titles[path] = title?.props.children;

@@ -5,12 +5,11 @@ import Hash from 'lucide-react-native/icons/hash';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { ImagePager } from '@/features/media';
-import { hasCode } from '@/platform/api';
 import { useIsOffline } from '@/platform/connectivity';
 import { useApiQuery } from '@/platform/query';
 import { t } from '@/text';
 import { EmptyState } from '@/ui/empty-state';
-import { Loaded } from '@/ui/loaded';
+import { isGone, Loaded } from '@/ui/loaded';
 import { askText } from '@/ui/overlay/ask';
 import { toast } from '@/ui/overlay/toast';
 import { Screen } from '@/ui/screen';
@@ -24,13 +23,13 @@ export function ReaderScreen() {
   const query = useApiQuery('GET /books/:id', { params: { id } }, { staleTime: 0 });
   const kept = useKeptBooks(({ books }) => books.find((book) => book.id === id));
   const book = query.data ?? kept;
-  const gone = hasCode(query.error, 'not_found');
 
-  if (!gone && book?.status === 'ready') return <Reader key={id} book={book} />;
-  const unavailable = () => <EmptyState icon={BookOpen} message={t('library.unavailable')} />;
+  if (!isGone(query) && book?.status === 'ready') return <Reader key={id} book={book} />;
   return (
     <Screen title={t('library.title')} back="/library">
-      {gone ? unavailable() : <Loaded query={query}>{unavailable}</Loaded>}
+      <Loaded query={query}>
+        {() => <EmptyState icon={BookOpen} message={t('library.unavailable')} />}
+      </Loaded>
     </Screen>
   );
 }

@@ -30,6 +30,8 @@ export const common = {
   newItems_other: '{{count}} new items',
   loading: 'Loading…',
   loadFailed: 'This could not be loaded',
+  goneTitle: 'This is not available',
+  goneMessage: 'It was deleted, or it is not shared with you.',
   offlineTitle: 'You are offline',
   offlineMessage: 'This will load as soon as you are connected again.',
   crashTitle: 'Something went wrong',

@@ -23,7 +23,6 @@ export const feed = {
   deleteQuestion: 'Delete this post?',
   deleteHelp: 'Its reactions and comments go with it. This cannot be undone.',
   deleted: 'Post deleted',
-  gone: 'This post has been deleted',
   notifications: {
     recognised: '{{actor}} honoured you on the feed',
     commented: '{{actor}} commented on a post',
