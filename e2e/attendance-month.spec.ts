@@ -114,7 +114,7 @@ test('a month of three kinds of work ends in a locked timesheet and its export',
     await shot(page, 'month-calendar');
     await page.getByRole('button', { name: /^Tuesday 12 January, Missing check-out/ }).click();
     await press(page, 'Request correction');
-    await press(page, 'Add the check-out to 08:00 – ?');
+    await press(page, 'Add the missing check-out after 08:00');
     await page.getByLabel('Out at', { exact: true }).fill('07:00');
     await page.getByLabel('Reason').fill('I forgot as I left');
     await press(page, 'Send for approval');
@@ -122,7 +122,7 @@ test('a month of three kinds of work ends in a locked timesheet and its export',
     await shot(page, 'correction');
     await page.getByLabel('Out at', { exact: true }).fill('17:00');
     await press(page, 'Send for approval');
-    await expect(page.getByText('Waiting', { exact: true })).toBeVisible();
+    await expect(page.getByText('Pending', { exact: true })).toBeVisible();
     await shot(page, 'day-waiting');
   });
 

@@ -30,7 +30,6 @@ test("a new company's HR admin is led through the set-up, past an empty dashboar
   await shot(page, 'templates-next-steps');
   await button(page, /^Give people fixed hours/).click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Office week');
-  await page.getByRole('checkbox', { name: /^Day/ }).click();
   await button(page, 'Save').click();
   await expect(page.getByText('Nobody has these hours yet')).toBeVisible();
   await shot(page, 'pattern-unused');

@@ -11,7 +11,7 @@ export function TodayShifts({ today: { shifts, next, leave, holiday } }: { today
   const { today, time } = useCompanyTime();
   const timesOf = ({ startsAt, endsAt }: ShiftView) => `${time(startsAt)}–${time(endsAt)}`;
   const open = ({ slotId }: Partial<ShiftView> = {}) =>
-    router.push(slotId ? `/shifts/slots/${slotId}` : '/shifts');
+    router.push(slotId ? `/shifts/slots/${slotId}` : '/shifts?view=mine');
 
   return (
     <Group title={t('home.today')} inset={68}>

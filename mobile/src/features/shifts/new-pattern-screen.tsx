@@ -1,6 +1,8 @@
 import { weekOf } from '@allone/domain/calendar';
 import { patternFields } from '@allone/domain/shifts/contract';
-import { router } from 'expo-router';
+import { compact } from 'es-toolkit';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
 
 import { Requires } from '@/features/accounts';
@@ -16,7 +18,8 @@ import { Group } from '@/ui/group';
 import { useLeaveGuard } from '@/ui/use-leave-guard';
 
 import { useShiftSave } from './parts/use-shift-write';
-import { CycleBuilder, CycleEditor } from './patterns/cycle-editor';
+import { CycleEditor } from './patterns/cycle-editor';
+import { layOut, RecipeFields, type Recipe } from './patterns/recipe-fields';
 
 export function NewPatternScreen() {
   return (
@@ -28,9 +31,15 @@ export function NewPatternScreen() {
 
 function NewPatternForm() {
   const { today } = useCompanyTime();
+  const { templateId } = useLocalSearchParams<{ templateId?: string }>();
+  const [recipe, setRecipe] = useState({
+    templateIds: compact([templateId]),
+    daysOn: 5,
+    daysOff: 2,
+  });
   const form = useForm({
     resolver: checkWith(patternFields),
-    defaultValues: { name: '', days: [], crews: 1, startsOn: weekOf(today).from },
+    defaultValues: { name: '', days: layOut(recipe), crews: 1, startsOn: weekOf(today).from },
   });
   const { control } = form;
   const allowLeaving = useLeaveGuard(useFormState({ control }).isDirty);
@@ -44,6 +53,12 @@ function NewPatternForm() {
     router.replace(`/shifts/patterns/${id}`);
   });
 
+  function follow(changed: Recipe) {
+    setRecipe(changed);
+    days.field.onChange(layOut(changed));
+    form.setValue('crews', Math.max(changed.templateIds.length, 1));
+  }
+
   return (
     <FormScreen
       title={t('shifts.patterns.add')}
@@ -54,12 +69,7 @@ function NewPatternForm() {
       <Group>
         <TextField control={control} name="name" label={t('shifts.name')} />
       </Group>
-      <CycleBuilder
-        onBuild={(built, shiftCount) => {
-          days.field.onChange(built);
-          form.setValue('crews', Math.max(shiftCount, 1));
-        }}
-      />
+      <RecipeFields recipe={recipe} onChange={follow} />
       <CycleEditor
         days={days.field.value}
         startsOn={startsOn}

@@ -1,5 +1,6 @@
 import { addDays, datesIn, weekOf } from '@allone/domain/calendar';
 import { publishFields } from '@allone/domain/shifts/contract';
+import { compact, xor } from 'es-toolkit';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useController, useForm, useFormState } from 'react-hook-form';
 
@@ -32,14 +33,15 @@ export function PublishScreen() {
 
 function PublishForm() {
   const { today } = useCompanyTime();
-  const from = linkedDate(useLocalSearchParams<{ from?: string }>().from);
+  const link = useLocalSearchParams<{ from?: string; templateId?: string }>();
+  const from = linkedDate(link.from);
   const week = weekOf(from ?? addDays(today, 7));
   const form = useForm({
     resolver: checkWith(publishFields),
     defaultValues: {
       from: from ?? week.from,
       to: week.to,
-      templateIds: [],
+      templateIds: compact([link.templateId]),
       weekdays: [1, 2, 3, 4, 5, 6, 7],
     },
   });
@@ -61,10 +63,7 @@ function PublishForm() {
   });
 
   const chosen = weekdays.field.value;
-  const toggle = (day: number) =>
-    weekdays.field.onChange(
-      chosen.includes(day) ? chosen.filter((other) => other !== day) : [...chosen, day],
-    );
+  const toggle = (day: number) => weekdays.field.onChange(xor(chosen, [day]));
 
   return (
     <FormScreen

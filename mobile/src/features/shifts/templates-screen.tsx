@@ -56,7 +56,7 @@ function Templates() {
                 onPress={() => setEditing({ template })}
               />
             )}
-            header={templates.length > 0 ? <NextSteps /> : undefined}
+            header={templates.length > 0 ? <NextSteps templates={templates} /> : undefined}
             onRefresh={query.refetch}
             inset={68}
             empty={

@@ -123,7 +123,12 @@ function KeptByHr() {
   return (
     <Group footer={t('staff.profile.keptByHr')}>
       {known.map((field) => (
-        <Row key={field} title={t(`staff.fields.${field}`)} value={values[field] ?? ''} />
+        <Row
+          key={field}
+          title={t(`staff.fields.${field}`)}
+          // An address has no spaces to wrap at, so it gets a line of its own.
+          {...{ [field === 'email' ? 'subtitle' : 'value']: values[field] }}
+        />
       ))}
     </Group>
   );

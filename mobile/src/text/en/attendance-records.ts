@@ -34,7 +34,7 @@ export const attendanceRecords = {
   halfLeave: { morning: '{{leave}}, morning', afternoon: '{{leave}}, afternoon' },
   kinds: { correction: 'Correction', manual_entry: 'Manual entry', extra_time: 'Extra time' },
   statuses: {
-    pending: 'Waiting',
+    pending: 'Pending',
     approved: 'Approved',
     rejected: 'Rejected',
     withdrawn: 'Withdrawn',
@@ -103,7 +103,7 @@ export const attendanceRecords = {
   rules: {
     attended: 'On time: checked in within 5 minutes of {{start}}, or before.',
     excused: 'Attended. Lateness is not counted on this day.',
-    absent: 'Absent: no check-in, and {{start}} is more than 5 minutes past.',
+    absent: 'Absent: no check-in for the shift that began at {{start}}.',
     not_due: 'Not due yet. A check-in counts for it from 2 hours before {{start}}.',
     late: 'Late by {{duration}}: the first check-in was more than 5 minutes after {{start}}.',
     early: 'Left {{duration}} early: the last check-out was more than 5 minutes before {{end}}.',
@@ -134,9 +134,10 @@ export const attendanceRecords = {
     request: 'Request correction',
     enter: 'Enter attendance',
     change: 'Change {{span}}',
-    addCheckOut: 'Add the check-out to {{span}}',
+    addCheckOut: 'Add the missing check-out after {{time}}',
     addMissing: 'Add a missing record',
     help: 'Change only what is wrong. The original times are kept beside the correction.',
+    missingHelp: 'Give the times that were worked. The record is marked "Manual".',
     unverifiedHelp:
       'This is when your phone tried. The server never saw it, so it is marked "Unverified".',
     noCheckOutHelp: 'Leave the time empty if the work has not ended.',

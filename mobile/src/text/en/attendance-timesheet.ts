@@ -74,7 +74,7 @@ export const attendanceTimesheet = {
       '{{count}} items are unresolved. Once settled, they are paid in the next period.',
     confirm: 'Lock',
     done: '{{period}} is locked',
-    notOver: 'A period can be locked once its last day is over.',
+    notOver: 'A period can be locked once its last day is over. Go back to choose an earlier one.',
     notice: '{{period}} was locked by {{name}} on {{date}}. Later changes go to the next period.',
     allResolved: 'Nothing is unresolved in {{period}}.',
     unresolved_one: '{{count}} item is unresolved in {{period}}',

@@ -138,7 +138,7 @@ export const shifts = {
     add: 'Add template',
     empty: 'No shift templates yet',
     emptyHelp:
-      'A template holds the times and site of a shift. Slots and patterns are made from it.',
+      'A template holds the times and site of a shift. Fixed hours and published shifts are made from it.',
     use: 'Put a template to work',
     forPattern: 'Give people fixed hours',
     forPatternHelp: 'A weekly pattern or a rotation. Nobody signs up',
@@ -147,6 +147,7 @@ export const shifts = {
     goToSites: 'Go to Sites',
     places_one: '1 place',
     places_other: '{{count}} places',
+    capacityHint: 'The places on a published shift. Fixed hours have no limit.',
     start: 'Starts',
     end: 'Ends',
     endHint: 'An end before the start means the next day.',
@@ -239,7 +240,7 @@ export const shifts = {
   holidays: {
     title: 'Holidays',
     add: 'Add holiday',
-    help: "A holiday removes patterns' shifts. Published shifts are still worked.",
+    help: 'Fixed hours do not apply on a holiday. Published shifts are still worked.',
     empty: 'No holidays in {{year}}',
     emptyHelp: 'HR adds the days on which the company is closed.',
     remove: 'Remove {{name}}',

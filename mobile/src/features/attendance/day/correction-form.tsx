@@ -25,6 +25,8 @@ export function CorrectionForm(subject: CorrectionSubject) {
   const request = useApiMutation('POST /attendance/corrections', { stale: ['/attendance'] });
   const isOwn = story.actions.includes('request');
   const countsAtOnce = useCan('administer') && !isOwn;
+  const help = attempt ? 'unverifiedHelp' : record ? 'help' : 'missingHelp';
+  const hasEnded = record?.checkOutAt || record?.flags.includes('missing_check_out');
 
   const { error, ...submit } = useSubmit(form, async (values) => {
     const { status } = await request.mutateAsync({ body: bodyOf(values) });
@@ -45,13 +47,13 @@ export function CorrectionForm(subject: CorrectionSubject) {
     >
       <NoticeBar
         title={`${nameOf(story.person)} · ${formatDate(story.date, 'weekday')}`}
-        message={t(attempt ? 'attendance.correction.unverifiedHelp' : 'attendance.correction.help')}
+        message={t(`attendance.correction.${help}`)}
       />
       <Group>
         <DateField control={control} name="inDate" label={t('attendance.in.date')} />
         <TimeField control={control} name="checkInAt" label={t('attendance.in.time')} />
       </Group>
-      <Group footer={record?.checkOutAt ? undefined : t('attendance.correction.noCheckOutHelp')}>
+      <Group footer={hasEnded ? undefined : t('attendance.correction.noCheckOutHelp')}>
         <DateField control={control} name="outDate" label={t('attendance.out.date')} />
         <TimeField
           control={control}

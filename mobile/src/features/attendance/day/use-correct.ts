@@ -1,6 +1,7 @@
 import type { DayStory } from '@allone/domain/attendance';
 import { router } from 'expo-router';
 
+import { useCompanyTime } from '@/platform/time';
 import { t } from '@/text';
 import { chooseAction } from '@/ui/overlay/ask';
 
@@ -11,15 +12,15 @@ const MISSING = 'missing';
 /** Opens the correction form, after asking which record it is about. */
 export function useCorrect({ person, date, records }: DayStory) {
   const { recordSpan } = useSpan();
+  const { time } = useCompanyTime();
 
   return async () => {
     const actions = [
       ...records.map((record) => ({
         value: record.id,
-        label: t(
-          `attendance.correction.${record.flags.includes('missing_check_out') ? 'addCheckOut' : 'change'}`,
-          { span: recordSpan(record) },
-        ),
+        label: record.flags.includes('missing_check_out')
+          ? t('attendance.correction.addCheckOut', { time: time(record.checkInAt) })
+          : t('attendance.correction.change', { span: recordSpan(record) }),
       })),
       { value: MISSING, label: t('attendance.correction.addMissing') },
     ];

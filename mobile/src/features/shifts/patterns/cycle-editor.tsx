@@ -1,97 +1,16 @@
 import { addDays } from '@allone/domain/calendar';
-import { range } from 'es-toolkit';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
 import { t } from '@/text';
 import { Group } from '@/ui/group';
-import { IconButton } from '@/ui/icon-button';
 import { NoticeBar } from '@/ui/notice-bar';
 import { OptionSheet } from '@/ui/overlay/option-sheet';
-import { Row } from '@/ui/row';
-import { Text } from '@/ui/text';
 
-import { TemplateChecklist } from '../parts/template-checklist';
 import { useTemplates } from '../parts/use-templates';
 import { weekdayName } from '../wording';
 import { DayGrid } from './day-grid';
 
 type Days = (string | null)[];
-
-const LONGEST_RUN = 14;
-
-/** Lays a cycle out: each chosen shift for some days, and then some days off. */
-export function CycleBuilder({ onBuild }: { onBuild: (days: Days, shiftCount: number) => void }) {
-  const [recipe, setRecipe] = useState({ templateIds: [] as string[], daysOn: 5, daysOff: 2 });
-
-  function change(part: Partial<typeof recipe>) {
-    const { templateIds, daysOn, daysOff } = { ...recipe, ...part };
-    setRecipe({ templateIds, daysOn, daysOff });
-    const days = templateIds.flatMap((id) =>
-      range(daysOn + daysOff).map((day) => (day < daysOn ? id : null)),
-    );
-    onBuild(days, templateIds.length);
-  }
-
-  return (
-    <>
-      <TemplateChecklist
-        value={recipe.templateIds}
-        onChange={(templateIds) => change({ templateIds })}
-        help={t('shifts.patterns.shiftsHelp')}
-      />
-      <Group>
-        <Counter
-          label={t('shifts.patterns.daysOn')}
-          value={recipe.daysOn}
-          least={1}
-          onChange={(daysOn) => change({ daysOn })}
-        />
-        <Counter
-          label={t('shifts.patterns.daysOff')}
-          value={recipe.daysOff}
-          least={0}
-          onChange={(daysOff) => change({ daysOff })}
-        />
-      </Group>
-    </>
-  );
-}
-
-interface CounterProps {
-  label: string;
-  value: number;
-  least: number;
-  onChange: (value: number) => void;
-}
-
-function Counter({ label, value, least, onChange }: CounterProps) {
-  return (
-    <Row
-      title={label}
-      control={
-        <>
-          <IconButton
-            icon={Minus}
-            size={20}
-            label={t('shifts.patterns.fewer', { label })}
-            disabled={value <= least}
-            onPress={() => onChange(value - 1)}
-          />
-          <Text aria-live="polite">{value}</Text>
-          <IconButton
-            icon={Plus}
-            size={20}
-            label={t('shifts.patterns.more', { label })}
-            disabled={value >= LONGEST_RUN}
-            onPress={() => onChange(value + 1)}
-          />
-        </>
-      }
-    />
-  );
-}
 
 interface CycleEditorProps {
   days: Days;

@@ -71,7 +71,12 @@ export function TemplateSheet({ template, sites, onClose }: TemplateSheetProps) 
           label={t('shifts.site')}
           options={sites.map(({ id, name }) => ({ value: id, label: name }))}
         />
-        <NumberField control={control} name="capacity" label={t('shifts.slot.capacity')} />
+        <NumberField
+          control={control}
+          name="capacity"
+          label={t('shifts.slot.capacity')}
+          hint={t('shifts.templates.capacityHint')}
+        />
       </Group>
       <Group footer={template && t('shifts.templates.editHelp')}>
         <TimeField control={control} name="startTime" label={t('shifts.templates.start')} />
