@@ -83,13 +83,13 @@ test('5. Late check-in', async ({ server, company, signIn }) => {
   const page = await signIn(person, { position: fixAt(20) });
 
   await page.getByRole('button', { name: 'Check in' }).click();
-  await expect(page.getByText('Counts for Day 08:00 – 17:00')).toBeVisible();
+  await expect(page.getByText('Counts for Day 08:00–17:00')).toBeVisible();
   await shot(page, 'check-in-late');
   await page.getByRole('button', { name: 'Check in' }).click();
   await page.getByRole('button', { name: 'Attendance history' }).click();
 
   const row = page.getByRole('button', { name: /^Tue 12 Jan/ });
-  await expect(row).toContainText('08:07:00 – now');
+  await expect(row).toContainText('08:07:00–now');
   await expect(row).toContainText('Late');
   await row.click();
   await expect(page.getByText(/^Late by 7 min/)).toBeVisible();

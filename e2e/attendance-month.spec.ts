@@ -131,7 +131,7 @@ test('a month of three kinds of work ends in a locked timesheet and its export',
     await shot(page, 'home-team');
     await press(page, 'My team today');
     await press(page, 'Previous');
-    await expect(page.getByRole('button', { name: /Nam Night/ })).toContainText('21:55 – 06:00');
+    await expect(page.getByRole('button', { name: /Nam Night/ })).toContainText('21:55–06:00');
     await shot(page, 'team-day');
     await page.getByRole('tab', { name: 'Team by month' }).click();
     await press(page, 'Previous');

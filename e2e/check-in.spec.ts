@@ -53,7 +53,7 @@ test('a first day at work, seen live by leadership', async ({
   await expect(page.getByText('Checked out at 17:05 by GPS')).toBeVisible();
 
   await page.getByRole('button', { name: 'Attendance history' }).click();
-  await expect(page.getByText('08:00 – 17:05')).toBeVisible();
+  await expect(page.getByText('08:00–17:05')).toBeVisible();
   await expect(page.getByLabel('Hours worked: 9:05')).toBeVisible();
   await shot(page, 'history');
 });

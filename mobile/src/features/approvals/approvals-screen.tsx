@@ -1,4 +1,5 @@
 import { MAX_DECISIONS } from '@allone/domain/approvals';
+import { xor } from 'es-toolkit';
 import { useLocalSearchParams } from 'expo-router';
 import InboxIcon from 'lucide-react-native/icons/inbox';
 import { useState } from 'react';
@@ -47,10 +48,7 @@ function Inbox() {
   const all = requests.data ?? [];
   const checked = all.filter(({ id }) => checkedIds.includes(id)).slice(0, MAX_DECISIONS);
   const count = checked.length;
-  const toggle = (id: string) =>
-    setCheckedIds(
-      checkedIds.includes(id) ? checkedIds.filter((other) => other !== id) : [...checkedIds, id],
-    );
+  const toggle = (id: string) => setCheckedIds(xor(checkedIds, [id]));
   const select = {
     label: t(count > 0 ? 'approvals.selectNone' : 'approvals.selectAll'),
     disabled: all.length === 0,

@@ -2,8 +2,9 @@ import type { ApprovalRequest } from '@allone/domain/approvals';
 import { router, type Href } from 'expo-router';
 
 import { PersonRow } from '@/features/staff';
-import { formatDate, useCompanyTime } from '@/platform/time';
+import { formatRange, useCompanyTime } from '@/platform/time';
 import { t } from '@/text';
+import { dotted } from '@/text/dotted';
 import { Button } from '@/ui/button';
 import { XStack, YStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
@@ -32,7 +33,6 @@ export function RequestRow({
   const { person, title, from, to, startsAt, endsAt, detail, reason, warning, path } = request;
   const { time } = useCompanyTime();
   const isWide = useIsWide();
-  const dates = [...new Set([from, to])].map((date) => formatDate(date, 'weekday')).join(' – ');
   const times = [startsAt, endsAt].flatMap((instant) => (instant ? time(instant) : [])).join('–');
 
   const buttons = (
@@ -54,9 +54,9 @@ export function RequestRow({
   return (
     <YStack role="group" backgroundColor="$surface">
       <PersonRow person={person} checked={checked} onPress={onToggle} control={isWide && buttons}>
-        <Text variant="detail">{[title, dates, times].filter(Boolean).join(' · ')}</Text>
+        <Text variant="detail">{dotted(title, formatRange({ from, to }), times)}</Text>
         <Text variant="detail" tone="secondary">
-          {[request.kindLabel, detail].filter(Boolean).join(' · ')}
+          {dotted(request.kindLabel, detail)}
         </Text>
         {reason ? (
           <Text variant="detail" tone="secondary">

@@ -6,6 +6,7 @@ import { PersonRow } from '@/features/staff';
 import { useApiMutation, useApiQuery } from '@/platform/query';
 import { formatDate, useCompanyTime } from '@/platform/time';
 import { t } from '@/text';
+import { dotted } from '@/text/dotted';
 import { Button } from '@/ui/button';
 import { goBack } from '@/ui/go-back';
 import { Group } from '@/ui/group';
@@ -104,7 +105,7 @@ function Unresolved({
         <PersonRow
           key={id}
           person={person}
-          subtitle={[formatDate(date, 'weekday'), ...what.map(describe)].join(' · ')}
+          subtitle={dotted(formatDate(date, 'weekday'), ...what.map(describe))}
           onPress={() => openDay(person.id, date)}
         />
       ))}

@@ -25,7 +25,7 @@ export function flagMark(flag: RecordFlag | typeof MOCK_BLOCKED): Mark {
 }
 
 export function leaveLabel({ type, part }: AttendanceDay['leave'][number]) {
-  const leave = type ? t(`attendance.leaveTypes.${type}`) : t('attendance.standings.on_leave');
+  const leave = type ? t(`shifts.leave.types.${type}`) : t('attendance.standings.on_leave');
   return part === 'whole' ? leave : t(`attendance.halfLeave.${part}`, { leave });
 }
 

@@ -12,8 +12,8 @@ import { useCompanyTime } from '@/platform/time';
 import { t } from '@/text';
 import { Button } from '@/ui/button';
 import { Chip, ChipBar } from '@/ui/chip';
+import { ChoiceChip } from '@/ui/choice-chip';
 import { NoticeBar } from '@/ui/notice-bar';
-import { OptionSheet } from '@/ui/overlay/option-sheet';
 import { PeriodStepper } from '@/ui/period-stepper';
 import { Screen } from '@/ui/screen';
 import { XStack, YStack } from '@/ui/stack';
@@ -23,21 +23,19 @@ import { DepartmentsTable, PeopleTable } from './timesheet/tables';
 import { useExport } from './timesheet/use-export';
 import { periodLabel, usePeriod } from './timesheet/use-period';
 
-const ALL = '';
-
 export function TimesheetScreen() {
   const period = usePeriod();
   const { today } = useCompanyTime();
   const [leadsTeam, administers] = [useCan('leadTeam'), useCan('administer')];
   const departments = useDepartments();
   const exporting = useExport();
-  const [departmentId, setDepartmentId] = useState(ALL);
+  const [departmentId, setDepartmentId] = useState<string>();
   const [byDepartment, setByDepartment] = useState(false);
-  const [sheet, setSheet] = useState<'period' | 'department' | null>(null);
+  const [choosingPeriod, setChoosingPeriod] = useState(false);
   const selection = { ...period, ...(departmentId && !byDepartment && { departmentId }) };
   const setPeriod = (other: DateRange) => router.setParams({ ...other });
 
-  function showDepartment(id: string) {
+  function showDepartment(id?: string) {
     setDepartmentId(id);
     setByDepartment(false);
   }
@@ -50,7 +48,11 @@ export function TimesheetScreen() {
         onNext={period.to < today ? () => setPeriod(periodBeside(period, 1)) : undefined}
       />
       <ChipBar>
-        <Chip menu label={t('attendance.timesheet.payPeriod')} onPress={() => setSheet('period')} />
+        <Chip
+          menu
+          label={t('attendance.timesheet.payPeriod')}
+          onPress={() => setChoosingPeriod(true)}
+        />
         {leadsTeam && (
           <>
             <Chip
@@ -58,14 +60,12 @@ export function TimesheetScreen() {
               selected={byDepartment}
               onPress={() => setByDepartment(!byDepartment)}
             />
-            <Chip
-              menu
-              label={
-                departments.nameOf(selection.departmentId) ??
-                t('attendance.timesheet.allDepartments')
-              }
-              selected={!!selection.departmentId}
-              onPress={() => setSheet('department')}
+            <ChoiceChip
+              title={t('attendance.timesheet.department')}
+              allLabel={t('attendance.timesheet.allDepartments')}
+              options={departments.options}
+              value={selection.departmentId}
+              onChange={showDepartment}
             />
           </>
         )}
@@ -112,21 +112,10 @@ export function TimesheetScreen() {
         <PeopleTable {...selection} />
       )}
       <PeriodSheet
-        open={sheet === 'period'}
+        open={choosingPeriod}
         period={period}
         onChoose={setPeriod}
-        onClose={() => setSheet(null)}
-      />
-      <OptionSheet
-        open={sheet === 'department'}
-        onClose={() => setSheet(null)}
-        title={t('attendance.timesheet.department')}
-        options={[
-          { value: ALL, label: t('attendance.timesheet.allDepartments') },
-          ...departments.options,
-        ]}
-        value={departmentId}
-        onSelect={showDepartment}
+        onClose={() => setChoosingPeriod(false)}
       />
     </Screen>
   );

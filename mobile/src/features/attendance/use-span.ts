@@ -8,13 +8,11 @@ type Moment = Instant | string;
 
 /** Stretches of time in words, on the company's clocks. */
 export function useSpan() {
-  const { time, timeWithSeconds } = useCompanyTime();
-  const span = (from: Moment, to: Moment) =>
-    t('attendance.span', { from: time(from), to: time(to) });
+  const { span, time, timeWithSeconds } = useCompanyTime();
 
   return {
     span,
-    /** `Day 08:00 – 17:00`. */
+    /** `Day 08:00–17:00`. */
     shiftLabel: (shift: { name: string; startsAt: Moment; endsAt: Moment }) =>
       `${shift.name} ${span(shift.startsAt, shift.endsAt)}`,
 

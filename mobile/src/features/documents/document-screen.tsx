@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { openMedia } from '@/features/media';
 import { useApiQuery } from '@/platform/query';
 import { t } from '@/text';
+import { dotted } from '@/text/dotted';
 import { EmptyState } from '@/ui/empty-state';
 import type { HeaderAction } from '@/ui/header-bar';
 import { isGone, NotLoaded } from '@/ui/loaded';
@@ -38,7 +39,7 @@ export function DocumentScreen() {
 function OpenDocument({ document }: { document: CompanyDocument }) {
   const { title, fileUrl, pageCount, folder, actions } = document;
   const [tab, setTab] = useState<(typeof tabs)[number]>('document');
-  const facts = [folder, pageCount && t('documents.pages', { count: pageCount })];
+  const facts = dotted(folder, pageCount && t('documents.pages', { count: pageCount }));
 
   return (
     <Screen
@@ -50,7 +51,7 @@ function OpenDocument({ document }: { document: CompanyDocument }) {
         <>
           <XStack alignItems="center" gap="$md" paddingHorizontal="$lg" paddingVertical="$xs">
             <Text variant="detail" tone="secondary" flex={1}>
-              {facts.filter(Boolean).join(' · ')}
+              {facts}
             </Text>
             <StatusTag document={document} />
           </XStack>

@@ -12,6 +12,7 @@ import { nameOf, PeopleSheet, PersonAvatar } from '@/features/staff';
 import { useApiMutation } from '@/platform/query';
 import { useCompanyTime } from '@/platform/time';
 import { t } from '@/text';
+import { dotted } from '@/text/dotted';
 import { Button } from '@/ui/button';
 import { Group } from '@/ui/group';
 import { NoticeBar } from '@/ui/notice-bar';
@@ -81,9 +82,7 @@ function SignerRow({
     <Row
       leading={<PersonAvatar person={signer} />}
       title={t('documents.place', { order, name: nameOf(signer) })}
-      subtitle={[answeredAt && dateTime(answeredAt), request.deviceInfo]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={dotted(answeredAt && dateTime(answeredAt), request.deviceInfo)}
       trailing={<Tag tone={tones[status]} label={t(`documents.requestStatus.${status}`)} />}
       control={replaceable && <ReplaceButton document={document} signer={signer} />}
     >

@@ -4,12 +4,13 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 
 import { formatDate, useCompanyTime } from '@/platform/time';
 import { t } from '@/text';
+import { dotted } from '@/text/dotted';
 import { Group } from '@/ui/group';
 import { Row } from '@/ui/row';
 
 export function TodayShifts({ today: { shifts, next, leave, holiday } }: { today: ShiftsToday }) {
-  const { today, time } = useCompanyTime();
-  const timesOf = ({ startsAt, endsAt }: ShiftView) => `${time(startsAt)}–${time(endsAt)}`;
+  const { today, span } = useCompanyTime();
+  const timesOf = ({ startsAt, endsAt }: ShiftView) => span(startsAt, endsAt);
   const open = ({ slotId }: Partial<ShiftView> = {}) =>
     router.push(slotId ? `/shifts/slots/${slotId}` : '/shifts?view=mine');
 
@@ -23,9 +24,7 @@ export function TodayShifts({ today: { shifts, next, leave, holiday } }: { today
           title={t(shift.date === today ? 'home.todaysShift' : 'home.lastNightsShift', {
             times: timesOf(shift),
           })}
-          subtitle={[shift.name, shift.siteName, leave && t('home.halfDayLeave')]
-            .filter(Boolean)
-            .join(' · ')}
+          subtitle={dotted(shift.name, shift.siteName, leave && t('home.halfDayLeave'))}
           onPress={() => open(shift)}
         />
       ))}

@@ -3,6 +3,7 @@ import type { ParseKeys } from 'i18next';
 
 import { formatDate } from '@/platform/time';
 import { t } from '@/text';
+import { dotted } from '@/text/dotted';
 
 /** What happened, in the words of the feature that it happened in, and to what. */
 export function wordsOf({ kind, actor, subject }: Notification) {
@@ -13,5 +14,5 @@ export function wordsOf({ kind, actor, subject }: Notification) {
   });
   if (!subject) return { title, body: t('notifications.gone') };
   const date = subject.date && formatDate(subject.date, 'weekday');
-  return { title, body: [subject.title, date].filter(Boolean).join(' · ') };
+  return { title, body: dotted(subject.title, date) };
 }

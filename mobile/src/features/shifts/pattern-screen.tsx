@@ -9,6 +9,7 @@ import { useDepartments } from '@/features/staff';
 import { useApiQuery } from '@/platform/query';
 import { useCompanyTime } from '@/platform/time';
 import { t } from '@/text';
+import { dotted } from '@/text/dotted';
 import { Button } from '@/ui/button';
 import { Group } from '@/ui/group';
 import { Loaded } from '@/ui/loaded';
@@ -22,7 +23,7 @@ import { DayGrid } from './patterns/day-grid';
 import { describePattern } from './patterns/describe-pattern';
 import { EditPatternSheet } from './patterns/edit-pattern-sheet';
 import { MembersSheet } from './patterns/members-sheet';
-import { dotted, weekdayName } from './wording';
+import { weekdayName } from './wording';
 
 export function PatternScreen() {
   return (

@@ -4,14 +4,13 @@ import Copy from 'lucide-react-native/icons/copy';
 import { useState } from 'react';
 
 import { Requires } from '@/features/accounts';
-import { PeopleSheet, useDepartments } from '@/features/staff';
+import { PersonChip, useDepartments } from '@/features/staff';
 import { useApiList } from '@/platform/query';
-import { useCan } from '@/platform/session';
-import { useCompanyTime } from '@/platform/time';
+import { formatRange, useCompanyTime } from '@/platform/time';
 import { t } from '@/text';
 import { Chip, ChipBar } from '@/ui/chip';
+import { ChoiceChip } from '@/ui/choice-chip';
 import { AfterFirstFrame } from '@/ui/deferred';
-import { FilterChip } from '@/ui/filter-chip';
 import { Loaded } from '@/ui/loaded';
 import { confirm } from '@/ui/overlay/ask';
 import { toast } from '@/ui/overlay/toast';
@@ -20,14 +19,12 @@ import { Screen } from '@/ui/screen';
 import { useIsWide } from '@/ui/use-is-wide';
 
 import { FailuresSheet } from './parts/failures-sheet';
-import { OptionChip } from './parts/option-chip';
 import { usePublishAction } from './parts/use-publish-action';
 import { useShiftWrite } from './parts/use-shift-write';
 import { DaySheet } from './roster/day-sheet';
 import { periodOf, spans, type Span } from './roster/period';
 import { RosterTable } from './roster/roster-table';
 import { useGaps } from './roster/use-gaps';
-import { formatRange } from './wording';
 
 export function RosterScreen() {
   return (
@@ -101,13 +98,14 @@ function Roster() {
                 onPress={() => setSpan(one)}
               />
             ))}
-            <OptionChip
+            <ChoiceChip
               title={t('shifts.department')}
+              allLabel={t('shifts.allDepartments')}
               options={departments}
               value={departmentId}
               onChange={setDepartmentId}
             />
-            <PersonChip person={person} onChange={setPerson} />
+            <PersonChip label={t('shifts.roster.person')} person={person} onChange={setPerson} />
           </ChipBar>
         </AfterFirstFrame>
       }
@@ -128,33 +126,5 @@ function Roster() {
       )}
       <FailuresSheet write={copy} />
     </Screen>
-  );
-}
-
-function PersonChip({
-  person,
-  onChange,
-}: {
-  person?: Person;
-  onChange: (person?: Person) => void;
-}) {
-  const [open, setOpen] = useState(false);
-  const teamOnly = !useCan('overseeCompany');
-  return (
-    <>
-      <FilterChip
-        label={t('shifts.roster.person')}
-        value={person?.fullName}
-        onOpen={() => setOpen(true)}
-        onClear={() => onChange()}
-      />
-      <PeopleSheet
-        open={open}
-        onClose={() => setOpen(false)}
-        title={t('shifts.roster.person')}
-        teamOnly={teamOnly}
-        onSelect={onChange}
-      />
-    </>
   );
 }

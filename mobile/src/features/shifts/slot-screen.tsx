@@ -6,6 +6,7 @@ import { useApiQuery } from '@/platform/query';
 import { useCan } from '@/platform/session';
 import { formatDate, useNow } from '@/platform/time';
 import { t } from '@/text';
+import { dotted } from '@/text/dotted';
 import { Group } from '@/ui/group';
 import { Loaded } from '@/ui/loaded';
 import { Row } from '@/ui/row';
@@ -19,7 +20,7 @@ import { FreePeople } from './slot/free-people';
 import { SlotAdmin } from './slot/slot-admin';
 import { SlotCovers } from './slot/slot-covers';
 import { SlotPeople } from './slot/slot-people';
-import { dotted, useShiftTimes } from './wording';
+import { useShiftTimes } from './wording';
 
 export function SlotScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();

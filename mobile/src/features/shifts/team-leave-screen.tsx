@@ -8,7 +8,9 @@ import { useDepartments } from '@/features/staff';
 import { useApiList, useApiQuery } from '@/platform/query';
 import { formatMonth, useCompanyTime } from '@/platform/time';
 import { t } from '@/text';
+import { dotted } from '@/text/dotted';
 import { ChipBar } from '@/ui/chip';
+import { ChoiceChip } from '@/ui/choice-chip';
 import { EmptyState } from '@/ui/empty-state';
 import { List } from '@/ui/list';
 import { Loaded } from '@/ui/loaded';
@@ -21,9 +23,7 @@ import { Tag } from '@/ui/tag';
 import { DayHeading } from './calendar/day-heading';
 import { LeaveRow } from './leave/leave-row';
 import { LeaveSheet } from './leave/leave-sheet';
-import { OptionChip } from './parts/option-chip';
 import { linkedDate } from './parts/linked-date';
-import { dotted } from './wording';
 
 export function TeamLeaveScreen() {
   return (
@@ -65,8 +65,9 @@ function TeamLeave() {
         header={
           <>
             <ChipBar>
-              <OptionChip
+              <ChoiceChip
                 title={t('shifts.department')}
+                allLabel={t('shifts.allDepartments')}
                 options={departments}
                 value={departmentId}
                 onChange={setDepartmentId}

@@ -6,6 +6,7 @@ import { useState } from 'react';
 
 import { Requires } from '@/features/accounts';
 import { t } from '@/text';
+import { dotted } from '@/text/dotted';
 import { EmptyState } from '@/ui/empty-state';
 import { List } from '@/ui/list';
 import { Loaded } from '@/ui/loaded';
@@ -15,7 +16,6 @@ import { Screen } from '@/ui/screen';
 import { useTemplates } from './parts/use-templates';
 import { NextSteps } from './templates/next-steps';
 import { TemplateSheet } from './templates/template-sheet';
-import { dotted } from './wording';
 
 export function TemplatesScreen() {
   return (

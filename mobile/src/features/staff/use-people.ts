@@ -3,6 +3,7 @@ import type { User } from '@allone/domain/staff';
 import type { Input } from '@/platform/api';
 import { useApiList } from '@/platform/query';
 import { useSearchText } from '@/platform/use-search-text';
+import { dotted } from '@/text/dotted';
 
 import { useDepartments } from './use-departments';
 
@@ -19,5 +20,5 @@ export function usePeople(filter: PeopleFilter, typed = '') {
 export function useDescribeJob() {
   const { nameOf } = useDepartments();
   return ({ jobTitle, departmentId }: Pick<User, 'jobTitle' | 'departmentId'>) =>
-    [jobTitle, nameOf(departmentId)].filter(Boolean).join(' · ');
+    dotted(jobTitle, nameOf(departmentId));
 }

@@ -6,6 +6,7 @@ import { Requires } from '@/features/accounts';
 import { PersonRow } from '@/features/staff';
 import { useApiList } from '@/platform/query';
 import { t } from '@/text';
+import { dotted } from '@/text/dotted';
 import { EmptyState } from '@/ui/empty-state';
 import { List } from '@/ui/list';
 import { Loaded } from '@/ui/loaded';
@@ -49,10 +50,10 @@ function WorkloadList() {
 
 function LoadRow({ load, most }: { load: Workload; most: number }) {
   const { person, open, inReview, overdue } = load;
-  const summary = [
+  const summary = dotted(
     t('tasks.workload.open', { count: open }),
-    ...(inReview > 0 ? [t('tasks.workload.inReview', { number: inReview })] : []),
-  ].join(' · ');
+    inReview > 0 && t('tasks.workload.inReview', { number: inReview }),
+  );
 
   function showBoard() {
     useView.setState({ ...noFilters, view: 'board', assignee: person });

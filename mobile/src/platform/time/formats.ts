@@ -1,6 +1,6 @@
-import type { CalendarDate, CalendarMonth } from '@allone/domain/calendar';
+import type { CalendarDate, CalendarMonth, DateRange } from '@allone/domain/calendar';
 import { format } from 'date-fns/format';
-import { mapValues, memoize } from 'es-toolkit';
+import { mapValues, memoize, uniq } from 'es-toolkit';
 
 import { t } from '@/text';
 
@@ -27,6 +27,13 @@ const formatters = mapValues(datePatterns, (pattern) =>
 
 export function formatDate(date: CalendarDate, style: DateStyle = 'full'): string {
   return formatters[style](date);
+}
+
+/** `Thu 14 Jan – Fri 15 Jan`, or the one day. */
+export function formatRange({ from, to }: DateRange, style: DateStyle = 'weekday'): string {
+  return uniq([from, to])
+    .map((date) => formatDate(date, style))
+    .join(' – ');
 }
 
 export function formatMonth(month: CalendarMonth): string {

@@ -1,3 +1,3 @@
 export { serverNow, useClock, useNow } from './clock';
-export { formatDate, formatDuration, formatMonth } from './formats';
+export { formatDate, formatDuration, formatMonth, formatRange } from './formats';
 export { useCompanyTime } from './use-company-time';

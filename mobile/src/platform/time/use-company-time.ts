@@ -38,6 +38,8 @@ function formatsIn(zone: Zone) {
     dateOf,
     /** `08:05`. */
     time,
+    /** `22:00–06:00`. */
+    span: (from: Moment, to: Moment) => `${time(from)}–${time(to)}`,
     /** `08:05:01`. */
     timeWithSeconds: (moment: Moment) => wallClockIn(zone, instantOf(moment)).slice(11),
     date,

@@ -24,13 +24,6 @@ export const attendanceRecords = {
     browser_check_in_off: 'From a browser',
   },
   standings: { absent: 'Absent', not_due: 'Not due yet', on_leave: 'On leave', off: 'Off' },
-  leaveTypes: {
-    paid: 'Paid leave',
-    sick: 'Sick leave',
-    unpaid: 'Unpaid leave',
-    business_trip: 'Business trip',
-    remote: 'Remote work',
-  },
   halfLeave: { morning: '{{leave}}, morning', afternoon: '{{leave}}, afternoon' },
   kinds: { correction: 'Correction', manual_entry: 'Manual entry', extra_time: 'Extra time' },
   statuses: {
@@ -42,7 +35,7 @@ export const attendanceRecords = {
   late: 'Late',
   early: 'Left early',
   extraTag: '{{duration}} extra',
-  span: '{{from}} – {{to}}',
+  span: '{{from}}–{{to}}',
   now: 'now',
   note: 'Note',
   reason: 'Reason',

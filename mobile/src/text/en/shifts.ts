@@ -7,6 +7,8 @@ export const shifts = {
   to: 'Until',
   reason: 'Reason',
   department: 'Department',
+  allDepartments: 'All departments',
+  allSites: 'All sites',
   dayOff: 'Day off',
   breakTimes: 'Unpaid break {{times}}',
   saved: 'Saved',

@@ -9,6 +9,7 @@ import { nameOf } from '@/features/staff';
 import { formatDistance } from '@/platform/format-distance';
 import { useCompanyTime } from '@/platform/time';
 import { t } from '@/text';
+import { dotted } from '@/text/dotted';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
 
@@ -20,21 +21,21 @@ export function PunchRow({ punch, date }: { punch: Punch; date: string }) {
   const [expanded, setExpanded] = useState(false);
   const { direction, at, refusal, method, siteName, distanceM, accuracyM, details } = punch;
   const time = timeWithSeconds(at) + (dateOf(at) === date ? '' : `, ${formatDay(at, 'weekday')}`);
-  const facts = compact([
+  const facts = dotted(
     refusal && t(`attendance.refusals.${refusal}`),
     method && t(`attendance.methods.${method}`),
     distanceM === null || siteName === null
       ? siteName
       : t('attendance.day.fromSite', { distance: formatDistance(distanceM), site: siteName }),
     accuracyM && t('attendance.plusOrMinus', { distance: formatDistance(accuracyM) }),
-  ]);
+  );
 
   return (
     <Row
       icon={refusal ? Ban : direction === 'in' ? LogIn : LogOut}
       tone={refusal ? 'danger' : 'brand'}
       title={t(`attendance.${direction}.${refusal ? 'refusedAt' : 'at'}`, { time })}
-      subtitle={facts.join(' · ')}
+      subtitle={facts}
       chevron={!!details && !expanded}
       onPress={details ? () => setExpanded(!expanded) : undefined}
     >

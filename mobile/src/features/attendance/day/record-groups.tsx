@@ -5,6 +5,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { nameOf } from '@/features/staff';
 import { formatDuration, useCompanyTime } from '@/platform/time';
 import { t } from '@/text';
+import { dotted } from '@/text/dotted';
 import { Group } from '@/ui/group';
 import { Row } from '@/ui/row';
 import { Button } from '@/ui/button';
@@ -103,7 +104,7 @@ function ReviewRow({ review }: { review: DayStory['reviews'][number] }) {
       icon={ShieldCheck}
       tone="info"
       title={t('attendance.day.clearedBy', { name: nameOf(review.by) })}
-      subtitle={compact([dateTime(review.at), review.note]).join(' · ')}
+      subtitle={dotted(dateTime(review.at), review.note)}
     />
   );
 }

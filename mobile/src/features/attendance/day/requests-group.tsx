@@ -4,6 +4,7 @@ import { compact } from 'es-toolkit';
 import { nameOf } from '@/features/staff';
 import { formatDuration, useCompanyTime } from '@/platform/time';
 import { t } from '@/text';
+import { dotted } from '@/text/dotted';
 import { Group } from '@/ui/group';
 import { Row } from '@/ui/row';
 import { Tag } from '@/ui/tag';
@@ -70,7 +71,7 @@ function RequestRow({ request }: { request: AttendanceRequest }) {
       title={t(`attendance.kinds.${kind}`)}
       trailing={<Tag tone={tones[status]} label={t(`attendance.statuses.${status}`)} />}
     >
-      <Text variant="detail">{what.join(' · ')}</Text>
+      <Text variant="detail">{dotted(...what)}</Text>
       {history.map((line) => (
         <Text key={line} variant="detail" tone="secondary">
           {line}

@@ -2,7 +2,6 @@ import { monthOf, rangeOfMonth, type DateRange } from '@allone/domain/calendar';
 import { useLocalSearchParams } from 'expo-router';
 
 import { formatDate, formatMonth, useCompanyTime } from '@/platform/time';
-import { t } from '@/text';
 
 import { dateOr } from '../use-place-params';
 
@@ -16,5 +15,5 @@ export function usePeriod(): DateRange {
 export function periodLabel({ from, to }: DateRange) {
   const month = rangeOfMonth(monthOf(from));
   if (month.from === from && month.to === to) return formatMonth(monthOf(from));
-  return t('attendance.span', { from: formatDate(from, 'short'), to: formatDate(to) });
+  return `${formatDate(from, 'short')} – ${formatDate(to)}`;
 }

@@ -7,11 +7,11 @@ import { useApiList } from '@/platform/query';
 import { useAccount } from '@/platform/session';
 import { formatDuration, useCompanyTime } from '@/platform/time';
 import { t } from '@/text';
+import { dotted } from '@/text/dotted';
 import { Button } from '@/ui/button';
 import { SearchBar } from '@/ui/search-bar';
 import { Text } from '@/ui/text';
 
-import { inLine } from '../formats';
 import { useSiteNames } from '../use-site-names';
 import { FigureList, PAGE } from './figure-list';
 
@@ -59,7 +59,7 @@ function CountedRow({ row, offersMessage }: { row: CountedPerson; offersMessage:
   const shiftTimes =
     shift && t('dashboard.shiftTimes', { from: time(shift.startsAt), to: time(shift.endsAt) });
   const story = arrivedAt
-    ? inLine(
+    ? dotted(
         t('dashboard.arrivedAt', { time: late ? timeWithSeconds(arrivedAt) : time(arrivedAt) }),
         late
           ? t('dashboard.lateBy', { duration: formatDuration(lateMinutes) })
@@ -70,7 +70,7 @@ function CountedRow({ row, offersMessage }: { row: CountedPerson; offersMessage:
   return (
     <PersonRow
       person={person}
-      subtitle={inLine(department, site)}
+      subtitle={dotted(department, site)}
       onPress={() =>
         router.push({ pathname: '/attendance/day', params: { userId: person.id, date } })
       }

@@ -5,12 +5,12 @@ import { useState } from 'react';
 import { useApiList } from '@/platform/query';
 import { formatDate, useCompanyTime } from '@/platform/time';
 import { t } from '@/text';
+import { dotted } from '@/text/dotted';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/row';
 import { space } from '@/ui/theme/metrics';
 import { Text } from '@/ui/text';
 
-import { inLine } from '../formats';
 import { useSiteNames } from '../use-site-names';
 import { CoverSheet } from './cover-sheet';
 import { FigureList, PAGE } from './figure-list';
@@ -36,13 +36,13 @@ export function SlotList({ filter, short }: { filter: DashboardFilter; short?: b
 
 function SlotRow({ slot, onCover }: { slot: CountedSlot; onCover: () => void }) {
   const { id, name, date, startsAt, endsAt, approvedCount: approved, capacity, short } = slot;
-  const { time } = useCompanyTime();
+  const { span } = useCompanyTime();
   const site = useSiteNames().nameOf(slot.siteId);
 
   return (
     <Row
-      title={inLine(name, site)}
-      subtitle={`${formatDate(date, 'weekday')}, ${time(startsAt)}–${time(endsAt)}`}
+      title={dotted(name, site)}
+      subtitle={`${formatDate(date, 'weekday')}, ${span(startsAt, endsAt)}`}
       onPress={() => router.push(`/shifts/slots/${id}`)}
       control={
         short && <Button small variant="quiet" label={t('dashboard.findCover')} onPress={onCover} />

@@ -1,9 +1,8 @@
 import { formatDate, useCompanyTime } from '@/platform/time';
 import { t } from '@/text';
+import { dotted } from '@/text/dotted';
 import { YStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
-
-import { dotted } from '../wording';
 
 export function DayHeading({ date }: { date: string }) {
   const { today } = useCompanyTime();

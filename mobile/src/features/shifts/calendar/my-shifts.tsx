@@ -6,6 +6,7 @@ import TreePalm from 'lucide-react-native/icons/tree-palm';
 
 import { useCompanyTime, useNow } from '@/platform/time';
 import { t } from '@/text';
+import { dotted } from '@/text/dotted';
 import { EmptyState } from '@/ui/empty-state';
 import { Group } from '@/ui/group';
 import { List } from '@/ui/list';
@@ -16,7 +17,7 @@ import { Text } from '@/ui/text';
 
 import { Invitations } from '../parts/invitations';
 import { useMyDays } from '../use-my-days';
-import { dotted, useShiftTimes } from '../wording';
+import { useShiftTimes } from '../wording';
 import { DayHeading } from './day-heading';
 
 const NAMES_SHOWN = 4;

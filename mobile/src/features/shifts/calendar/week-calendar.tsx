@@ -6,9 +6,11 @@ import { useState } from 'react';
 
 import { useApiList, useApiQuery } from '@/platform/query';
 import { useCan } from '@/platform/session';
-import { useCompanyTime } from '@/platform/time';
+import { formatRange, useCompanyTime } from '@/platform/time';
 import { t } from '@/text';
+import { dotted } from '@/text/dotted';
 import { ChipBar } from '@/ui/chip';
+import { ChoiceChip } from '@/ui/choice-chip';
 import { Corners } from '@/ui/corners';
 import { EmptyState } from '@/ui/empty-state';
 import { Hairline } from '@/ui/hairline';
@@ -19,11 +21,10 @@ import { Row } from '@/ui/row';
 import { XStack, YStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
-import { OptionChip } from '../parts/option-chip';
 import { Invitations } from '../parts/invitations';
 import { SlotButton } from '../parts/slot-button';
 import { StatusTag } from '../parts/status-tag';
-import { dotted, formatRange, useShiftTimes } from '../wording';
+import { useShiftTimes } from '../wording';
 import { DayHeading } from './day-heading';
 import { WeekStrip } from './week-strip';
 
@@ -53,8 +54,9 @@ export function WeekCalendar({ startDate }: { startDate?: string }) {
       <WeekStrip week={week} selected={day} onSelect={setDay} />
       {sites.length > 1 && (
         <ChipBar>
-          <OptionChip
+          <ChoiceChip
             title={t('shifts.site')}
+            allLabel={t('shifts.allSites')}
             options={sites.map(({ id, name }) => ({ value: id, label: name }))}
             value={siteId}
             onChange={setSiteId}

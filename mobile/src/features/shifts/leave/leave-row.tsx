@@ -1,7 +1,9 @@
 import type { LeaveRequest } from '@allone/domain/shifts';
 
 import { PersonRow } from '@/features/staff';
+import { formatRange } from '@/platform/time';
 import { t } from '@/text';
+import { dotted } from '@/text/dotted';
 import { Button } from '@/ui/button';
 import { confirm } from '@/ui/overlay/ask';
 import { Row } from '@/ui/row';
@@ -10,7 +12,6 @@ import { Text } from '@/ui/text';
 
 import { StatusTag } from '../parts/status-tag';
 import { useShiftWrite } from '../parts/use-shift-write';
-import { dotted, formatRange } from '../wording';
 
 /** In one's own list the dates lead, and in a team's the person. */
 export function LeaveRow({ leave, isOwn }: { leave: LeaveRequest; isOwn?: boolean }) {

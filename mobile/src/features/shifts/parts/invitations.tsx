@@ -3,6 +3,7 @@ import type { CoverInvitation } from '@allone/domain/shifts';
 import { PersonAvatar } from '@/features/staff';
 import { useApiQuery } from '@/platform/query';
 import { t } from '@/text';
+import { dotted } from '@/text/dotted';
 import { Button } from '@/ui/button';
 import { Group } from '@/ui/group';
 import { confirm } from '@/ui/overlay/ask';
@@ -10,7 +11,7 @@ import { Row } from '@/ui/row';
 import { XStack, YStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
-import { dotted, shiftTitle, useShiftTimes } from '../wording';
+import { shiftTitle, useShiftTimes } from '../wording';
 import { useShiftWrite } from './use-shift-write';
 
 /** The requests for cover that the person was sent: all of them, or those for one slot. */

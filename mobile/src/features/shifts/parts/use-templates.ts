@@ -1,8 +1,7 @@
 import type { ShiftTemplate } from '@allone/domain/shifts';
 
 import { useApiQuery } from '@/platform/query';
-
-import { dotted } from '../wording';
+import { dotted } from '@/text/dotted';
 
 /** The templates by their start, each with its times and site in words. */
 export function useTemplates() {

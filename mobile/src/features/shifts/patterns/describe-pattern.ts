@@ -2,8 +2,7 @@ import type { ShiftPattern } from '@allone/domain/shifts';
 import { sum } from 'es-toolkit';
 
 import { t } from '@/text';
-
-import { dotted } from '../wording';
+import { dotted } from '@/text/dotted';
 
 export function describePattern({ days, crews, crewSizes }: ShiftPattern) {
   return dotted(

@@ -2,6 +2,7 @@ import { addDays } from '@allone/domain/calendar';
 import type { ShiftPattern } from '@allone/domain/shifts';
 import { assignPatternFields } from '@allone/domain/shifts/contract';
 import type { Person } from '@allone/domain/staff';
+import { xor } from 'es-toolkit';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
@@ -41,10 +42,7 @@ export function MembersSheet({ pattern, action, onClose }: MembersSheetProps) {
   const change = useShiftSave(`POST /shifts/patterns/:id/${action}`);
 
   const ticked = departmentIds.value ?? [];
-  const toggle = (id: string) =>
-    departmentIds.onChange(
-      ticked.includes(id) ? ticked.filter((other) => other !== id) : [...ticked, id],
-    );
+  const toggle = (id: string) => departmentIds.onChange(xor(ticked, [id]));
   const crews = pattern.crewSizes.map((count, index) => ({
     value: index + 1,
     label: t('shifts.patterns.crewNumber', { number: index + 1 }),

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { formatDate } from '@/platform/time';
 import { t } from '@/text';
+import { dotted } from '@/text/dotted';
 import { Button } from '@/ui/button';
 import { Group } from '@/ui/group';
 import { Sheet } from '@/ui/overlay/sheet';
@@ -12,7 +13,7 @@ import { Row } from '@/ui/row';
 import { DecideButtons } from '../parts/decide-buttons';
 import { RemoveSheet } from '../parts/remove-sheet';
 import { useShiftWrite } from '../parts/use-shift-write';
-import { dotted, useShiftTimes } from '../wording';
+import { useShiftTimes } from '../wording';
 
 interface DaySheetProps {
   row: RosterRow;

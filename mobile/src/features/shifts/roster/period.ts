@@ -1,8 +1,6 @@
 import { addDays, monthOf, rangeOfMonth, weekOf, type DateRange } from '@allone/domain/calendar';
 
-import { formatMonth } from '@/platform/time';
-
-import { formatRange } from '../wording';
+import { formatMonth, formatRange } from '@/platform/time';
 
 export const spans = ['day', 'week', 'month'] as const;
 export type Span = (typeof spans)[number];

@@ -5,6 +5,7 @@ import { PersonRow } from '@/features/staff';
 import { useApiQuery } from '@/platform/query';
 import { formatDuration } from '@/platform/time';
 import { t } from '@/text';
+import { dotted } from '@/text/dotted';
 import { Button } from '@/ui/button';
 import { Group } from '@/ui/group';
 import { Loaded } from '@/ui/loaded';
@@ -14,7 +15,6 @@ import { YStack } from '@/ui/stack';
 import { Tag } from '@/ui/tag';
 
 import { useShiftWrite } from '../parts/use-shift-write';
-import { dotted } from '../wording';
 
 const SHOWN_AT_FIRST = 6;
 

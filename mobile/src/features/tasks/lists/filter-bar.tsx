@@ -1,8 +1,7 @@
 import { taskPriorities, taskStatuses } from '@allone/domain/tasks';
-import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
+import { pick } from 'es-toolkit';
 
-import { PeopleSheet } from '@/features/staff';
+import { PersonChip } from '@/features/staff';
 import { useCan } from '@/platform/session';
 import { t } from '@/text';
 import { Chip, ChipBar } from '@/ui/chip';
@@ -42,30 +41,15 @@ export function FilterBar() {
         value={priority}
         onChange={(chosen) => useView.setState({ priority: chosen })}
       />
-      {view !== 'mine' && (leadsTeam || assignee) && <AssigneeChip />}
+      {view !== 'mine' && (leadsTeam || assignee) && (
+        <PersonChip
+          label={t('tasks.assignee')}
+          person={assignee}
+          onChange={(person) =>
+            useView.setState({ assignee: person && pick(person, ['id', 'fullName']) })
+          }
+        />
+      )}
     </ChipBar>
-  );
-}
-
-function AssigneeChip() {
-  const { assignee } = useView();
-  const [open, setOpen] = useState(false);
-  const seesAll = useCan('overseeCompany');
-
-  if (assignee) {
-    const clear = () => useView.setState({ assignee: undefined });
-    return <Chip selected icon={X} label={assignee.fullName} onPress={clear} />;
-  }
-  return (
-    <>
-      <Chip menu label={t('tasks.assignee')} onPress={() => setOpen(true)} />
-      <PeopleSheet
-        open={open}
-        onClose={() => setOpen(false)}
-        title={t('tasks.assignee')}
-        teamOnly={!seesAll}
-        onSelect={({ id, fullName }) => useView.setState({ assignee: { id, fullName } })}
-      />
-    </>
   );
 }

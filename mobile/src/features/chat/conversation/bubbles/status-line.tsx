@@ -1,10 +1,10 @@
 import { receiptsOf, type Message } from '@allone/domain/chat';
-import { compact } from 'es-toolkit';
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 
 import { useCompanyTime } from '@/platform/time';
 import { t } from '@/text';
+import { dotted } from '@/text/dotted';
 import { Icon, type Glyph } from '@/ui/icon';
 import { Pressable } from '@/ui/pressable';
 import { XStack } from '@/ui/stack';
@@ -14,15 +14,15 @@ import { useRoom } from '../room';
 
 export function StatusLine({ message, isOwn }: { message: Message; isOwn: boolean }) {
   const { time } = useCompanyTime();
-  const notes = compact([
+  const notes = dotted(
     message.isForwarded && t('chat.forwarded'),
     message.editedAt && t('chat.edited'),
     time(message.sentAt),
-  ]);
+  );
   return (
     <XStack alignItems="center" flexWrap="wrap" gap="$sm" maxWidth="100%">
       <Text variant="caption" tone="secondary">
-        {notes.join(' · ')}
+        {notes}
       </Text>
       {isOwn && <Ticks message={message} />}
     </XStack>
