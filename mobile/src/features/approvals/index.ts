@@ -1,1 +1,2 @@
+export { askWhyRejected } from './ask-why-rejected';
 export { useApprovalPlaces } from './places';

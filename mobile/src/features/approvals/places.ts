@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import Inbox from 'lucide-react-native/icons/inbox';
 
 import type { Place } from '@/features/shell';
@@ -19,7 +20,7 @@ export function useApprovalPlaces(): Place[] {
       icon: Inbox,
       ability: 'leadTeam',
       inRail: true,
-      badge: counts.data?.items.reduce((sum, { count }) => sum + count, 0),
+      badge: sumBy(counts.data?.items ?? [], ({ count }) => count),
     },
   ];
 }

@@ -1,11 +1,12 @@
-import { NOTE_LENGTH, type ApprovalRequest } from '@allone/domain/approvals';
+import type { ApprovalRequest } from '@allone/domain/approvals';
 import { useState } from 'react';
 
 import { useApiMutation } from '@/platform/query';
 import { t } from '@/text';
-import { askText } from '@/ui/overlay/ask';
 import { showFailure } from '@/ui/overlay/show-failure';
 import { toast } from '@/ui/overlay/toast';
+
+import { askWhyRejected } from './ask-why-rejected';
 
 export interface Failure {
   id: string;
@@ -22,7 +23,7 @@ export function useDecide(onDecided: (ids: string[]) => void) {
   });
 
   async function decide(requests: ApprovalRequest[], approved: boolean) {
-    const note = approved ? '' : await askWhy(requests.length);
+    const note = approved ? '' : await askWhyRejected(requests.length);
     if (note === null) return;
     const ids = requests.map(({ id }) => id);
     const nameOf = (id: string) => requests.find((request) => request.id === id)?.person.fullName;
@@ -43,15 +44,4 @@ export function useDecide(onDecided: (ids: string[]) => void) {
   }
 
   return { decide, busy: mutation.isPending, failures, dismissFailures: () => setFailures([]) };
-}
-
-function askWhy(count: number) {
-  return askText({
-    title: t('approvals.rejectQuestion', { count }),
-    label: t('approvals.note'),
-    confirmLabel: t('approvals.reject'),
-    maxLength: NOTE_LENGTH,
-    optional: true,
-    danger: true,
-  });
 }

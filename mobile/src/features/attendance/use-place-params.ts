@@ -1,15 +1,8 @@
-import { monthOf, type CalendarDate } from '@allone/domain/calendar';
+import { monthOf } from '@allone/domain/calendar';
 import { useLocalSearchParams } from 'expo-router';
 
 import { useAccount } from '@/platform/session';
-import { useCompanyTime } from '@/platform/time';
-
-/** A link may hold anything, and a date that is none cannot be printed. */
-export function dateOr(fallback: CalendarDate, linked: string | undefined): CalendarDate {
-  return linked && /^\d{4}-\d\d-\d\d$/.test(linked) && dateExists(linked) ? linked : fallback;
-}
-
-const dateExists = (date: string) => new Date(date).toJSON()?.startsWith(date);
+import { linkedDate, useCompanyTime } from '@/platform/time';
 
 /** Whose attendance a link is about, and when. By default one's own, today. */
 export function usePlaceParams() {
@@ -20,7 +13,7 @@ export function usePlaceParams() {
   return {
     userId,
     isOwn: userId === ownId,
-    date: dateOr(today, params.date),
-    month: monthOf(dateOr(today, `${params.month}-01`)),
+    date: linkedDate(params.date) ?? today,
+    month: monthOf(linkedDate(`${params.month}-01`) ?? today),
   };
 }

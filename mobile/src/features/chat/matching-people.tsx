@@ -5,7 +5,6 @@ import { router } from 'expo-router';
 import { PersonRow } from '@/features/staff';
 import { useApiQuery } from '@/platform/query';
 import { useAccount } from '@/platform/session';
-import { useSearchText } from '@/platform/use-search-text';
 import { t } from '@/text';
 import { Group } from '@/ui/group';
 import { YStack } from '@/ui/stack';
@@ -13,8 +12,7 @@ import { YStack } from '@/ui/stack';
 const MAX_PEOPLE = 3;
 
 /** Colleagues who match, but for those whose direct chat is among the results already. */
-export function useMatchingPeople(typed: string, chats: Conversation[]) {
-  const search = useSearchText(typed);
+export function useMatchingPeople(search: string, chats: Conversation[]) {
   const shown = [
     useAccount().user.id,
     ...chats.filter(({ type }) => type === 'direct').flatMap(({ memberIds }) => memberIds),

@@ -2,15 +2,13 @@ import type { Task } from '@allone/domain/tasks';
 
 import { TaskRow } from '@/features/tasks';
 import { useApiQuery } from '@/platform/query';
-import { useSearchText } from '@/platform/use-search-text';
 import { t } from '@/text';
 import { Group } from '@/ui/group';
 import { YStack } from '@/ui/stack';
 
 const MAX_TASKS = 3;
 
-export function useMatchingTasks(typed: string) {
-  const q = useSearchText(typed);
+export function useMatchingTasks(q: string) {
   const { data } = useApiQuery(
     'GET /tasks',
     { query: { q, limit: MAX_TASKS } },

@@ -2,9 +2,11 @@ import type { Conversation, Message } from '@allone/domain/chat';
 import { fold, matchesQuery, queryTerms } from '@allone/domain/search';
 import { router, useLocalSearchParams } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { useApiList } from '@/platform/query';
+import { useStamp } from '@/platform/time';
+import { useSearchText } from '@/platform/use-search-text';
 import { t } from '@/text';
 import { EmptyState } from '@/ui/empty-state';
 import { Group, GroupTitle } from '@/ui/group';
@@ -21,21 +23,15 @@ import { MatchingPeople, useMatchingPeople } from './matching-people';
 import { MatchingTasks, useMatchingTasks } from './matching-tasks';
 import { useChat, useConversation } from './store';
 import { inListOrder } from './sync/state';
-import { useStamp } from './use-stamp';
 import { titleOf } from './wording';
 
-const TYPING_PAUSE_MS = 200;
 const MAX_CHATS = 4;
 const LEAD_IN = 16;
 
 export function SearchScreen() {
   const { conversationId } = useLocalSearchParams<{ conversationId?: string }>();
   const [typed, setTyped] = useState('');
-  const [q, setQ] = useState('');
-  useEffect(() => {
-    const timer = setTimeout(() => setQ(typed.trim().slice(0, 200)), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [typed]);
+  const q = useSearchText(typed);
 
   const options = { enabled: q !== '', persist: false, keepPrevious: true, staleTime: 0 };
   const found = useApiList('GET /messages', { query: { q, conversationId } }, options);
@@ -43,8 +39,8 @@ export function SearchScreen() {
   const chats = inListOrder(conversations)
     .filter((one) => !conversationId && q !== '' && matchesQuery(titleOf(one), q))
     .slice(0, MAX_CHATS);
-  const people = useMatchingPeople(conversationId ? '' : typed, chats);
-  const tasks = useMatchingTasks(conversationId ? '' : typed);
+  const people = useMatchingPeople(conversationId ? '' : q, chats);
+  const tasks = useMatchingTasks(conversationId ? '' : q);
   const foundByName = chats.length + people.length + tasks.length > 0;
   const title = t(conversationId ? 'chat.searchHere' : 'chat.search');
 

@@ -1,6 +1,7 @@
 import type { DashboardFilter } from '@allone/domain/dashboard';
 import { router, useLocalSearchParams } from 'expo-router';
 
+import { linkedDate } from '@/platform/time';
 import { useIsWide } from '@/ui/use-is-wide';
 
 import { listNames, type ListName } from './lists/names';
@@ -20,7 +21,7 @@ export function useView(): DashboardView {
   const filter = {
     siteId: params.siteId || undefined,
     departmentId: params.departmentId || undefined,
-    date: params.date || undefined,
+    date: linkedDate(params.date),
   };
   const asked = listNames.find((name) => name === params.list);
 

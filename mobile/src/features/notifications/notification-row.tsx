@@ -2,7 +2,7 @@ import type { Notification } from '@allone/domain/notifications';
 import Bell from 'lucide-react-native/icons/bell';
 
 import { useMediaSource } from '@/features/media';
-import { useCompanyTime } from '@/platform/time';
+import { useStamp } from '@/platform/time';
 import { t } from '@/text';
 import { Avatar } from '@/ui/avatar';
 import { IconTile } from '@/ui/icon';
@@ -16,8 +16,7 @@ export function NotificationRow(props: { notification: Notification; onPress: ()
   const { actor, createdAt, read } = props.notification;
   const { title, body } = wordsOf(props.notification);
   const source = useMediaSource(actor?.avatarUrl);
-  const { today, dateOf, time, date } = useCompanyTime();
-  const when = dateOf(createdAt) === today ? time(createdAt) : date(createdAt, 'short');
+  const when = useStamp().brief(createdAt);
 
   return (
     <Row

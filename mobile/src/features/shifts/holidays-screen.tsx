@@ -17,11 +17,11 @@ import { Group } from '@/ui/group';
 import { IconButton } from '@/ui/icon-button';
 import { Loaded } from '@/ui/loaded';
 import { confirm } from '@/ui/overlay/ask';
+import { FormSheet } from '@/ui/overlay/form-sheet';
 import { PeriodStepper } from '@/ui/period-stepper';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 
-import { FormSheet } from './parts/form-sheet';
 import { RangeFields } from './parts/range-fields';
 import { useShiftSave, useShiftWrite } from './parts/use-shift-write';
 
@@ -125,7 +125,7 @@ function HolidaySheet({
       save={async (body) => {
         await add.mutateAsync({ body });
         onAdded(body.from);
-        return t('shifts.saved');
+        return t('common.saved');
       }}
     >
       <Group footer={t('shifts.holidays.help')}>

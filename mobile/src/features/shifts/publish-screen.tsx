@@ -7,7 +7,7 @@ import { useController, useForm, useFormState } from 'react-hook-form';
 import { Requires } from '@/features/accounts';
 import { checkWith } from '@/platform/check-with';
 import { useSubmit } from '@/platform/query';
-import { useCompanyTime } from '@/platform/time';
+import { linkedDate, useCompanyTime } from '@/platform/time';
 import { t } from '@/text';
 import { Chip } from '@/ui/chip';
 import { FormScreen } from '@/ui/form-screen';
@@ -17,7 +17,6 @@ import { toast } from '@/ui/overlay/toast';
 import { XStack } from '@/ui/stack';
 import { useLeaveGuard } from '@/ui/use-leave-guard';
 
-import { linkedDate } from './parts/linked-date';
 import { RangeFields } from './parts/range-fields';
 import { TemplateChecklist } from './parts/template-checklist';
 import { useShiftSave } from './parts/use-shift-write';

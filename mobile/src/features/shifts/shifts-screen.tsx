@@ -1,12 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
+import { linkedDate } from '@/platform/time';
 import { t } from '@/text';
 import { Screen } from '@/ui/screen';
 import { Segmented } from '@/ui/segmented';
 
 import { MyShifts } from './calendar/my-shifts';
 import { WeekCalendar } from './calendar/week-calendar';
-import { linkedDate } from './parts/linked-date';
 import { usePublishAction } from './parts/use-publish-action';
 
 export function ShiftsScreen() {

@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { Requires } from '@/features/accounts';
 import { useDepartments } from '@/features/staff';
 import { useApiList, useApiQuery } from '@/platform/query';
-import { formatMonth, useCompanyTime } from '@/platform/time';
+import { formatMonth, linkedDate, useCompanyTime } from '@/platform/time';
 import { t } from '@/text';
 import { dotted } from '@/text/dotted';
 import { ChipBar } from '@/ui/chip';
@@ -23,7 +23,6 @@ import { Tag } from '@/ui/tag';
 import { DayHeading } from './calendar/day-heading';
 import { LeaveRow } from './leave/leave-row';
 import { LeaveSheet } from './leave/leave-sheet';
-import { linkedDate } from './parts/linked-date';
 
 export function TeamLeaveScreen() {
   return (

@@ -4,23 +4,21 @@ import { router } from 'expo-router';
 import Building2 from 'lucide-react-native/icons/building-2';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useForm, useFormState } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 
 import { Requires } from '@/features/accounts';
 import { checkWith } from '@/platform/check-with';
-import { useApiMutation, useSubmit } from '@/platform/query';
+import { useApiMutation } from '@/platform/query';
 import { t } from '@/text';
 import { TextField } from '@/ui/form/text-field';
 import { Group } from '@/ui/group';
 import { List } from '@/ui/list';
 import { Loaded } from '@/ui/loaded';
-import { NoticeBar } from '@/ui/notice-bar';
 import { confirm } from '@/ui/overlay/ask';
-import { Sheet } from '@/ui/overlay/sheet';
+import { FormSheet } from '@/ui/overlay/form-sheet';
 import { showFailure } from '@/ui/overlay/show-failure';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
-import { YStack } from '@/ui/stack';
 
 import { useDepartments } from './use-departments';
 import { useHeadcounts } from './use-headcounts';
@@ -70,25 +68,20 @@ function EditSheet({ department, onClose }: { department?: Department; onClose: 
     resolver: checkWith(departmentFields),
     defaultValues: { name: department?.name ?? '' },
   });
-  const { isDirty } = useFormState({ control: form.control });
   const create = useApiMutation('POST /departments', { stale: ['/departments'] });
   const rename = useApiMutation('PATCH /departments/:id', { stale: ['/departments'] });
 
-  const { error, busy, onPress } = useSubmit(form, async (body) => {
-    if (department) await rename.mutateAsync({ params: { id: department.id }, body });
-    else await create.mutateAsync({ body });
-    onClose();
-  });
-
   return (
-    <Sheet
-      open
-      onClose={onClose}
-      dirty={isDirty}
+    <FormSheet
+      form={form}
       title={department?.name ?? t('staff.departments.add')}
-      action={{ label: t('common.save'), disabled: busy, onPress }}
+      onClose={onClose}
+      save={async (body) => {
+        if (department) await rename.mutateAsync({ params: { id: department.id }, body });
+        else await create.mutateAsync({ body });
+        return t('common.saved');
+      }}
     >
-      {error ? <NoticeBar flush tone="danger" message={error} /> : null}
       <Group>
         <TextField
           control={form.control}
@@ -97,10 +90,8 @@ function EditSheet({ department, onClose }: { department?: Department; onClose: 
           autoFocus={!department}
         />
       </Group>
-      <YStack paddingBottom="$lg">
-        {department && <MembersOrRemoval department={department} onDone={onClose} />}
-      </YStack>
-    </Sheet>
+      {department && <MembersOrRemoval department={department} onDone={onClose} />}
+    </FormSheet>
   );
 }
 

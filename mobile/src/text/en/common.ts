@@ -12,6 +12,7 @@ export const common = {
   remove: 'Remove',
   retry: 'Retry',
   save: 'Save',
+  saved: 'Saved',
   search: 'Search',
   today: 'Today',
   previous: 'Previous',

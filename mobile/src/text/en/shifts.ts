@@ -11,7 +11,6 @@ export const shifts = {
   allSites: 'All sites',
   dayOff: 'Day off',
   breakTimes: 'Unpaid break {{times}}',
-  saved: 'Saved',
   more: '{{count}} more',
   status: {
     pending: 'Pending',
@@ -60,8 +59,6 @@ export const shifts = {
     calledOff: 'Shift called off',
   },
   place: {
-    approve: 'Approve',
-    reject: 'Reject',
     change: 'Remove or replace',
     removeTitle: 'Remove {{name}}',
     replacement: 'Replace with',

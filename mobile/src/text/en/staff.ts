@@ -102,7 +102,6 @@ export const staff = {
       leadership: 'Also sees the whole company',
     },
     create: 'Create account',
-    saved: 'Saved',
     isDisabled: 'This account is disabled. Its history stays.',
     account: 'Account',
     history: 'History of changes',

@@ -64,7 +64,9 @@ function OpenSheet({
       <FieldOrder onSubmit={submit}>
         {scroll ? (
           <ScrollView keyboardShouldPersistTaps="handled" style={{ flexGrow: 0 }}>
-            <YStack gap="$sm">{children}</YStack>
+            <YStack gap="$sm" paddingBottom={footer ? 0 : '$md'}>
+              {children}
+            </YStack>
           </ScrollView>
         ) : (
           <YStack flex={1}>{children}</YStack>

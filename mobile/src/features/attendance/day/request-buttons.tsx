@@ -1,9 +1,10 @@
 import type { AttendanceRequest } from '@allone/domain/attendance';
 
+import { askWhyRejected } from '@/features/approvals';
 import { useApiMutation } from '@/platform/query';
 import { t } from '@/text';
 import { Button } from '@/ui/button';
-import { askText, confirm } from '@/ui/overlay/ask';
+import { confirm } from '@/ui/overlay/ask';
 import { showFailure } from '@/ui/overlay/show-failure';
 import { XStack } from '@/ui/stack';
 
@@ -19,14 +20,7 @@ export function RequestButtons({ request: { id, actions } }: { request: Attendan
   const withdraw = useApiMutation('POST /attendance/corrections/:id/withdraw', options);
 
   async function askToReject() {
-    const note = await askText({
-      title: t('attendance.day.rejectQuestion'),
-      label: t('attendance.note'),
-      confirmLabel: t('attendance.day.reject'),
-      optional: true,
-      maxLength: 500,
-      danger: true,
-    });
+    const note = await askWhyRejected();
     if (note !== null) reject.mutate({ params, body: { note } });
   }
 
@@ -42,14 +36,14 @@ export function RequestButtons({ request: { id, actions } }: { request: Attendan
         <>
           <Button
             small
-            label={t('attendance.day.approve')}
+            label={t('approvals.approve')}
             busy={approve.isPending}
             onPress={() => approve.mutate({ params })}
           />
           <Button
             small
             variant="quiet"
-            label={t('attendance.day.reject')}
+            label={t('approvals.reject')}
             busy={reject.isPending}
             onPress={askToReject}
           />

@@ -1,15 +1,13 @@
 import { monthOf, rangeOfMonth, type DateRange } from '@allone/domain/calendar';
 import { useLocalSearchParams } from 'expo-router';
 
-import { formatDate, formatMonth, useCompanyTime } from '@/platform/time';
-
-import { dateOr } from '../use-place-params';
+import { formatDate, formatMonth, linkedDate, useCompanyTime } from '@/platform/time';
 
 /** The period in the screen's link. By default this month. */
 export function usePeriod(): DateRange {
   const { from, to } = useLocalSearchParams<{ from?: string; to?: string }>();
   const month = rangeOfMonth(monthOf(useCompanyTime().today));
-  return { from: dateOr(month.from, from), to: dateOr(month.to, to) };
+  return { from: linkedDate(from) ?? month.from, to: linkedDate(to) ?? month.to };
 }
 
 export function periodLabel({ from, to }: DateRange) {

@@ -1,10 +1,10 @@
 import { useAccount } from '@/platform/session';
+import { useStamp } from '@/platform/time';
 import { t } from '@/text';
 import { HAIRLINE } from '@/ui/hairline';
 import { XStack, YStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
-import { useStamp } from '../use-stamp';
 import { eventTextOf } from '../wording';
 import { MessageRow } from './bubbles/message-row';
 import { UnsentRow } from './bubbles/unsent-row';

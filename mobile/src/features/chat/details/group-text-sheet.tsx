@@ -3,12 +3,11 @@ import { groupFields } from '@allone/domain/chat/contract';
 import { useForm } from 'react-hook-form';
 
 import { checkWith } from '@/platform/check-with';
-import { useApiMutation, useSubmit } from '@/platform/query';
+import { useApiMutation } from '@/platform/query';
 import { t } from '@/text';
 import { TextField } from '@/ui/form/text-field';
 import { Group } from '@/ui/group';
-import { NoticeBar } from '@/ui/notice-bar';
-import { Sheet } from '@/ui/overlay/sheet';
+import { FormSheet } from '@/ui/overlay/form-sheet';
 import { showFailure } from '@/ui/overlay/show-failure';
 
 import { refreshGroup } from './refresh-group';
@@ -27,21 +26,18 @@ export function GroupTextSheet({ conversation, field, onClose }: Props) {
     defaultValues: { [field]: conversation[field] ?? '' },
   });
   const update = useApiMutation('PATCH /conversations/:id');
-  const { onPress, busy, error } = useSubmit(form, async (body) => {
-    await update.mutateAsync({ params: { id }, body });
-    onClose();
-    refreshGroup(id).catch(showFailure);
-  });
 
   return (
-    <Sheet
-      open
+    <FormSheet
+      form={form}
       title={label}
       onClose={onClose}
-      dirty={form.formState.isDirty}
-      action={{ label: t('common.save'), onPress, disabled: busy }}
+      save={async (body) => {
+        await update.mutateAsync({ params: { id }, body });
+        refreshGroup(id).catch(showFailure);
+        return t('common.saved');
+      }}
     >
-      {error ? <NoticeBar flush tone="danger" message={error} /> : null}
       <Group>
         <TextField
           autoFocus
@@ -51,6 +47,6 @@ export function GroupTextSheet({ conversation, field, onClose }: Props) {
           multiline={field === 'announcement'}
         />
       </Group>
-    </Sheet>
+    </FormSheet>
   );
 }

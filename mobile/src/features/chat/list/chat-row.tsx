@@ -5,6 +5,7 @@ import Pin from 'lucide-react-native/icons/pin';
 
 import { haptics } from '@/platform/device/haptics';
 import { useAccount } from '@/platform/session';
+import { useStamp } from '@/platform/time';
 import { t } from '@/text';
 import { Icon } from '@/ui/icon';
 import { chooseAction } from '@/ui/overlay/ask';
@@ -19,7 +20,6 @@ import { useDraft } from '../drafts';
 import { useUnsent } from '../message-queue';
 import { changeSettings } from '../own-settings';
 import { chat } from '../session';
-import { useStamp } from '../use-stamp';
 import { previewOf, titleOf } from '../wording';
 import { useOpenAmong } from './chat-path';
 

@@ -10,8 +10,8 @@ import { t } from '@/text';
 import { SelectField } from '@/ui/form/select-field';
 import { TextField } from '@/ui/form/text-field';
 import { Group } from '@/ui/group';
+import { FormSheet } from '@/ui/overlay/form-sheet';
 
-import { FormSheet } from '../parts/form-sheet';
 import { RangeFields } from '../parts/range-fields';
 import { useShiftSave } from '../parts/use-shift-write';
 

@@ -1,8 +1,6 @@
-import { NOTE_LENGTH } from '@allone/domain/approvals';
-
+import { askWhyRejected } from '@/features/approvals';
 import { t } from '@/text';
 import { Button } from '@/ui/button';
-import { askText } from '@/ui/overlay/ask';
 
 import { useShiftWrite } from './use-shift-write';
 
@@ -19,14 +17,7 @@ export function DecideButtons({ registrationId }: { registrationId: string }) {
   const params = { id: registrationId };
 
   async function askToReject() {
-    const reason = await askText({
-      title: t('approvals.rejectQuestion', { count: 1 }),
-      label: t('approvals.note'),
-      confirmLabel: t('shifts.place.reject'),
-      maxLength: NOTE_LENGTH,
-      optional: true,
-      danger: true,
-    });
+    const reason = await askWhyRejected();
     if (reason !== null) reject.mutate({ params, body: { reason } });
   }
 
@@ -35,13 +26,13 @@ export function DecideButtons({ registrationId }: { registrationId: string }) {
       <Button
         small
         variant="quiet"
-        label={t('shifts.place.reject')}
+        label={t('approvals.reject')}
         busy={reject.isPending}
         onPress={askToReject}
       />
       <Button
         small
-        label={t('shifts.place.approve')}
+        label={t('approvals.approve')}
         busy={approve.isPending}
         onPress={() => approve.mutate({ params })}
       />

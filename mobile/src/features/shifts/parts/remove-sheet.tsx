@@ -8,9 +8,9 @@ import { useAccount, useCan } from '@/platform/session';
 import { t } from '@/text';
 import { TextField } from '@/ui/form/text-field';
 import { Group } from '@/ui/group';
+import { FormSheet } from '@/ui/overlay/form-sheet';
 
 import { shiftTitle } from '../wording';
-import { FormSheet } from './form-sheet';
 import { useShiftSave } from './use-shift-write';
 
 export interface Removal {

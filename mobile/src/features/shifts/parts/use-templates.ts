@@ -1,4 +1,5 @@
 import type { ShiftTemplate } from '@allone/domain/shifts';
+import { sortBy } from 'es-toolkit';
 
 import { useApiQuery } from '@/platform/query';
 import { dotted } from '@/text/dotted';
@@ -7,9 +8,7 @@ import { dotted } from '@/text/dotted';
 export function useTemplates() {
   const query = useApiQuery('GET /shifts/templates');
   const sites = useApiQuery('GET /sites').data?.items;
-  const templates = [...(query.data?.items ?? [])].sort((first, second) =>
-    first.startTime.localeCompare(second.startTime),
-  );
+  const templates = sortBy(query.data?.items ?? [], ['startTime']);
   const describe = ({ startTime, endTime, siteId }: ShiftTemplate) =>
     dotted(`${startTime}–${endTime}`, sites?.find(({ id }) => id === siteId)?.name);
   return { query, templates, sites, describe };

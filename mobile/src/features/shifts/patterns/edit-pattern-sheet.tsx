@@ -6,8 +6,8 @@ import { checkWith } from '@/platform/check-with';
 import { t } from '@/text';
 import { TextField } from '@/ui/form/text-field';
 import { Group } from '@/ui/group';
+import { FormSheet } from '@/ui/overlay/form-sheet';
 
-import { FormSheet } from '../parts/form-sheet';
 import { useShiftSave } from '../parts/use-shift-write';
 import { CycleEditor } from './cycle-editor';
 
@@ -31,7 +31,7 @@ export function EditPatternSheet({
       title={pattern.name}
       onClose={onClose}
       save={(body) =>
-        update.mutateAsync({ params: { id: pattern.id }, body }).then(() => t('shifts.saved'))
+        update.mutateAsync({ params: { id: pattern.id }, body }).then(() => t('common.saved'))
       }
     >
       <Group>

@@ -14,9 +14,9 @@ import { DateField } from '@/ui/form/date-field';
 import { FieldRow } from '@/ui/form/field-row';
 import { SelectField } from '@/ui/form/select-field';
 import { Group } from '@/ui/group';
+import { FormSheet } from '@/ui/overlay/form-sheet';
 import { Row } from '@/ui/row';
 
-import { FormSheet } from '../parts/form-sheet';
 import { useShiftSave } from '../parts/use-shift-write';
 
 interface MembersSheetProps {

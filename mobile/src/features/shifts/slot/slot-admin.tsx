@@ -9,9 +9,9 @@ import { NumberField } from '@/ui/form/number-field';
 import { goBack } from '@/ui/go-back';
 import { Group } from '@/ui/group';
 import { confirm } from '@/ui/overlay/ask';
+import { FormSheet } from '@/ui/overlay/form-sheet';
 import { Row } from '@/ui/row';
 
-import { FormSheet } from '../parts/form-sheet';
 import { useShiftSave, useShiftWrite } from '../parts/use-shift-write';
 import { shiftTitle } from '../wording';
 
@@ -62,7 +62,7 @@ function CapacitySheet({ slot, onClose }: { slot: ShiftSlot; onClose: () => void
       title={shiftTitle(slot)}
       onClose={onClose}
       save={(body) =>
-        resize.mutateAsync({ params: { id: slot.id }, body }).then(() => t('shifts.saved'))
+        resize.mutateAsync({ params: { id: slot.id }, body }).then(() => t('common.saved'))
       }
     >
       <Group>

@@ -11,9 +11,9 @@ import { SelectField } from '@/ui/form/select-field';
 import { TextField } from '@/ui/form/text-field';
 import { Group } from '@/ui/group';
 import { confirm } from '@/ui/overlay/ask';
+import { FormSheet } from '@/ui/overlay/form-sheet';
 import { Row } from '@/ui/row';
 
-import { FormSheet } from '../parts/form-sheet';
 import { useShiftSave, useShiftWrite } from '../parts/use-shift-write';
 
 interface TemplateSheetProps {
@@ -60,7 +60,7 @@ export function TemplateSheet({ template, sites, onClose }: TemplateSheetProps) 
       save={async (body) => {
         if (template) await update.mutateAsync({ params: { id: template.id }, body });
         else await create.mutateAsync({ body });
-        return t('shifts.saved');
+        return t('common.saved');
       }}
     >
       <Group>

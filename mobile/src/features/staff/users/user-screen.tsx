@@ -38,7 +38,7 @@ function UserEditor({ user }: { user: User }) {
     // Only what was changed here, so that a colleague's edit of another field stands.
     const body = pickBy(fields, (_, field) => dirtyFields[field] === true);
     await update.mutateAsync({ params: { id: user.id }, body });
-    toast.success(t('staff.user.saved'));
+    toast.success(t('common.saved'));
     allowLeaving();
     goBack('/users');
   });

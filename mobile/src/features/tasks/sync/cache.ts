@@ -1,7 +1,7 @@
 import type { Media } from '@allone/domain/media';
 import type { Task, TaskFilter } from '@allone/domain/tasks';
 import type { InfiniteData } from '@tanstack/react-query';
-import { uniqBy } from 'es-toolkit';
+import { maxBy, uniqBy } from 'es-toolkit';
 
 import { getCached, patchCached, queryClient, setCached } from '@/platform/query';
 import { currentAccount } from '@/platform/session';
@@ -15,10 +15,10 @@ const cachedLists = () => queryClient.getQueriesData<Pages>({ queryKey: ['/tasks
 
 /** Lists hold whole tasks, so one that was never opened can still be opened offline. */
 export function findInLists(id: string): Task | undefined {
-  return cachedLists()
+  const copies = cachedLists()
     .flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? [])
-    .filter((task) => task.id === id)
-    .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt))[0];
+    .filter((task) => task.id === id);
+  return maxBy(copies, ({ updatedAt }) => Date.parse(updatedAt));
 }
 
 /** Puts a saved task where it belongs, so that nothing jumps back before the next fetch. */

@@ -3,9 +3,10 @@ import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-f
 
 import { useSubmit } from '@/platform/query';
 import { t } from '@/text';
-import { NoticeBar } from '@/ui/notice-bar';
-import { Sheet } from '@/ui/overlay/sheet';
-import { toast } from '@/ui/overlay/toast';
+
+import { NoticeBar } from '../notice-bar';
+import { Sheet } from './sheet';
+import { toast } from './toast';
 
 interface FormSheetProps<Values extends FieldValues, Valid> {
   form: UseFormReturn<Values, unknown, Valid>;

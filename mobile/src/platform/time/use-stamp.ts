@@ -1,4 +1,4 @@
-import { useCompanyTime } from '@/platform/time';
+import { useCompanyTime } from './use-company-time';
 
 /** Times as short as they can be: the date only before today, and the year only before this one. */
 export function useStamp() {
