@@ -8,7 +8,7 @@ import { bringTo, taskTeam } from '../server/src/testing/task-team';
 import { checkIn, EVENING_BEFORE, playTenPeople } from '../server/src/testing/ten-people';
 import { addOffice, expect, fixAt, moveTo, shot, submitSignInForm, test } from './support';
 import { attach, bubble, chatRow, queuedFileCount, savedOnDevice, write } from './support/chat';
-import { button, tile } from './support/controls';
+import { button, press, tile } from './support/controls';
 import { choosePdf, draw, enterPassword } from './support/documents';
 import { followNotification } from './support/notifications';
 import { passForPhoneOnWifi } from './support/phone';
@@ -88,7 +88,7 @@ test('5. Late check-in', async ({ server, company, signIn }) => {
   await page.getByRole('button', { name: 'Check in' }).click();
   await page.getByRole('button', { name: 'Attendance history' }).click();
 
-  const row = page.getByRole('button', { name: /^Tue 12 Jan/ });
+  const row = button(page, /^Tue 12 Jan/);
   await expect(row).toContainText('08:07:00–now');
   await expect(row).toContainText('Late');
   await row.click();
@@ -105,7 +105,7 @@ test('6. Task completion', async ({ company, signIn }) => {
 
   const page = await signIn(manager, { path: '/tasks' });
   await page.getByRole('button', { name: 'Waiting for my review: 1' }).click();
-  await page.getByRole('button', { name: /Count the stock.*Overdue/ }).click();
+  await press(page, /Count the stock.*Overdue/);
   await expect(page.getByRole('button', { name: 'Request changes' })).toBeVisible();
   await shot(page, 'task-in-review');
   await page.getByRole('button', { name: 'Mark done' }).click();
@@ -117,7 +117,7 @@ test('6. Task completion', async ({ company, signIn }) => {
     '100',
   );
   await expect(dashboard.getByLabel(/^Overdue tasks: 0\b/)).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await press(page, 'Back');
   await expect(page.getByText('Nothing is waiting for your review')).toBeVisible();
 });
 
@@ -146,15 +146,15 @@ test('8. Signing order', async ({ company, signIn }) => {
   await hrPage.getByLabel('Title').fill('Contract');
   await hrPage.getByLabel('Folder').fill('Contracts');
   for (const { fullName } of [second, first]) {
-    await button(hrPage, 'Add a signer').click();
+    await press(hrPage, 'Add a signer');
     await hrPage.getByRole('radio', { name: fullName }).click();
   }
   await button(hrPage, `Move ${first.fullName} up`).click();
-  await button(hrPage, 'Send for signing').click();
+  await press(hrPage, 'Send for signing');
   await expect(hrPage.getByRole('alert')).toContainText('password');
   await shot(hrPage, 'documents-upload');
   await choosePdf(hrPage, file);
-  await button(hrPage, 'Send for signing').click();
+  await press(hrPage, 'Send for signing');
   await hrPage.getByRole('tab', { name: 'Signers' }).click();
   await expect(
     hrPage.getByText(createHash('sha256').update(file.bytes).digest('hex')),
@@ -162,24 +162,24 @@ test('8. Signing order', async ({ company, signIn }) => {
 
   const secondPage = await signIn(second);
   await secondPage.goto('/documents');
-  await secondPage.getByRole('button', { name: /Contracts/ }).click();
-  await secondPage.getByRole('button', { name: /In signing/ }).click();
+  await press(secondPage, /Contracts/);
+  await press(secondPage, /In signing/);
   await expect(secondPage.getByRole('img', { name: '1 / 3. Page 1' })).toBeVisible();
   await expect(button(secondPage, 'Sign')).toHaveCount(0);
 
   const firstPage = await signIn(first);
   await firstPage.goto('/documents');
   await shot(firstPage, 'documents-folders');
-  await firstPage.getByRole('button', { name: /Your turn/ }).click();
+  await press(firstPage, /Your turn/);
   await expect(firstPage.getByRole('img', { name: '1 / 3. Page 1' })).toBeVisible();
   await shot(firstPage, 'documents-viewer');
-  await button(firstPage, 'Sign').click();
+  await press(firstPage, 'Sign');
   await draw(firstPage);
   // A covered pad loses its picture, so what was drawn on it must go too.
   await followNotification(firstPage, company.hr, first);
-  await button(firstPage, 'Back').click();
+  await press(firstPage, 'Back');
   await draw(firstPage);
-  await button(firstPage, 'Confirm').click();
+  await press(firstPage, 'Confirm');
   await enterPassword(firstPage, 'not the password');
   await expect(firstPage.getByText('Wrong password')).toBeVisible();
   await shot(firstPage, 'documents-password');
@@ -188,9 +188,9 @@ test('8. Signing order', async ({ company, signIn }) => {
   await expect(hrPage.getByRole('img', { name: `Signature of ${first.fullName}` })).toBeVisible();
   await shot(hrPage, 'documents-signers');
 
-  await button(secondPage, 'Sign').click();
+  await press(secondPage, 'Sign');
   await draw(secondPage);
-  await button(secondPage, 'Confirm').click();
+  await press(secondPage, 'Confirm');
   await enterPassword(secondPage, second.credentials.password);
   await expect(secondPage.getByText('Completed').last()).toBeVisible();
   await expect(hrPage.getByText('Completed')).toBeVisible();
@@ -212,7 +212,7 @@ test.describe(() => {
 
     await anas.context().setOffline(true);
     await attach(anas, 'Photos', await imageFile({ width: 800, height: 500 }));
-    await expect(anas.getByRole('button', { name: /^Remove/ })).toBeVisible();
+    await expect(button(anas, /^Remove/)).toBeVisible();
     await write(anas, 'The gate is locked');
     await write(anas, 'I will wait outside');
     await expect(marked('Sending')).toHaveCount(3);
@@ -250,16 +250,16 @@ test('10. Recognition post', async ({ company, signIn }) => {
   await employee.getByRole('button', { name: 'Compose' }).click();
   await expect(employee.getByRole('textbox', { name: 'Text' })).toBeVisible();
   await expect(employee.getByText('Recognition')).toHaveCount(0);
-  await employee.getByRole('button', { name: 'Back' }).click();
+  await press(employee, 'Back');
 
   const manager = await signIn(await company.hire({ role: 'manager' }), { path: '/feed' });
   await manager.getByRole('button', { name: 'Compose' }).click();
   await manager.getByRole('tab', { name: 'Recognition' }).click();
-  await manager.getByRole('button', { name: /^Who/ }).click();
+  await press(manager, /^Who/);
   await manager.getByRole('dialog').getByText('Nguyễn Minh Đức').click();
   await manager.getByRole('textbox', { name: 'Title' }).fill('Star of the month');
   await shot(manager, 'recognition');
-  await manager.getByRole('button', { name: 'Post', exact: true }).click();
+  await press(manager, 'Post');
 
   await expect(employee.getByRole('article')).toContainText(/Recognition.*Star of the month.*Đức/);
 });
@@ -269,11 +269,11 @@ test('11. Reading progress', async ({ company, signIn }) => {
   await company.hr.call('POST /books', { body: { title: 'Handbook', pageUrls } });
   const reader = await company.hire();
   const phone = await signIn(reader, { path: '/library' });
-  const book = phone.getByRole('button', { name: /^Handbook/ });
+  const book = button(phone, /^Handbook/);
 
   await book.click();
   for (let page = 1; page < 12; page++) await phone.getByRole('button', { name: 'Next' }).click();
-  await phone.getByRole('button', { name: 'Back' }).click();
+  await press(phone, 'Back');
   await book.click();
   await expect(phone.getByRole('img', { name: 'Page 12 of 20' })).toBeVisible();
 
@@ -281,7 +281,7 @@ test('11. Reading progress', async ({ company, signIn }) => {
     .poll(async () => (await reader.call('GET /books')).items[0].progress?.lastPage)
     .toBe(12);
   const desktop = await signIn(reader, { path: '/library', desktop: true });
-  await desktop.getByRole('button', { name: /^Handbook/ }).click();
+  await press(desktop, /^Handbook/);
   await expect(desktop.getByRole('img', { name: 'Page 12 of 20' })).toBeVisible();
 });
 
@@ -291,7 +291,7 @@ test.describe(() => {
   test('12. Dashboard', async ({ server, company, signIn }) => {
     const { director, absent } = await playTenPeople(server, company);
     const page = await signIn(director);
-    await button(page, /^Dashboard/).click();
+    await press(page, /^Dashboard/);
 
     const counts = { Present: 4, Late: 1, Absent: 1, 'Not due': 2, 'On leave': 1, Off: 2 };
     for (const [label, count] of Object.entries(counts)) {
@@ -300,7 +300,7 @@ test.describe(() => {
     await expect(page.getByText('Live', { exact: true })).toBeVisible();
 
     await tile(page, 'Late', 1).click();
-    await button(page, /Ben Carter.*In at 08:05:01/).click();
+    await press(page, /Ben Carter.*In at 08:05:01/);
     await expect(page).toHaveURL(/\/attendance\/day\?.*date=2027-01-12/);
     await page.goBack();
     await page.goBack();
@@ -314,7 +314,7 @@ test.describe(() => {
 
     server.clock.set('2027-01-12T14:05:01+07:00');
     await expect(button(page, /Emeka Nwosu/)).toBeVisible();
-    await button(page, 'Back').click();
+    await press(page, 'Back');
     await expect(tile(page, 'Present', 5)).toBeVisible();
     await expect(tile(page, 'Late', 2)).toBeVisible();
     await expect(tile(page, 'Absent', 1)).toBeVisible();

@@ -3,7 +3,7 @@ import readXlsx from 'read-excel-file/node';
 import { at, punchClock } from '../server/src/testing/attendance';
 import { addHoliday, giveLeave, givePattern, giveShift } from '../server/src/testing/shifts';
 import { addOffice, expect, fixAt, OFFICE_WIFI, shot, test } from './support';
-import { press } from './support/controls';
+import { button, field, press } from './support/controls';
 
 test.use({ serverOptions: { now: '2026-12-31T12:00:00+07:00' } });
 
@@ -106,21 +106,19 @@ test('a month of three kinds of work ends in a locked timesheet and its export',
   await test.step('the worker asks for her forgotten check-out', async () => {
     const page = await signIn(olga, { path: '/attendance' });
     await press(page, 'Previous');
-    await expect(page.getByRole('button', { name: /^Tue 12 Jan/ })).toContainText(
-      'Missing check-out',
-    );
+    await expect(button(page, /^Tue 12 Jan/)).toContainText('Missing check-out');
     await shot(page, 'month-list');
     await press(page, 'Show as a calendar');
     await shot(page, 'month-calendar');
-    await page.getByRole('button', { name: /^Tuesday 12 January, Missing check-out/ }).click();
+    await press(page, /^Tuesday 12 January, Missing check-out/);
     await press(page, 'Request correction');
     await press(page, 'Add the missing check-out after 08:00');
-    await page.getByLabel('Out at', { exact: true }).fill('07:00');
+    await field(page, 'Out at').fill('07:00');
     await page.getByLabel('Reason').fill('I forgot as I left');
     await press(page, 'Send for approval');
     await expect(page.getByText('The check-out must be after the check-in')).toBeVisible();
     await shot(page, 'correction');
-    await page.getByLabel('Out at', { exact: true }).fill('17:00');
+    await field(page, 'Out at').fill('17:00');
     await press(page, 'Send for approval');
     await expect(page.getByText('Pending', { exact: true })).toBeVisible();
     await shot(page, 'day-waiting');
@@ -131,14 +129,14 @@ test('a month of three kinds of work ends in a locked timesheet and its export',
     await shot(page, 'home-team');
     await press(page, 'My team today');
     await press(page, 'Previous');
-    await expect(page.getByRole('button', { name: /Nam Night/ })).toContainText('21:55–06:00');
+    await expect(button(page, /Nam Night/)).toContainText('21:55–06:00');
     await shot(page, 'team-day');
     await page.getByRole('tab', { name: 'Team by month' }).click();
     await press(page, 'Previous');
-    await expect(page.getByRole('button', { name: /Nam Night/ })).toContainText('1 shift missed');
+    await expect(button(page, /Nam Night/)).toContainText('1 shift missed');
     await shot(page, 'team-month');
-    await page.getByRole('button', { name: /Olga Office/ }).click();
-    await expect(page.getByRole('button', { name: /^Tue 12 Jan/ })).toBeVisible();
+    await press(page, /Olga Office/);
+    await expect(button(page, /^Tue 12 Jan/)).toBeVisible();
 
     await page.goto('/approvals');
     const correction = page.getByRole('group').filter({ hasText: 'I forgot as I left' });
@@ -193,7 +191,7 @@ test('a month of three kinds of work ends in a locked timesheet and its export',
 
     const endOn = async (date) => {
       await press(page, 'Pay period');
-      await page.getByLabel('Last day', { exact: true }).fill(date);
+      await field(page, 'Last day').fill(date);
       await shot(page, 'pay-period');
       await press(page, 'Done');
     };
@@ -217,8 +215,8 @@ test('a month of three kinds of work ends in a locked timesheet and its export',
 
   await press(page, 'Lock…');
   await press(page, 'Reopen');
-  await page.getByLabel('Reason', { exact: true }).fill('A late timecard');
-  await page.getByLabel('Reason', { exact: true }).press('Enter');
+  await field(page, 'Reason').fill('A late timecard');
+  await field(page, 'Reason').press('Enter');
   await expect(
     page.getByText(/Reopened by Hana Reyes on 1 Feb 2027: A late timecard/),
   ).toBeVisible();

@@ -14,7 +14,7 @@ import {
   watchCopies,
   write,
 } from './support/chat';
-import { button } from './support/controls';
+import { button, press } from './support/controls';
 
 test('a group is renamed, added to and handed over, with a dropped file and a copied text', async ({
   company,
@@ -40,22 +40,22 @@ test('a group is renamed, added to and handed over, with a dropped file and a co
   await expect(bubble(page, 'rota.txt')).toBeVisible();
   await expect(page.getByText('Sent', { exact: true })).toBeVisible();
 
-  await button(page, 'Details').click();
-  await page.getByRole('button', { name: /^Group name/ }).click();
+  await press(page, 'Details');
+  await press(page, /^Group name/);
   await page.getByRole('textbox', { name: 'Group name' }).fill('Opening');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(chatRow(page, 'Opening')).toBeVisible();
-  await button(page, 'Add members').click();
+  await press(page, 'Add members');
   await page.getByRole('checkbox', { name: /Cleo Park/ }).click();
   await expectAccessibleDialog(page);
-  await page.getByRole('dialog').getByRole('button', { name: /^Add/ }).click();
+  await press(page.getByRole('dialog'), /^Add/);
   await expect(page.getByText('3 members')).toBeVisible();
-  await button(page, 'Cleo Park').click();
+  await press(page, 'Cleo Park');
   await inDialog(page, 'Make owner').click();
   await expect(page.getByText('Make Cleo Park the owner?')).toBeVisible();
   await inDialog(page, 'Make owner').click();
   await expect(chatRow(page, 'Opening')).toContainText('made Cleo Park the owner');
-  await expect(page.getByRole('button', { name: /^Group name/ })).toBeHidden();
+  await expect(button(page, /^Group name/)).toBeHidden();
   await shot(page, 'chat-handed-over');
 });
 
@@ -69,7 +69,7 @@ test('a pinned chat stays on top, the tab leads to unread chats, and search to a
   server.clock.set('2027-01-12T08:01:00+07:00');
   for (const number of range(20)) await startGroup(ana, [ben], `Team ${number}`);
   const page = await signIn(ana, { path: '/chat' });
-  await expect(page.getByRole('button', { name: /^Team/ }).first()).toBeVisible();
+  await expect(button(page, /^Team/).first()).toBeVisible();
   await expect(chatRow(page, 'Ben Carter')).not.toBeInViewport();
 
   const tab = page.getByRole('tab', { name: /^Chat/ });
@@ -94,11 +94,11 @@ test('a pinned chat stays on top, the tab leads to unread chats, and search to a
   await expect(page.getByText('Unpin')).not.toBeInViewport();
 
   await ana.call('POST /tasks', { body: { title: 'Order badges for Cleo', assigneeId: ana.id } });
-  await button(page, 'Search').click();
+  await press(page, 'Search');
   await page.getByRole('searchbox').fill('cleo');
   await expect(button(page, /^Order badges/)).toBeVisible();
   await shot(page, 'chat-search-all');
-  await button(page, 'Cleo Park').click();
+  await press(page, 'Cleo Park');
   await expect(composerOf(page)).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Cleo Park' })).toBeVisible();
 });
@@ -128,7 +128,7 @@ test('clearing the cache drops what was fetched, and keeps drafts and unsent mes
   await write(page, 'Unsent words');
   await composerOf(page).fill('Draft words');
   await page.getByRole('tab', { name: 'More' }).click();
-  await button(page, 'Clear cache').click();
+  await press(page, 'Clear cache');
   await shot(page, 'clear-cache');
   await inDialog(page, 'Clear').click();
   await expect.poll(copies).toBe(0);

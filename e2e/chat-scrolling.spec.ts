@@ -3,7 +3,7 @@ import { chatAs, startGroup } from '../server/src/testing/chat';
 import { upload } from '../server/src/testing/files';
 import { expect, shot, test } from './support';
 import { bubble, chatRow, hireThree, watchCopies, write } from './support/chat';
-import { button } from './support/controls';
+import { button, press } from './support/controls';
 
 /** Ben has written so many messages to Ana's group, and she has read some of them. */
 async function fillGroup(company, { written, read, textOf }) {
@@ -26,7 +26,7 @@ test('long history keeps its place, and a search result opens at the message', a
   const page = await signIn(ana, { path: '/chat' });
   await chatRow(page, 'Launch').click();
   await expect(page.getByText('Unread messages')).toBeInViewport();
-  await page.getByRole('button', { name: /new messages$/ }).click();
+  await press(page, /new messages$/);
   await expect(bubble(page, 'Parcel 200.')).toBeInViewport();
   await benSays('Followed');
   await expect(bubble(page, 'Followed')).toBeInViewport();
@@ -49,17 +49,17 @@ test('long history keeps its place, and a search result opens at the message', a
   await expect.poll(topOf).toBe(before);
   expect(await page.getByRole('article').count()).toBeLessThan(40);
 
-  await button(page, 'Details').click();
+  await press(page, 'Details');
   await expect(page.getByText('3 members')).toBeVisible();
-  await button(page, 'Back').click();
+  await press(page, 'Back');
   await expect.poll(topOf).toBe(before);
 
-  await button(page, 'Back').click();
-  await button(page, 'Search').click();
+  await press(page, 'Back');
+  await press(page, 'Search');
   await page.getByRole('searchbox').fill('duc hop');
-  await expect(page.getByRole('button', { name: /Họp với Đức/ })).toBeVisible();
+  await expect(button(page, /Họp với Đức/)).toBeVisible();
   await shot(page, 'chat-search');
-  await page.getByRole('button', { name: /Họp với Đức/ }).click();
+  await press(page, /Họp với Đức/);
   await expect(bubble(page, 'Họp với Đức')).toBeInViewport();
   await shot(page, 'chat-found');
   await write(page, 'Back to now');

@@ -16,7 +16,7 @@ import {
   watchCopies,
   write,
 } from './support/chat';
-import { button } from './support/controls';
+import { button, press } from './support/controls';
 
 test('two people talk: drafts, replies, reactions, edits, recalls and files', async ({
   company,
@@ -26,15 +26,15 @@ test('two people talk: drafts, replies, reactions, edits, recalls and files', as
   const anas = await signIn(ana, { path: '/chat' });
   const bens = await signIn(ben, { path: '/chat', desktop: true });
 
-  await button(anas, 'Start a chat').click();
-  await button(anas, 'New chat').click();
+  await press(anas, 'Start a chat');
+  await press(anas, 'New chat');
   await anas.getByRole('radio', { name: /Ben Carter/ }).click();
   await composerOf(anas).fill('See <b>this</b> at example.com/plan');
-  await button(anas, 'Back').click();
+  await press(anas, 'Back');
   await expect(chatRow(anas, 'Ben Carter')).toContainText('[Draft]');
   await anas.reload();
   await chatRow(anas, 'Ben Carter').click();
-  await button(anas, 'Send').click();
+  await press(anas, 'Send');
 
   await expect(chatRow(bens, 'Ana Silva')).toHaveAccessibleName(/1 unread message/);
   await chatRow(bens, 'Ana Silva').click();
@@ -79,12 +79,12 @@ test('two people talk: drafts, replies, reactions, edits, recalls and files', as
     },
     [...bytes],
   );
-  await button(bens, 'Send').click();
+  await press(bens, 'Send');
   await expect(button(anas, 'Photo from Ben Carter')).toBeVisible();
   await shot(anas, 'chat-direct');
-  await button(anas, 'Photo from Ben Carter').click();
+  await press(anas, 'Photo from Ben Carter');
   await expect(button(anas, 'Zoom in')).toBeVisible();
-  await button(anas, 'Close').click();
+  await press(anas, 'Close');
 
   await actOn(anas, /^See <b>.*plan$/, 'Recall');
   await inDialog(anas, 'Recall').click();
@@ -101,13 +101,13 @@ test('a group is made, used and managed, and leaves nothing with a removed membe
   const anas = await signIn(ana, { path: '/chat' });
   const bens = await signIn(ben, { path: '/more' });
 
-  await button(anas, 'Start a chat').click();
-  await button(anas, 'New group').click();
+  await press(anas, 'Start a chat');
+  await press(anas, 'New group');
   await anas.getByRole('checkbox', { name: /Ben Carter/ }).click();
   await anas.getByRole('checkbox', { name: /Cleo Park/ }).click();
-  await button(anas, 'Next').click();
+  await press(anas, 'Next');
   await anas.getByLabel('Group name').fill('Launch');
-  await button(anas, 'Create').click();
+  await press(anas, 'Create');
   await expect(anas.getByRole('heading', { name: 'Launch (3)' })).toBeVisible();
 
   await composerOf(anas).pressSequentially('Secret plan for @');
@@ -115,27 +115,27 @@ test('a group is made, used and managed, and leaves nothing with a removed membe
   await expect(anas.getByRole('searchbox')).toBeFocused();
   await inDialog(anas, 'Ben Carter').click();
   await expect(composerOf(anas)).toBeFocused();
-  await button(anas, 'Send').click();
+  await press(anas, 'Send');
   await expect(bens.getByText('Ana Silva in Launch')).toBeVisible();
   await bens.getByRole('tab', { name: 'Chat, 1 new item' }).click();
   await expect(chatRow(bens, 'Launch')).toContainText('[Mentioned]');
   await chatRow(bens, 'Launch').click();
 
-  await button(anas, 'Read by 1 of 2').click();
+  await press(anas, 'Read by 1 of 2');
   await expect(anas.getByRole('dialog')).toContainText(/Ben CarterRead.*Cleo ParkNot read yet/);
-  await button(anas, 'Close').click();
+  await press(anas, 'Close');
   await actOn(anas, 'Secret plan', 'Forward');
   await inDialog(anas, 'Launch').click();
   await inDialog(anas, 'Forward').click();
   await expect(bens.getByText(/^Forwarded/)).toBeVisible();
 
-  await button(anas, 'Details').click();
+  await press(anas, 'Details');
   await anas
     .getByRole('button', { name: /^Announcement/ })
     .last()
     .click();
   await anas.getByRole('textbox', { name: 'Announcement' }).fill('Doors open at nine');
-  await button(anas, 'Save').click();
+  await press(anas, 'Save');
   await expect(button(bens, 'Announcement: Doors open at nine')).toBeVisible();
   await anas.getByRole('switch', { name: /^Mute/ }).click();
   await expect(anas.getByRole('switch', { name: /^Mute/ })).toBeChecked();
@@ -143,13 +143,13 @@ test('a group is made, used and managed, and leaves nothing with a removed membe
 
   await composerOf(bens).fill('A secret draft');
   await expect.poll(() => savedOnDevice(bens)).toContain('Secret plan');
-  await button(anas, 'Ben Carter').click();
+  await press(anas, 'Ben Carter');
   await inDialog(anas, 'Remove from group').click();
   await inDialog(anas, 'Remove').click();
   await expect(bens.getByText('This chat is not available')).toBeVisible();
   await expect.poll(() => savedOnDevice(bens)).not.toMatch(/secret|Launch|Doors/i);
 
-  await button(anas, 'Leave group').click();
+  await press(anas, 'Leave group');
   await inDialog(anas, 'Leave group').click();
   await expect(anas).toHaveURL(/\/chat$/);
   await expect(chatRow(anas, 'Launch')).toBeHidden();
@@ -168,7 +168,7 @@ test('somebody removed and added again while offline keeps nothing from before',
   await anas.say(group, { imageKey: await upload(ana) });
   await anas.say(group, 'Secret plan');
   await attach(page, 'Photos', await imageFile());
-  await button(page, 'Send').click();
+  await press(page, 'Send');
   await expect(page.getByText('Sent', { exact: true })).toBeVisible();
   await expect(page.getByRole('article').locator('img')).toHaveCount(2);
   await expect.poll(copies).toBe(2);
@@ -213,14 +213,14 @@ test.describe('with a low rate limit', () => {
     const raw = { width: 1920, height: 1920, channels: 4 } as const;
     const noise = sharp(randomBytes(1920 * 1920 * 4), { raw }).png({ compressionLevel: 0 });
     const buffer = await noise.toBuffer();
-    await button(page, 'Attach').click();
+    await press(page, 'Attach');
     const chooser = page.waitForEvent('filechooser');
-    await button(page, 'Photos').click();
+    await press(page, 'Photos');
     await composerOf(page).fill('Here is the scan');
     await (await chooser).setFiles({ name: 'scan.png', mimeType: 'image/png', buffer });
     await expect(page.getByText('The image is larger than 10 MB')).toBeVisible();
     await expect(composerOf(page)).toHaveValue('Here is the scan');
-    await expect(page.getByRole('button', { name: /^Remove/ })).toHaveCount(0);
+    await expect(button(page, /^Remove/)).toHaveCount(0);
 
     const elsewhere = await chatAs(ana);
     await Promise.all(range(60).map((number) => elsewhere.say(direct, `Flood ${number}`)));
@@ -228,13 +228,13 @@ test.describe('with a low rate limit', () => {
     await expect(page.getByText(/^Not sent: Too many requests/)).toBeInViewport();
     await shot(page, 'chat-failed');
     server.clock.set('2027-01-12T08:01:00+07:00');
-    await button(page, 'Retry').click();
+    await press(page, 'Retry');
     await expect(page.getByText(/^Not sent/)).toBeHidden();
     await expect.poll(() => savedOnDevice(page)).toMatch(/\/chat":.*One too many/);
 
     await composerOf(page).fill('Half a thought');
     await page.goto('/more');
-    await button(page, 'Sign out').click();
+    await press(page, 'Sign out');
     await inDialog(page, 'Sign out').click();
     await expect(page).toHaveURL(/sign-in/);
     await expect.poll(() => savedOnDevice(page)).not.toMatch(/Flood|too many|thought|Ben Carter/);

@@ -3,6 +3,7 @@ import { at, dayOf, punchClock } from '../server/src/testing/attendance';
 import { givePattern } from '../server/src/testing/shifts';
 import { addOffice, expect, fixAt, moveTo, shot, submitSignInForm, test } from './support';
 import { expectAccessible } from './support/axe';
+import { button, field, press } from './support/controls';
 
 test.beforeEach(async ({ company }) => {
   await company.hr.call('PATCH /company', { body: { browserCheckIn: true } });
@@ -17,7 +18,7 @@ test('a first day at work, seen live by leadership', async ({
 }) => {
   const lan = await company.hr.call('POST /users', { body: { fullName: 'Nguyễn Thị Lan' } });
   const director = await signIn(await company.hire({ role: 'leadership' }), { desktop: true });
-  await director.getByRole('button', { name: /^Dashboard/ }).click();
+  await press(director, /^Dashboard/);
   await expect(director.getByText('Live', { exact: true })).toBeVisible();
   await expect(director.getByLabel(/^Present: 0,/)).toBeVisible();
 
@@ -28,11 +29,11 @@ test('a first day at work, seen live by leadership', async ({
     login: lan.employeeCode,
     password: lan.temporaryPassword,
   });
-  await page.getByLabel('New password', { exact: true }).fill('a password of my own');
-  await page.getByLabel('Repeat it', { exact: true }).fill('a password of my own');
+  await field(page, 'New password').fill('a password of my own');
+  await field(page, 'Repeat it').fill('a password of my own');
   await expectAccessible(page);
   await shot(page, 'set-password');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await press(page, 'Save');
 
   await page.getByRole('button', { name: 'Check in' }).click();
   await expect(page.getByText('You are at Head office')).toBeVisible();
@@ -63,9 +64,9 @@ test('the screen says why the button is off, until the person arrives', async ({
   signIn,
 }) => {
   const page = await signIn(await company.hire(), { path: '/check-in' });
-  const button = page.getByRole('button', { name: 'Check in' });
+  const checkIn = button(page, 'Check in');
   await expect(page.getByText('Location permission is needed')).toBeVisible();
-  await expect(button).toBeDisabled();
+  await expect(checkIn).toBeDisabled();
   await shot(page, 'check-in-denied');
 
   // For one search, the device looks and finds nothing.
@@ -76,20 +77,20 @@ test('the screen says why the button is off, until the person arrives', async ({
       return 0;
     };
   });
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await press(page, 'Retry');
   await expect(page.getByText('Finding your position…')).toBeVisible();
   await page.clock.fastForward(15 * SECOND);
   await expect(page.getByText('Move outdoors or near a window, and try again.')).toBeVisible();
-  await expect(button).toBeDisabled();
+  await expect(checkIn).toBeDisabled();
   await shot(page, 'check-in-no-fix');
 
   await moveTo(page, fixAt(20, 150));
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await press(page, 'Retry');
   await expect(page.getByText('Location too imprecise, move outdoors')).toBeVisible();
-  await expect(button).toBeDisabled();
+  await expect(checkIn).toBeDisabled();
 
   await moveTo(page, fixAt(20));
-  await expect(button).toBeEnabled();
+  await expect(checkIn).toBeEnabled();
 });
 
 test('a browser is sent to the phone app where the company says so', async ({
@@ -126,7 +127,7 @@ test('a check-in with no signal is never queued, and fills in a correction', asy
   await expect(page.getByLabel('In at')).toHaveValue('08:00');
   expect((await person.call('GET /attendance/status')).records).toEqual([]);
   await shot(page, 'correction-unverified');
-  await page.getByRole('button', { name: 'Send for approval' }).click();
+  await press(page, 'Send for approval');
   await expect(page.getByText('Sent for approval')).toBeVisible();
 
   const [request] = (await company.hr.call('GET /approvals')).items;
@@ -186,11 +187,11 @@ test('a retry after a lost reply or a timeout is the same check-in', async ({
       send.call(this, body);
     };
   });
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await press(page, 'Retry');
   await expect(page.getByText(/^Your check-in is not confirmed.*Try again/)).toBeVisible();
   await shot(page, 'check-in-timeout');
   await page.unrouteAll({ behavior: 'ignoreErrors' });
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await press(page, 'Retry');
 
   await expect(page.getByText('Checked in at 08:00 by GPS')).toBeVisible();
   expect((await person.call('GET /attendance/status')).records).toHaveLength(1);
@@ -206,7 +207,7 @@ test('HR clears a blocked mock location, and the day says so', async ({ company,
   await row.click();
   await shot(page, 'exceptions-mock');
   await page.getByRole('button', { name: 'Clear as it is' }).click();
-  await page.getByRole('button', { name: 'Clear', exact: true }).click();
+  await press(page, 'Clear');
   await expect(page.getByText('Nothing to look at')).toBeVisible();
 
   await page.goto(`/attendance/day?userId=${person.id}`);

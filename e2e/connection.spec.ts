@@ -1,5 +1,6 @@
 import { SECOND } from '@allone/domain/calendar';
 import { addOffice, expect, fixAt, shot, test } from './support';
+import { press } from './support/controls';
 
 test.describe('with the service worker', () => {
   test.use({ serviceWorkers: 'allow' });
@@ -38,7 +39,7 @@ test('a slow call times out and offers a retry', async ({ company, signIn }) => 
   await shot(page, 'timeout');
 
   await page.unrouteAll();
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await press(page, 'Retry');
   await expect(page.getByText('No attendance in January 2027')).toBeVisible();
 });
 

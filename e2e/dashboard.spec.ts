@@ -2,7 +2,7 @@ import { addDocument } from '../server/src/testing/documents';
 import { kindsFor } from '../server/src/testing/notifications';
 import { EVENING_BEFORE, playTenPeople } from '../server/src/testing/ten-people';
 import { expect, shot, test } from './support';
-import { button, tile } from './support/controls';
+import { button, press, tile } from './support/controls';
 
 test.use({ serverOptions: { now: EVENING_BEFORE } });
 
@@ -26,10 +26,10 @@ test('a director acts on what the dashboard shows', async ({ server, company, si
   await tile(page, 'Overdue tasks', 0).click();
   await expect(pane.getByText('Nothing is overdue')).toBeVisible();
   server.clock.set('2027-01-12T08:32:00+07:00');
-  await button(pane, 'Remind').click();
+  await press(pane, 'Remind');
   await expect.poll(() => kindsFor(late)).toContain('tasks.reminded');
   await shot(page, 'dashboard-overdue');
-  await button(pane, 'Reassign').click();
+  await press(pane, 'Reassign');
   await page.getByRole('radio', { name: 'Grace Tan' }).click();
   await expect(button(pane, /Count the stock.*Grace Tan/)).toBeVisible();
 
@@ -39,7 +39,7 @@ test('a director acts on what the dashboard shows', async ({ server, company, si
   await tile(page, 'Short-staffed shifts', 2).click();
   await button(pane, 'Find cover').first().click();
   await expect(page.getByRole('checkbox', { name: /Grace Tan.*Rested/ })).toBeChecked();
-  await button(page, /^Ask \d+ (person|people) for cover/).click();
+  await press(page, /^Ask \d+ (person|people) for cover/);
   await expect
     .poll(async () => (await unscheduled.call('GET /shifts/covers')).items)
     .toHaveLength(1);
@@ -48,20 +48,20 @@ test('a director acts on what the dashboard shows', async ({ server, company, si
     .getByRole('img', { name: /^First check-ins\. 05:45–06:00: On time 1/ })
     .click({ position: { x: 46, y: 80 } });
   await expect(page.getByText('05:45–06:00', { exact: true })).toBeVisible();
-  await button(page, 'Show Lateness as text').click();
+  await press(page, 'Show Lateness as text');
   await expect(page.getByText('Tue 12 Jan: Late among those present 25%')).toBeVisible();
 
-  await button(page, /^Factory/).click();
+  await press(page, /^Factory/);
   await expect(tile(page, 'Present', 1)).toBeVisible();
   await page.reload();
-  await button(page, 'Factory').click();
+  await press(page, 'Factory');
   await page.getByRole('radio', { name: 'All departments' }).click();
-  await button(page, 'Today').click();
-  await button(page, /11 January/).click();
+  await press(page, 'Today');
+  await press(page, /11 January/);
   await expect(tile(page, 'Off', 9)).toBeVisible();
 
   await page.goto(`/dashboard?siteId=${director.id}`);
-  await button(page, 'Show everything').click();
-  await button(pane, 'Message').click();
+  await press(page, 'Show everything');
+  await press(pane, 'Message');
   await expect(page).toHaveURL(/\/chat\//);
 });

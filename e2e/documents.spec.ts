@@ -2,7 +2,7 @@ import { addDocument } from '../server/src/testing/documents';
 import { upload } from '../server/src/testing/files';
 import { signedPdfFile } from '../server/src/testing/signed-pdf';
 import { expect, test } from './support';
-import { button } from './support/controls';
+import { button, press } from './support/controls';
 
 /** A black fax image on a page turned on its side, then Japanese in a font that is not embedded. */
 const SCAN = `%PDF-1.4
@@ -72,11 +72,11 @@ test('HR replaces a signer who left, and the new one declines', async ({ company
   await page.goto(`/documents/${id}`);
   await page.getByRole('tab', { name: 'Signers' }).click();
   await expect(page.getByText('Tom Becker has left.')).toBeVisible();
-  await button(page, 'Replace').click();
+  await press(page, 'Replace');
   await page.getByRole('radio', { name: hr.fullName }).click();
   await button(page, 'Replace').last().click();
 
-  await button(page, 'Decline').click();
+  await press(page, 'Decline');
   await page.getByLabel('Reason').fill('The salary is wrong');
   await button(page, 'Decline').last().click();
   await expect(page.getByText('The salary is wrong')).toBeVisible();

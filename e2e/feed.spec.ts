@@ -1,6 +1,7 @@
 import { imageFile, upload } from '../server/src/testing/files';
 import { expect, shot, test } from './support';
 import { expectAccessibleDialog } from './support/axe';
+import { button, press } from './support/controls';
 import { chooseFiles } from './support/files';
 
 test('a post with images survives a failed upload, and is then seen and deleted', async ({
@@ -10,7 +11,7 @@ test('a post with images survives a failed upload, and is then seen and deleted'
   const page = await signIn(company.hr, { path: '/feed' });
   await expect(page.getByText('Welcome your colleagues')).toBeVisible();
   await page.getByRole('button', { name: 'Write the first post' }).click();
-  const post = page.getByRole('button', { name: 'Post', exact: true });
+  const post = button(page, 'Post');
   await post.click();
   await expect(page.getByText('Write something, or add an image')).toBeVisible();
 
@@ -45,10 +46,10 @@ test('a post with images survives a failed upload, and is then seen and deleted'
   await shot(page, 'gallery');
   await page.keyboard.press('ArrowRight');
   await expect(gallery.getByRole('img', { name: 'Image 3 of 4' })).toBeVisible();
-  await gallery.getByRole('button', { name: 'Close' }).click();
+  await press(gallery, 'Close');
 
-  await page.getByRole('button', { name: 'Delete post' }).click();
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await press(page, 'Delete post');
+  await press(page, 'Delete');
   await expect(page.getByText('No posts yet')).toBeVisible();
 });
 
@@ -67,7 +68,7 @@ test('a reaction, and a comment written offline, reach the author’s inbox', as
   await page.getByRole('checkbox', { name: 'Like' }).click();
   await page.getByRole('checkbox', { name: 'Love' }).click();
   await expect(page.getByRole('checkbox', { name: 'Love, 1' })).toBeChecked();
-  await expect(page.getByRole('button', { name: 'Delete post' })).toHaveCount(0);
+  await expect(button(page, 'Delete post')).toHaveCount(0);
   await page.getByRole('button', { name: 'Comments' }).click();
   await expect(page.getByText('No comments yet')).toBeVisible();
   await expect(page.getByRole('article').locator('img')).toHaveCount(3);
@@ -84,7 +85,7 @@ test('a reaction, and a comment written offline, reach the author’s inbox', as
   await shot(page, 'post');
   await page.context().setOffline(false);
 
-  const notification = inbox.getByRole('button', { name: /^Unread, Tom Becker commented/ });
+  const notification = button(inbox, /^Unread, Tom Becker commented/);
   await expect(notification).toContainText('Tasting on Friday');
   await shot(inbox, 'notifications');
   await notification.click();
@@ -92,6 +93,6 @@ test('a reaction, and a comment written offline, reach the author’s inbox', as
   await expect(inbox.getByRole('checkbox', { name: 'Love, 1' })).not.toBeChecked();
   await expect.poll(() => author.call('GET /notifications/unread')).toEqual({ count: 0 });
 
-  await page.getByRole('button', { name: 'Back' }).click();
+  await press(page, 'Back');
   await expect(page.getByRole('button', { name: 'Comments, 1' })).toBeVisible();
 });

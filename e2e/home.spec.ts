@@ -1,7 +1,7 @@
 import { addDocument } from '../server/src/testing/documents';
 import { EVENING_BEFORE, playTenPeople } from '../server/src/testing/ten-people';
 import { addOffice, expect, shot, test } from './support';
-import { button } from './support/controls';
+import { button, press } from './support/controls';
 
 test.use({ serverOptions: { now: EVENING_BEFORE } });
 
@@ -15,39 +15,39 @@ test("a new company's HR admin is led through the set-up, past an empty dashboar
   await expect(button(page, /^Add a work site/)).toContainText('Done');
   await shot(page, 'home-set-up');
 
-  await button(page, /^Dashboard/).click();
+  await press(page, /^Dashboard/);
   await expect(page.getByText('Nobody has a shift on this day.')).toBeVisible();
   await expect(page.getByText('Trends appear once')).toBeVisible();
   await expect(button(page, 'Shift fill rate: –, No shifts published')).toBeVisible();
   await expect(page.locator('body')).not.toContainText('NaN');
   await shot(page, 'dashboard-empty');
 
-  await button(page, 'Back').click();
-  await button(page, /^Set working hours/).click();
+  await press(page, 'Back');
+  await press(page, /^Set working hours/);
   await button(page, 'Add template').first().click();
   await page.getByLabel('Name').fill('Day');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await shot(page, 'templates-next-steps');
-  await button(page, /^Give people fixed hours/).click();
+  await press(page, /^Give people fixed hours/);
   await page.getByRole('textbox', { name: 'Name' }).fill('Office week');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(page.getByText('Nobody has these hours yet')).toBeVisible();
   await shot(page, 'pattern-unused');
-  await button(page, 'Assign people').click();
+  await press(page, 'Assign people');
   await page.getByRole('checkbox', { name: 'General' }).click();
-  await button(page, /^Assign$/).click();
+  await press(page, /^Assign$/);
   await expect(button(page, 'Take people off')).toBeVisible();
 
   await page.goto('/');
   await expect(button(page, /^Set working hours/)).toContainText('Done');
-  await button(page, /^Try a check-in/).click();
-  await button(page, 'Company settings').click();
+  await press(page, /^Try a check-in/);
+  await press(page, 'Company settings');
   await page.getByRole('switch', { name: 'Check in from a browser' }).click();
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(page.getByText('Unscheduled')).toBeVisible();
 
-  await button(page, 'Back').click();
-  await button(page, 'Hide this list').click();
+  await press(page, 'Back');
+  await press(page, 'Hide this list');
   await expect(page.getByText('Set up your company')).toBeHidden();
 });
 

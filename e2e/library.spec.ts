@@ -1,5 +1,6 @@
 import { imageFile, lockedPdfFile, pdfFile } from '../server/src/testing/files';
 import { expect, shot, test } from './support';
+import { button, press } from './support/controls';
 import { chooseFiles } from './support/files';
 
 async function dragLeft(page) {
@@ -22,7 +23,7 @@ test('HR makes a book from a PDF for a department, where it is read', async ({
   await hr.getByRole('button', { name: 'Add the first book' }).click();
   await hr.getByRole('textbox', { name: 'Title' }).fill('Safety');
   await hr.getByRole('checkbox', { name: 'Factory' }).click();
-  const save = hr.getByRole('button', { name: 'Save' });
+  const save = button(hr, 'Save');
   await save.click();
   await expect(hr.getByText('Choose a PDF or page images')).toBeVisible();
   await chooseFiles(hr.getByRole('radio', { name: /^A PDF/ }), [lockedPdfFile()]);
@@ -50,8 +51,8 @@ test('HR makes a book from a PDF for a department, where it is read', async ({
   await page.context().setOffline(true);
   await page.getByRole('button', { name: 'Go to page' }).click();
   await page.getByRole('textbox').fill('5');
-  await page.getByRole('button', { name: 'Go', exact: true }).click();
-  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await press(page, 'Go');
+  await expect(button(page, 'Retry')).toBeVisible();
   await page.context().setOffline(false);
   await expect(page.getByRole('img', { name: 'Page 5 of 5' })).toBeVisible();
   await expect
@@ -61,7 +62,7 @@ test('HR makes a book from a PDF for a department, where it is read', async ({
   await shot(hr, 'shelf');
   await hr.getByRole('button', { name: 'Edit Safety' }).click();
   await hr.getByRole('button', { name: 'Delete book' }).click();
-  await hr.getByRole('button', { name: 'Delete', exact: true }).click();
+  await press(hr, 'Delete');
   await expect(page.getByText('This is not available')).toBeVisible();
 });
 
@@ -72,7 +73,7 @@ test('page images go in the order of their names', async ({ company, signIn }) =
   const files = [10, 2, 1].map((number) => ({ name: `scan-${number}.jpg`, bytes }));
   await chooseFiles(hr.getByRole('radio', { name: /^Page images/ }), files);
   await expect(hr.getByText('3 images, from scan-1.jpg to scan-10.jpg')).toBeVisible();
-  await hr.getByRole('button', { name: 'Save' }).click();
+  await press(hr, 'Save');
   await expect(hr.getByRole('button', { name: 'Scans, 3 pages' })).toBeVisible();
 
   const pages = company.db().selectFrom('bookPages').innerJoin('media', 'key', 'mediaKey');

@@ -42,12 +42,12 @@ test('the browser’s Back asks before it drops what was typed', async ({ compan
   await page.getByLabel('Title').fill('Order tea');
 
   await goBack();
-  await button(page, 'Keep editing').click();
+  await press(page, 'Keep editing');
   await expect(page).toHaveURL('/tasks/new');
   await expect(page.getByLabel('Title')).toHaveValue('Order tea');
 
   await goBack();
-  await button(page, 'Discard').click();
+  await press(page, 'Discard');
   await expect(page.getByLabel('Title')).toBeHidden();
   await expect(page).toHaveURL('/tasks');
 });
@@ -99,7 +99,7 @@ test('the browser’s Back closes the top sheet or question, and only then leave
   await expect(page).toHaveURL('/more');
 
   // The app's own moves, as for a notification, are not held back. A sheet waits with its screen.
-  await button(page, /^Theme/).click();
+  await press(page, /^Theme/);
   await expectAccessibleDialog(page);
   await page.evaluate(() => history.go(1));
   await expect(button(page, 'Add a department').first()).toBeVisible();

@@ -1,6 +1,6 @@
 import { expect, test } from './support';
 import { expectAccessibleDialog } from './support/axe';
-import { press } from './support/controls';
+import { button, press } from './support/controls';
 import { followNotification } from './support/notifications';
 
 test('the bell on Home counts what is unread, as it arrives', async ({ company, signIn }) => {
@@ -8,18 +8,16 @@ test('the bell on Home counts what is unread, as it arrives', async ({ company, 
   const body = { kind: 'recognition', honoreeId: worker.id, recognitionTitle: 'Star' };
   await company.hr.call('POST /posts', { body });
   const page = await signIn(worker);
-  const bell = page.getByRole('button', { name: /^Notifications/ });
+  const bell = button(page, /^Notifications/);
   await expect(bell).toHaveText('1');
 
   await company.hr.call('POST /posts', { body });
   await expect(bell).toHaveText('2');
   await bell.click();
-  await expect(page.getByRole('button', { name: /^Unread, Hana Reyes honoured you/ })).toHaveCount(
-    2,
-  );
-  await page.getByRole('button', { name: 'Mark all as read' }).click();
-  await expect(page.getByRole('button', { name: /^Hana Reyes honoured you/ })).toHaveCount(2);
-  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(button(page, /^Unread, Hana Reyes honoured you/)).toHaveCount(2);
+  await press(page, 'Mark all as read');
+  await expect(button(page, /^Hana Reyes honoured you/)).toHaveCount(2);
+  await press(page, 'Back');
   await expect(bell).toHaveText('');
 });
 

@@ -1,19 +1,20 @@
 import { DAY } from '@allone/domain/calendar';
 import { expect, shot, submitSignInForm, test } from './support';
 import { expectAccessible } from './support/axe';
+import { button, field, press } from './support/controls';
 
 const savedKeys = (page) => page.evaluate(() => Object.keys(localStorage).join());
 
 async function signOut(page) {
   await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
-  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  await press(page, 'Sign out');
+  await press(page.getByRole('dialog'), 'Sign out');
+  await expect(button(page, 'Sign in')).toBeVisible();
 }
 
 test('a link survives sign-in and reloads', async ({ company, openApp }) => {
   const page = await openApp({ path: '/attendance' });
-  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  await expect(button(page, 'Sign in')).toBeVisible();
   await page.reload();
   await submitSignInForm(page, company.hr.credentials);
   await expect(page.getByText('No attendance in January 2027')).toBeVisible();
@@ -57,7 +58,7 @@ test('somebody who is disabled is thrown out, and their data wiped', async ({
   await expect(page.getByText('Account disabled')).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expectAccessible(page);
-  await expect(page.getByLabel('Company code', { exact: true })).toHaveValue(company.code);
+  await expect(field(page, 'Company code')).toHaveValue(company.code);
   await expect.poll(() => savedKeys(page)).not.toContain(person.id);
 });
 
@@ -95,7 +96,7 @@ test('a sign-out made offline ends the session once the network is back', async 
 
   await expect(page.getByText(`${company.code} Ltd`)).toBeVisible();
   await shot(page, 'sign-in-again');
-  await page.getByLabel('Company code', { exact: true }).fill('OTHER');
+  await field(page, 'Company code').fill('OTHER');
   await expect(page.getByText(`${company.code} Ltd`)).toBeHidden();
   const headers = { cookie: `${cookie.name}=${cookie.value}` };
   const refusal = await server.client().refusal('POST /auth/refresh', { body: {}, headers });
@@ -111,22 +112,22 @@ test('signing out in one tab signs out the others', async ({ company, signIn }) 
 
   await signOut(page);
 
-  await expect(other.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  await expect(button(other, 'Sign in')).toBeVisible();
 });
 
 test('a mistyped password is named, and signs nobody out', async ({ server, company, signIn }) => {
   const { credentials } = company.hr;
   const page = await signIn(company.hr, { path: '/change-password' });
-  const current = page.getByLabel('Old password', { exact: true });
+  const current = field(page, 'Old password');
   await current.fill('not my password');
-  await page.getByLabel('New password', { exact: true }).fill('something else');
-  await page.getByLabel('Repeat it', { exact: true }).fill('something else');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await field(page, 'New password').fill('something else');
+  await field(page, 'Repeat it').fill('something else');
+  await press(page, 'Save');
   await expect(current).toHaveAttribute('aria-invalid', 'true');
   await shot(page, 'change-password');
 
   await current.fill(credentials.password);
-  await page.getByRole('button', { name: 'Save' }).click();
+  await press(page, 'Save');
 
   await expect(page.getByText('Password changed')).toBeVisible();
   const body = { ...credentials, password: 'something else' };

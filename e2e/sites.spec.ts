@@ -1,5 +1,6 @@
 import { metresBetween } from '@allone/domain/sites';
 import { addOffice, expect, OFFICE, shot, test } from './support';
+import { button, field, press } from './support/controls';
 
 test('HR makes a site from their position, moves it and removes it', async ({
   company,
@@ -12,33 +13,33 @@ test('HR makes a site from their position, moves it and removes it', async ({
   await page.getByRole('button', { name: 'Sites' }).click();
   await page.getByRole('button', { name: 'Add site' }).first().click();
 
-  await page.getByLabel('Name', { exact: true }).fill('Warehouse');
+  await field(page, 'Name').fill('Warehouse');
   await page.getByLabel('Radius').fill('20');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await press(page, 'Save');
   await expect(page.getByText('Use a whole number from 50 to 1,000')).toBeVisible();
   await expect(page.getByText('Required')).toHaveCount(2);
 
   await page.getByLabel('Radius').fill('150');
-  await page.getByRole('button', { name: 'Use my position' }).click();
+  await press(page, 'Use my position');
   await expect(page.getByLabel('Latitude')).toHaveValue(String(OFFICE.lat));
   await page.getByRole('button', { name: 'Add a network by name' }).click();
-  await page.getByLabel('Network name', { exact: true }).fill('Dock-2G');
-  await page.getByRole('button', { name: 'Add', exact: true }).click();
-  await page.getByRole('button', { name: /^Add my current address/ }).click();
+  await field(page, 'Network name').fill('Dock-2G');
+  await press(page, 'Add');
+  await press(page, /^Add my current address/);
   await page.getByRole('button', { name: 'Add an access point by BSSID' }).click();
-  const bssid = page.getByLabel('BSSID', { exact: true });
+  const bssid = field(page, 'BSSID');
   await bssid.fill('3C-84-6A-0B-1F');
-  await page.getByRole('button', { name: 'Add', exact: true }).click();
+  await press(page, 'Add');
   await expect(page.getByText(/^Use a BSSID such as/)).toBeVisible();
   await expect(bssid).toHaveValue('3C-84-6A-0B-1F');
   await shot(page, 'site-bssid');
   await bssid.fill('3C-84-6A-0B-1F-E2');
-  await page.getByRole('button', { name: 'Add', exact: true }).click();
+  await press(page, 'Add');
   await page.getByRole('switch', { name: /^Require this evidence/ }).click();
   await shot(page, 'site');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await press(page, 'Save');
 
-  const row = page.getByRole('button', { name: /^Warehouse/ });
+  const row = button(page, /^Warehouse/);
   await expect(row).toContainText('150 m radius · 1 Wi-Fi network');
   expect(await savedSites()).toMatchObject([
     {
@@ -53,7 +54,7 @@ test('HR makes a site from their position, moves it and removes it', async ({
 
   await row.click();
   await page.getByRole('img', { name: /^Map/ }).click({ position: { x: 60, y: 40 } });
-  await page.getByRole('button', { name: 'Save' }).click();
+  await press(page, 'Save');
   await expect(row).toBeVisible();
   const [moved] = await savedSites();
   expect(moved.lat).toBeGreaterThan(OFFICE.lat);
@@ -62,7 +63,7 @@ test('HR makes a site from their position, moves it and removes it', async ({
 
   await row.click();
   await page.getByRole('button', { name: 'Remove site' }).click();
-  await page.getByRole('button', { name: 'Remove', exact: true }).click();
+  await press(page, 'Remove');
   await expect(page.getByText('No sites yet')).toBeVisible();
   expect(await savedSites()).toEqual([]);
 });
@@ -72,15 +73,15 @@ test('choosing another site asks before typed text is lost', async ({ company, s
   await addOffice(company, { name: 'Shop' });
   const page = await signIn(company.hr, { path: '/sites', desktop: true });
   const name = page.getByRole('textbox', { name: 'Name', exact: true });
-  await page.getByRole('button', { name: /^Shop/ }).click();
+  await press(page, /^Shop/);
 
   await name.fill('Corner shop');
-  await page.getByRole('button', { name: /^Head office/ }).click();
-  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await press(page, /^Head office/);
+  await press(page, 'Keep editing');
   await expect(name).toHaveValue('Corner shop');
 
-  await page.getByRole('button', { name: /^Head office/ }).click();
-  await page.getByRole('button', { name: 'Discard' }).click();
+  await press(page, /^Head office/);
+  await press(page, 'Discard');
   await expect(name).toHaveValue('Head office');
 });
 

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { range } from 'es-toolkit';
 import { addOffice, expect, fixAt, shot, submitSignInForm, test } from './support';
+import { button, field, press } from './support/controls';
 
 const names = [
   'Trần Văn Đức',
@@ -19,7 +20,7 @@ const table = (lines) =>
 
 async function choose(page, text) {
   const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: /^Choose (a|another) file/ }).click();
+  await press(page, /^Choose (a|another) file/);
   await (
     await chooser
   ).setFiles({ name: 'staff.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
@@ -35,14 +36,14 @@ test('600 people go from a spreadsheet to signed in', async ({ company, signIn, 
   await addOffice(company);
   const worker = await company.hire();
   const page = await signIn(company.hr, { path: '/users', desktop: true });
-  await page.getByRole('button', { name: 'Import', exact: true }).click();
+  await press(page, 'Import');
   expect((await download(page, 'Download the template')).subarray(0, 2).toString()).toBe('PK');
   await shot(page, 'import');
 
   await choose(page, table([...rows, '00601;;Line 1;00999;31.02.2026;']));
   await expect(page.getByText('Row 603 · Reports to')).toBeVisible();
   await expect(page.getByText('Somebody new needs a name')).toBeVisible();
-  await expect(page.getByRole('button', { name: /^Import \d+/ })).toHaveCount(0);
+  await expect(button(page, /^Import \d+/)).toHaveCount(0);
   await shot(page, 'import-refused');
 
   await choose(page, table(rows));
@@ -83,9 +84,9 @@ test('600 people go from a spreadsheet to signed in', async ({ company, signIn, 
 
   const phone = await openApp();
   await submitSignInForm(phone, { companyCode, login, password });
-  await phone.getByLabel('New password', { exact: true }).fill('only mine now');
-  await phone.getByLabel('Repeat it', { exact: true }).fill('only mine now');
-  await phone.getByRole('button', { name: 'Save' }).click();
+  await field(phone, 'New password').fill('only mine now');
+  await field(phone, 'Repeat it').fill('only mine now');
+  await press(phone, 'Save');
   await phone.getByRole('tab', { name: 'More' }).click();
 
   await phone.getByRole('button', { name: 'Directory' }).click();
@@ -96,9 +97,9 @@ test('600 people go from a spreadsheet to signed in', async ({ company, signIn, 
   await rail.click({ position: { x: 14, y: (height * 24.5) / 27 } });
   await expect(phone.getByText('Yuki Mori 105')).toBeVisible();
   await phone.getByRole('searchbox').fill('duc 60');
-  await expect(phone.getByRole('button', { name: /Trần Văn Đức/ })).toHaveText([/ 60L/, / 600L/]);
+  await expect(button(phone, /Trần Văn Đức/)).toHaveText([/ 60L/, / 600L/]);
 
-  await page.getByRole('button', { name: 'Done' }).click();
+  await press(page, 'Done');
   await page.getByRole('button', { name: 'Import, export and slips' }).click();
   expect((await download(page, 'Export as CSV')).toString()).toContain(
     '00415,Amara <b>Obi</b> 415,,,,Employee,Line 3,00600,2026-03-24,,No,Active',
@@ -106,8 +107,8 @@ test('600 people go from a spreadsheet to signed in', async ({ company, signIn, 
   await page.getByRole('button', { name: 'Import, export and slips' }).click();
   await page.getByRole('button', { name: 'Sign-in slips' }).click();
   await page.getByRole('button', { name: 'Issue new slips' }).click();
-  await page.getByRole('button', { name: 'Issue', exact: true }).click();
+  await press(page, 'Issue');
   await expect(page.getByText('599 slips issued')).toBeVisible();
-  await page.getByRole('button', { name: 'Done' }).click();
+  await press(page, 'Done');
   await expect(page.getByText('Leave without printing?')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { imageFile } from '../server/src/testing/files';
 import { expect, shot, test } from './support';
-import { field, press } from './support/controls';
+import { button, field, press } from './support/controls';
 
 test('HR takes somebody on, moves them and lets their manager go', async ({
   server,
@@ -17,7 +17,7 @@ test('HR takes somebody on, moves them and lets their manager go', async ({
   await press(page, 'Add a department');
   await field(page, 'Name').fill('Stores');
   await press(page, 'Save');
-  await expect(page.getByRole('button', { name: /Stores/ })).toContainText('0 people');
+  await expect(button(page, /Stores/)).toContainText('0 people');
   await shot(page, 'departments');
 
   await page.goto('/users');
@@ -35,13 +35,13 @@ test('HR takes somebody on, moves them and lets their manager go', async ({
   await shot(page, 'slip');
   await press(page, 'Done');
 
-  await page.getByRole('button', { name: /Nguyễn Minh Đức/ }).waitFor();
+  await button(page, /Nguyễn Minh Đức/).waitFor();
   await shot(page, 'users');
   await press(page, /Nguyễn Minh Đức/);
   await press(page, /^Department:/);
   await page.getByRole('radio', { name: 'Stores' }).click();
   await press(page, 'Save');
-  await expect(page.getByRole('button', { name: /Nguyễn Minh Đức/ })).toContainText('Stores');
+  await expect(button(page, /Nguyễn Minh Đức/)).toContainText('Stores');
 
   await press(page, /Lina Okafor/);
   await press(page, 'Reset password');
@@ -109,9 +109,7 @@ test('an employee sets a photo, signs a lost phone out and looks colleagues up',
   await expect(page.getByRole('alert')).toBeVisible();
   await shot(page, 'profile');
   await press(page, 'Save');
-  await expect(
-    page.getByRole('button', { name: /open your profile/ }).locator('img'),
-  ).toBeVisible();
+  await expect(button(page, /open your profile/).locator('img')).toBeVisible();
   expect((await ann.call('GET /me')).user.phone).toBe('0900 111');
   await shot(page, 'more');
 
@@ -119,17 +117,17 @@ test('an employee sets a photo, signs a lost phone out and looks colleagues up',
   await expect(page.getByText('Test phone')).toBeVisible();
   await shot(page, 'devices');
   await press(page, 'Sign out');
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await press(page.getByRole('dialog'), 'Sign out');
   await expect(page.getByText('Test phone')).toHaveCount(0);
   expect((await ann.refusal('GET /me')).status).toBe(401);
 
   await page.goto('/people');
   await press(page, /Lina Okafor/);
-  await expect(page.getByRole('button', { name: /\+1 202 555 0102/ })).toBeVisible();
+  await expect(button(page, /\+1 202 555 0102/)).toBeVisible();
   await expect(page.getByRole('button', { name: 'Manage account' })).toHaveCount(0);
   await shot(page, 'person');
   await press(page, 'See in the org chart');
-  await expect(page.getByRole('button', { name: /^Hana Reyes.*1 direct report$/ })).toBeVisible();
+  await expect(button(page, /^Hana Reyes.*1 direct report$/)).toBeVisible();
   await shot(page, 'org-chart');
   await press(page, /^Bo Berg.*0 direct reports/);
   await expect(page.getByRole('heading', { name: 'Bo Berg' })).toBeVisible();

@@ -1,6 +1,6 @@
 import { editTask, taskTeam } from '../server/src/testing/task-team';
 import { expect, shot, test } from './support';
-import { button } from './support/controls';
+import { button, press } from './support/controls';
 
 const items = (page) => page.getByRole('checkbox', { name: /^(Shelves|Cellar|Van)$/ });
 
@@ -16,7 +16,7 @@ async function goOffline(page) {
 
 async function comment(page, text) {
   await page.getByLabel('Write a comment').fill(text);
-  await button(page, 'Send').click();
+  await press(page, 'Send');
   await expect(page.getByLabel('Write a comment')).toHaveValue('');
 }
 
@@ -30,8 +30,8 @@ test('two people’s edits both survive a restart, and no comment doubles', asyn
   const managers = await signIn(manager, { path: `/tasks/${id}` });
   await Promise.all([workers, managers].map(goOffline));
 
-  await button(workers, /Count the stock/).click();
-  await button(workers, 'Start').click();
+  await press(workers, /Count the stock/);
+  await press(workers, 'Start');
   await workers.getByRole('tab', { name: '25%' }).click();
   await items(workers).first().click();
   await comment(workers, 'No signal down here');
@@ -40,11 +40,11 @@ test('two people’s edits both survive a restart, and no comment doubles', asyn
   await expect(workers.getByText('Waiting to send')).toHaveCount(2);
   await shot(workers, 'task-waiting');
 
-  await button(managers, 'Edit').click();
+  await press(managers, 'Edit');
   await managers.getByLabel('Title').fill('Count all stock');
   await items(managers).last().click();
   await managers.getByRole('textbox', { name: 'Add an item' }).fill('Van');
-  await button(managers, 'Save').click();
+  await press(managers, 'Save');
   await expect(managers.getByRole('heading', { name: 'Count all stock' })).toBeVisible();
 
   // The server stores the comment, but its reply never arrives.
@@ -76,30 +76,30 @@ test('a refused edit keeps its text, and what was queued behind it goes on', asy
   const page = await signIn(worker, { path: '/tasks' });
   await goOffline(page);
 
-  await button(page, /Count the stock/).click();
+  await press(page, /Count the stock/);
   await page.getByLabel('Add an item').fill('Look behind the boiler');
   await page.keyboard.press('Enter');
-  await button(page, 'Back').click();
-  await button(page, 'New task').click();
+  await press(page, 'Back');
+  await press(page, 'New task');
   await page.getByLabel('Title').fill('Buy a torch');
-  await button(page, 'Save').click();
-  await button(page, /Buy a torch.*Waiting to send/).click();
-  await button(page, 'Start').click();
+  await press(page, 'Save');
+  await press(page, /Buy a torch.*Waiting to send/);
+  await press(page, 'Start');
   await comment(page, 'With batteries');
-  await button(page, 'Back').click();
+  await press(page, 'Back');
 
   await editTask(manager, task, { status: 'cancelled' });
   await page.context().setOffline(false);
   await expect(page.getByText('1 change was not saved')).toBeVisible();
-  await button(page, /Buy a torch.*In progress$/).click();
+  await press(page, /Buy a torch.*In progress$/);
   await expect(button(page, 'Options for the comment by Minh Tran')).toBeVisible();
-  await button(page, 'Back').click();
+  await press(page, 'Back');
 
-  await button(page, 'Show').click();
+  await press(page, 'Show');
   await expect(page.getByText('This task is cancelled and can no longer be changed')).toBeVisible();
   await expect(page.getByText('Look behind the boiler')).toBeVisible();
   await shot(page, 'task-refused');
-  await button(page, 'Discard').click();
+  await press(page, 'Discard');
   await button(page.getByRole('dialog').last(), 'Discard').click();
   await expect(page.getByText('1 change was not saved')).toBeHidden();
 });
@@ -121,7 +121,7 @@ test('the late reply to a resent edit does not hide what changed since', async (
     await route.fetch();
     return route.abort();
   });
-  await button(page, 'Start').click();
+  await press(page, 'Start');
   await expect(page.getByText('Minh Tran started it')).toBeVisible();
   server.clock.advance(1000);
   await editTask(manager, task, { title: 'Count all stock' });
@@ -138,13 +138,13 @@ test('a series that was stopped too late says so', async ({ server, company, sig
   server.clock.set('2027-01-12T23:59:00+07:00');
   const page = await signIn(manager, { path: `/tasks/${id}` });
   await goOffline(page);
-  await button(page, 'Stop').click();
-  await button(page, 'Stop repeating').click();
+  await press(page, 'Stop');
+  await press(page, 'Stop repeating');
   await expect(page.getByText('Waiting to send')).toBeVisible();
 
   server.clock.set('2027-01-13T00:00:00+07:00');
   await server.sweep();
   await page.context().setOffline(false);
-  await button(page, 'Show').click();
+  await press(page, 'Show');
   await expect(page.getByText(/^This task no longer repeats/)).toBeVisible();
 });

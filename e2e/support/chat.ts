@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { TestCompany } from '../../server/src/testing/test-company';
-import { button } from './controls';
+import { button, press } from './controls';
 
 export const hireThree = async (company: TestCompany) => [
   await company.hire({ fullName: 'Ana Silva' }),
@@ -20,13 +20,13 @@ export const chatRow = (page: Page, title: string) =>
 
 export async function write(page: Page, text: string) {
   await composerOf(page).fill(text);
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await press(page, 'Send');
 }
 
 /** Chooses from a message's long-press sheet. */
 export async function actOn(page: Page, text: string | RegExp, action: string) {
   await bubble(page, text).first().click({ button: 'right' });
-  await page.getByRole('dialog').getByRole('button', { name: action, exact: true }).click();
+  await press(page.getByRole('dialog'), action);
 }
 
 export const savedOnDevice = (page: Page) =>
@@ -69,9 +69,9 @@ export async function attach(
   source: 'Photos' | 'File',
   file: { name: string; bytes: Buffer },
 ) {
-  await page.getByRole('button', { name: 'Attach' }).click();
+  await press(page, 'Attach');
   const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: source, exact: true }).click();
+  await press(page, source);
   const mimeType = source === 'Photos' ? 'image/jpeg' : 'application/octet-stream';
   await (await chooser).setFiles({ name: file.name, mimeType, buffer: file.bytes });
 }

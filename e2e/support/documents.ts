@@ -1,9 +1,9 @@
-import { button } from './controls';
+import { button, field, press } from './controls';
 import { expect, shot } from './index';
 
 export async function choosePdf(page, { name, bytes }) {
   const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: /^PDF:/ }).click();
+  await press(page, /^PDF:/);
   await (await chooser).setFiles({ name, mimeType: 'application/pdf', buffer: bytes });
 }
 
@@ -28,6 +28,6 @@ export async function draw(page) {
 }
 
 export async function enterPassword(page, password) {
-  await page.getByLabel('Password', { exact: true }).fill(password);
-  await button(page, 'Sign document').click();
+  await field(page, 'Password').fill(password);
+  await press(page, 'Sign document');
 }
