@@ -80,6 +80,8 @@ test('600 people go from a spreadsheet to signed in', async ({ company, signIn, 
   const slip = paper.locator('section', { hasText: 'Amara <b>Obi</b> 415' });
   const [, companyCode, login, password] = await slip.locator('td').allTextContents();
   await shot(paper, 'slips-on-paper');
+  // Chromium draws a tab in the background slowly.
+  await paper.close();
   expect(await page.evaluate(() => JSON.stringify({ ...localStorage }))).not.toContain(password);
 
   const phone = await openApp();
