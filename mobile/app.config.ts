@@ -40,7 +40,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: true, default: false } }],
+    ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-location',

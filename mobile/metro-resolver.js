@@ -4,6 +4,7 @@ const UNUSED = [
   /\/zod\/v4\/locales\/index\.js$/,
   /\/zod\/v4\/\w+\/(compile|serialize|deserialize|from-json-schema)\.js$/,
   /\/react-native-web\/dist\/vendor\/react-native\/Virtualized(Section)?List\/index\.js$/,
+  /\/react-native-web\/dist\/exports\/(CheckBox|Picker|ProgressBar)\/index\.js$/,
 ];
 
 module.exports = function resolveRequest(context, name, platform) {

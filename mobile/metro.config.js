@@ -1,3 +1,4 @@
+const { readdirSync } = require('node:fs');
 const path = require('node:path');
 const { getConfig } = require('expo/config');
 const { getDefaultConfig } = require('expo/metro-config');
@@ -22,5 +23,18 @@ config.resolver.resolveRequest = require('./metro-resolver');
 config.transformer.minifierPath = require.resolve('./metro-minifier');
 // A slow pass that shortens a few names, which the minifier does anyway.
 config.transformer.unstable_disableNormalizePseudoGlobals = true;
+
+// In the web build, what a library imports runs only once it is used. What the app imports runs at
+// once, as some of its modules register what sign-out must wipe. Those of the device register nothing.
+const source = path.join(__dirname, 'src');
+const eagerFiles = readdirSync(source, { recursive: true })
+  .filter((file) => !file.startsWith(path.join('platform', 'device')))
+  .map((file) => [path.join(source, file), true]);
+config.transformer.getTransformOptions = async (_entries, { platform, dev }) => ({
+  transform: {
+    experimentalImportSupport: true,
+    inlineRequires: platform === 'web' && !dev && { blockList: Object.fromEntries(eagerFiles) },
+  },
+});
 
 module.exports = config;

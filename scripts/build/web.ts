@@ -6,6 +6,7 @@ import { EXPO_ENV } from '../lib/expo';
 import { fingerprint } from '../lib/fingerprint';
 import { fromRoot } from '../lib/root';
 import { runQuietly } from '../lib/run';
+import { compileFirstScriptAhead } from './compile-hint';
 import { compressFolder, firstScreenKilobytes } from './compress';
 import { writeServiceWorker } from './service-worker';
 import { deferSharedScript } from './shared-script';
@@ -52,6 +53,7 @@ async function exportWeb(mode: WebMode) {
     });
     await rm(path.join(folder, 'metadata.json'), { force: true });
     await deferSharedScript(folder);
+    await compileFirstScriptAhead(folder);
     await writeServiceWorker(folder);
     // Tells the server to let Google's hosts through its content security policy.
     if (await hasMapsKey()) await writeFile(path.join(folder, '.google-maps'), '');

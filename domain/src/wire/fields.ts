@@ -13,7 +13,7 @@ export function text(maxLength: number) {
   return z
     .string()
     .trim()
-    .max(maxLength, `Use at most ${maxLength.toLocaleString('en')} characters`)
+    .max(maxLength, { error: () => `Use at most ${maxLength.toLocaleString('en')} characters` })
     .refine((value) => storable.test(value), 'Remove the characters that are not text');
 }
 

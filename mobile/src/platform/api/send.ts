@@ -30,7 +30,8 @@ interface SendOptions extends CallOptions {
   download?: boolean;
 }
 
-const http = create({ validateStatus: null });
+// The server sets no XSRF cookie, and a browser stops the page while axios looks for one.
+const http = create({ validateStatus: null, withXSRFToken: false });
 
 /** One HTTP exchange, which knows nothing of the session. Features call `api` instead. */
 export async function send<Name extends RouteName>(
