@@ -31,7 +31,7 @@ interface ComposerBarProps {
 /** A field that grows to four lines, with its Send button. Put it inside `AboveKeyboard`. */
 export function ComposerBar(props: ComposerBarProps) {
   const { label, value, onChange, sendLabel, onSend, error, idle, ref } = props;
-  const { canSend = value.trim() !== '' } = props;
+  const canSend = props.canSend ?? value.trim() !== '';
 
   return (
     <YStack backgroundColor="$bar" paddingVertical={7} paddingHorizontal="$sm" gap="$xs">

@@ -1,6 +1,8 @@
+import { SECOND } from '@allone/domain/calendar';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { persistQueryClient, type Persister } from '@tanstack/react-query-persist-client';
+import { throttle } from 'es-toolkit';
 import Constants from 'expo-constants';
 
 import { accountStorage, storageKey } from '../session/account-storage';
@@ -41,8 +43,12 @@ export function persistQueries() {
   });
 }
 
-/** The start of any fetch asks for a save, which would write the whole cache during the tap. */
+/**
+ * A save writes the whole cache, and is asked for as any fetch starts or ends. So only news is
+ * saved, and only after it has had time to reach the screen.
+ */
 function savingOnlyNews(persister: Persister): Persister {
+  const saveSoon = throttle(persister.persistClient, SECOND / 2, { edges: ['trailing'] });
   let savedVersions: string | undefined;
   return {
     ...persister,
@@ -52,7 +58,7 @@ function savingOnlyNews(persister: Persister): Persister {
         .join();
       if (versions === savedVersions) return;
       savedVersions = versions;
-      return persister.persistClient(client);
+      saveSoon(client);
     },
   };
 }
