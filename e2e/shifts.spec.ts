@@ -167,7 +167,10 @@ test('400 people go on a three-crew rotation for a month', async ({ company, sig
   await expect(button(page, 'Worker 100, Mon 1 Feb: 06:00–14:00')).toBeVisible();
   await expect(button(page, 'Worker 101, Mon 1 Feb: 14:00–22:00')).toBeVisible();
   await expect(button(page, 'Worker 102, Mon 1 Feb: 22:00–06:00')).toBeVisible();
-  await page.getByRole('button', { name: /^Worker 100, Sat 27 Feb/ }).scrollIntoViewIfNeeded();
+  const farDay = button(page, /^Worker 100, Sat 27 Feb/);
+  await expect(farDay).not.toBeAttached();
+  await page.getByRole('columnheader', { name: 'Sat 27 Feb' }).scrollIntoViewIfNeeded();
+  await expect(farDay).toBeInViewport();
   await expect(page.getByRole('cell', { name: 'Worker 100', exact: true })).toBeInViewport();
   await shot(page, 'roster-month');
 

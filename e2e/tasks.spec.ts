@@ -167,6 +167,8 @@ test('on a phone a held card scrolls the board to a far column', async ({ compan
   const page = await signIn(manager, { path: '/tasks' });
   await page.getByRole('tab', { name: 'Board' }).click();
   const cancelled = page.getByRole('region', { name: 'Cancelled' });
+  // Of the four empty columns, only the one in view is filled in.
+  await expect(page.getByText('Nothing here')).toHaveCount(1);
   const grip = await centreOf(page.getByTestId('drag-handle'));
   await dragByFinger(page, grip, { ...grip, x: page.viewportSize().width - 20 }, () =>
     expect(cancelled).toBeInViewport({ ratio: 1 }),

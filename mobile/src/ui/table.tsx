@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, Platform } from 'react-native';
 
@@ -8,6 +9,7 @@ import { Pressable } from './pressable';
 import { XStack, YStack } from './stack';
 import { Text } from './text';
 import { BAR_TEXT_SCALE, TOUCH_TARGET } from './theme/metrics';
+import { useReach } from './use-reach';
 import { useTextScale } from './use-text-scale';
 
 export interface TableColumn<Item> {
@@ -53,23 +55,13 @@ function Grid<Item>({
 }: TableProps<Item>) {
   const [scrolled] = useState(() => new Animated.Value(0));
   const columns = widened(atNormalSize, useTextScale());
+  const { reach, extendReach } = useReach();
   if (rows.length === 0 && empty) return empty;
-  const width = columns.reduce((sum, column) => sum + column.width, 0);
+  const filled = countWithin(columns, reach);
 
-  const renderRow = (row: Item) => {
-    const cells = columns.map((column) => (
-      <Cell key={column.key} column={column} scrolled={scrolled} content={column.render(row)} />
-    ));
-    return onRowPress ? (
-      <Pressable {...rowLayout} role="row" onPress={() => onRowPress(row)}>
-        {cells}
-      </Pressable>
-    ) : (
-      <XStack {...rowLayout} role="row">
-        {cells}
-      </XStack>
-    );
-  };
+  const renderRow = (row: Item) => (
+    <TableRow {...{ row, columns, filled, scrolled }} onPress={onRowPress} />
+  );
 
   return (
     <Animated.ScrollView
@@ -79,18 +71,13 @@ function Grid<Item>({
       scrollEventThrottle={1}
       onScroll={Animated.event([{ nativeEvent: { contentOffset: { x: scrolled } } }], {
         useNativeDriver: Platform.OS !== 'web',
+        listener: extendReach,
       })}
     >
-      <YStack role="table" aria-label={label} width={width} flexGrow={1}>
+      <YStack role="table" aria-label={label} width={widthOf(columns)} flexGrow={1}>
         <XStack {...rowLayout} role="row" backgroundColor="$bar">
           {columns.map((column) => (
-            <Cell
-              key={column.key}
-              column={column}
-              scrolled={scrolled}
-              content={column.title}
-              heading
-            />
+            <Cell key={column.key} column={column} scrolled={scrolled} />
           ))}
         </XStack>
         <Hairline />
@@ -116,30 +103,69 @@ function widened<Item>(columns: readonly TableColumn<Item>[], textScale: number)
   }));
 }
 
+function widthOf<Item>(columns: readonly TableColumn<Item>[]) {
+  return sumBy(columns, ({ width }) => width);
+}
+
+/** How many of the columns start within that distance. */
+function countWithin<Item>(columns: readonly TableColumn<Item>[], distance: number) {
+  return columns.filter((_, index) => widthOf(columns.slice(0, index)) < distance).length;
+}
+
 const rowLayout = {
   flexDirection: 'row',
   minHeight: TOUCH_TARGET,
   backgroundColor: '$surface',
 } as const;
 
+interface TableRowProps<Item> {
+  row: Item;
+  columns: readonly TableColumn<Item>[];
+  /** How many columns have cells. One blank keeps the room of the rest. */
+  filled: number;
+  scrolled: Animated.Value;
+  onPress?: (row: Item) => void;
+}
+
+function TableRow<Item>({ row, columns, filled, scrolled, onPress }: TableRowProps<Item>) {
+  const blank = widthOf(columns.slice(filled));
+  const cells = (
+    <>
+      {columns.slice(0, filled).map((column) => (
+        <Cell key={column.key} column={column} scrolled={scrolled} row={row} />
+      ))}
+      {blank > 0 && <YStack {...shareOf(blank)} />}
+    </>
+  );
+
+  return onPress ? (
+    <Pressable {...rowLayout} role="row" onPress={() => onPress(row)}>
+      {cells}
+    </Pressable>
+  ) : (
+    <XStack {...rowLayout} role="row">
+      {cells}
+    </XStack>
+  );
+}
+
+const shareOf = (width: number) => ({ flexGrow: width, flexShrink: 1, flexBasis: width });
 const currentHeading = { tone: 'brand', weight: 'bold' } as const;
 const justified = { left: 'flex-start', center: 'center', right: 'flex-end' } as const;
 
 interface CellProps<Item> {
   column: TableColumn<Item>;
-  content: ReactNode;
-  heading?: boolean;
+  /** Without one, the cell is the column's heading. */
+  row?: Item;
   /** How far the table has scrolled sideways. */
   scrolled: Animated.Value;
 }
 
-function Cell<Item>({
-  column: { width, align, pinned, current },
-  content,
-  heading,
-  scrolled,
-}: CellProps<Item>) {
-  const share = { flexGrow: width, flexShrink: 1, flexBasis: width };
+function Cell<Item>({ column, row, scrolled }: CellProps<Item>) {
+  const { width, align, pinned, current } = column;
+  const heading = row === undefined;
+  const content = heading ? column.title : column.render(row);
+  const share = shareOf(width);
   const isText = typeof content === 'string' || typeof content === 'number';
   const cell = (
     <XStack

@@ -99,7 +99,11 @@ function TaskViews() {
       scroll={false}
       width={state.view === 'board' ? 'full' : 'regular'}
     >
-      {state.view === 'board' && <Board filter={filter} />}
+      {state.view === 'board' && (
+        <AfterFirstFrame>
+          <Board filter={filter} />
+        </AfterFirstFrame>
+      )}
       {state.view === 'calendar' && <TaskCalendar filter={filter} />}
       {filter.view && (
         <TaskList

@@ -15,11 +15,20 @@ interface BoardColumnProps extends CardDragging {
   filter: TaskFilter;
   status: TaskStatus;
   width: number;
+  /** Its cards mount only once the column has come near the window. */
+  reached: boolean;
   /** While a card is held: whether it may be dropped here, and whether it is about to be. */
   dropState?: 'closed' | 'open' | 'over';
 }
 
-export function BoardColumn({ filter, status, width, dropState, ...dragging }: BoardColumnProps) {
+export function BoardColumn({
+  filter,
+  status,
+  width,
+  reached,
+  dropState,
+  ...dragging
+}: BoardColumnProps) {
   const tasks = useTaskList({ ...filter, status });
   const { ink, soft } = tones[statusTones[status]];
   const name = t(`tasks.statuses.${status}`);
@@ -49,23 +58,25 @@ export function BoardColumn({ filter, status, width, dropState, ...dragging }: B
           </Text>
         )}
       </XStack>
-      <Loaded query={tasks}>
-        {(items) => (
-          <List
-            items={items}
-            keyOf={(task) => task.id}
-            renderItem={(task) => <TaskCard task={task} {...dragging} />}
-            paging={tasks}
-            inset={false}
-            rowHeight={116}
-            empty={
-              <Text variant="detail" tone="secondary" textAlign="center">
-                {t('tasks.board.empty')}
-              </Text>
-            }
-          />
-        )}
-      </Loaded>
+      {reached && (
+        <Loaded query={tasks}>
+          {(items) => (
+            <List
+              items={items}
+              keyOf={(task) => task.id}
+              renderItem={(task) => <TaskCard task={task} {...dragging} />}
+              paging={tasks}
+              inset={false}
+              rowHeight={116}
+              empty={
+                <Text variant="detail" tone="secondary" textAlign="center">
+                  {t('tasks.board.empty')}
+                </Text>
+              }
+            />
+          )}
+        </Loaded>
+      )}
     </YStack>
   );
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { YStack } from '@/ui/stack';
+import { useReach } from '@/ui/use-reach';
 
 import { moveTask } from '../sync/change-task';
 import { BoardColumn } from './board-column';
@@ -15,6 +16,7 @@ export function Board({ filter }: { filter: TaskFilter }) {
   const [width, setWidth] = useState(0);
   const columnWidth = Math.max(NARROWEST_COLUMN, (width - GAP) / taskStatuses.length - GAP);
   const { frame, scroller, onScroll, held, carry, drop } = useCardDrag(columnWidth, moveTask);
+  const { reach, extendReach } = useReach();
 
   function dropState(status: TaskStatus) {
     if (!held || held.task.status === status) return undefined;
@@ -31,16 +33,20 @@ export function Board({ filter }: { filter: TaskFilter }) {
       <ScrollView
         ref={scroller}
         horizontal
-        onScroll={onScroll}
+        onScroll={(event) => {
+          onScroll(event);
+          extendReach(event);
+        }}
         scrollEventThrottle={16}
         contentContainerStyle={{ gap: GAP, padding: GAP, paddingTop: GAP / 2 }}
       >
-        {taskStatuses.map((status) => (
+        {taskStatuses.map((status, index) => (
           <BoardColumn
             key={status}
             filter={filter}
             status={status}
             width={columnWidth}
+            reached={index * (columnWidth + GAP) < reach}
             dropState={dropState(status)}
             onCarry={carry}
             onDrop={drop}
