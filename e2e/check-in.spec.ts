@@ -153,6 +153,11 @@ test('before the next night, Check in comes first and Check out stays', async ({
   await page.getByRole('button', { name: 'Check in' }).click();
   await expect(page.getByText('Since 21:55 at Head office')).toBeVisible();
   expect((await dayOf(person, 12)).records[0].flags).toEqual(['missing_check_out']);
+
+  // Fixed hours are in no calendar of published shifts, and their list has nothing to press.
+  await press(page, /^Today’s shift/);
+  await expect(page.getByRole('heading', { name: 'Thursday 14 January' })).toBeVisible();
+  await expectAccessible(page);
 });
 
 test('a retry after a lost reply or a timeout is the same check-in', async ({

@@ -37,6 +37,8 @@ interface ListProps<Item> {
   rowHeight?: number;
   /** Reuses rows that scroll away, which is right only if they hold no state of their own. */
   recycle?: boolean;
+  /** For rows with nothing to press. The list takes the focus, so that keys can scroll it. */
+  focusable?: boolean;
   ref?: Ref<ListRef>;
 }
 
@@ -52,6 +54,7 @@ export function List<Item>({
   inset = space.lg,
   rowHeight = ROW_HEIGHT,
   recycle = false,
+  focusable,
   ref,
 }: ListProps<Item>) {
   const pull = usePullToRefresh(onRefresh);
@@ -89,6 +92,7 @@ export function List<Item>({
       ListFooterComponent={
         <ListEnd paging={paging} countText={items.length > 0 ? countText : undefined} />
       }
+      tabIndex={focusable ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       style={{ flex: 1 }}
       contentContainerStyle={items.length === 0 ? fillsTheList : undefined}

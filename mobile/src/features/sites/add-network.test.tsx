@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { openApp, press, signInThroughForm, withServer } from '@/testing/app';
 import { phone } from '@/testing/phone';
@@ -17,5 +17,5 @@ test('a network whose name is hidden is added, with its access point, once Locat
   await press('Retry');
   await screen.findByRole('button', { name: 'Remove dock-2g' });
   await screen.findByRole('button', { name: 'Remove 3c:84:6a:0b:1f:e2' });
-  expect(screen.queryByText('Add this network')).toBeNull();
+  await waitFor(() => expect(screen.queryByText('Add this network')).not.toBeOnTheScreen());
 });

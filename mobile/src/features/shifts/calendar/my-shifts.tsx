@@ -49,6 +49,7 @@ export function MyShifts() {
           onRefresh={days.refetch}
           inset={false}
           rowHeight={120}
+          focusable
         />
       )}
     </Loaded>

@@ -23,6 +23,7 @@ export function FailuresSheet({ write }: FailuresSheetProps) {
       scroll={false}
     >
       <List
+        focusable
         items={failed}
         keyOf={({ userId, date, shiftName }) => `${userId} ${date} ${shiftName}`}
         renderItem={({ fullName, shiftName, date, message }) => (

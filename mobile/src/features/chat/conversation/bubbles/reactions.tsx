@@ -29,7 +29,8 @@ export function Reactions({ message, isOwn }: { message: Message; isOwn: boolean
             role="checkbox"
             checked={isMine}
             onPress={() => toggleReaction(message, emoji, userId)}
-            reach={8}
+            // From inside the border.
+            reach={9}
             minWidth={TOUCH_TARGET}
             minHeight={28}
             justifyContent="center"

@@ -38,6 +38,7 @@ export function ReceiptsSheet({ message, onClose }: { message: Message; onClose:
             )}
             inset={68}
             rowHeight={64}
+            focusable
           />
         )}
       </Loaded>
