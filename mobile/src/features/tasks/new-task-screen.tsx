@@ -2,6 +2,7 @@ import { startTask, taskActions, taskLimits, type TaskSource } from '@allone/dom
 import { date } from '@allone/domain/wire';
 import { randomUUID } from 'expo-crypto';
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 
 import { useApiQuery } from '@/platform/query';
 import { useAccount } from '@/platform/session';
@@ -25,22 +26,25 @@ export function NewTaskScreen() {
 
 function FromMessage({ messageId }: { messageId: string }) {
   const params = { id: messageId };
-  const message = useApiQuery('GET /messages/:id', { params }, { persist: false });
-  if (!message.data) {
+  const query = useApiQuery('GET /messages/:id', { params }, { persist: false });
+  // What was typed must outlast the message.
+  const [message, setMessage] = useState(query.data);
+  if (query.data && query.data !== message) setMessage(query.data);
+  if (!message) {
     return (
       <Screen title={t('tasks.new')} back="/tasks">
-        <NotLoaded query={message} />
+        <NotLoaded query={query} />
       </Screen>
     );
   }
 
-  const text = message.data.text?.trim() ?? '';
+  const text = message.text?.trim() ?? '';
   // By code point, so that no character is cut in half.
   const title = [...(text.split('\n')[0] ?? '')].slice(0, taskLimits.title / 2).join('');
   return (
     <NewTask
       given={{ title, description: title === text ? '' : text }}
-      source={{ conversationId: message.data.conversationId, messageId }}
+      source={{ conversationId: message.conversationId, messageId }}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { InfiniteQueryObserver, QueryObserver } from '@tanstack/react-query';
 
+import { ApiError } from '../api/api-error';
 import { markStale, queryClient } from './client';
 
 afterEach(() => queryClient.clear());
@@ -52,4 +53,16 @@ test('a long list that was closed asks for three pages when it opens again', asy
   requests = 0;
   await observer.refetch();
   expect(requests).toBe(3);
+});
+
+test.each([
+  ['not_found', undefined],
+  ['internal', 'copy'],
+])('after a refusal as %s, what is cached and saved is %s', async (code, kept) => {
+  const queryKey = ['/documents/1'];
+  queryClient.setQueryData(queryKey, 'copy');
+  const queryFn = () => Promise.reject(new ApiError('refused', { code, message: 'No' }));
+  await queryClient.prefetchQuery({ queryKey, queryFn, staleTime: 0 });
+
+  expect(queryClient.getQueryData(queryKey)).toBe(kept);
 });

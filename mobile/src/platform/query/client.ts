@@ -1,5 +1,5 @@
 import { DAY, SECOND } from '@allone/domain/calendar';
-import { QueryClient, type InfiniteData, type Query } from '@tanstack/react-query';
+import { QueryCache, QueryClient, type InfiniteData, type Query } from '@tanstack/react-query';
 import { sumBy } from 'es-toolkit';
 
 import { hasCode, type ApiError } from '../api/api-error';
@@ -15,6 +15,12 @@ declare module '@tanstack/react-query' {
 export const CACHE_LIFETIME = 7 * DAY;
 
 export const queryClient = new QueryClient({
+  queryCache: new QueryCache({
+    // Or the copy would be saved, and shown again after a restart or the next timeout.
+    onError(error, query) {
+      if (hasCode(error, 'not_found')) query.setState({ data: undefined });
+    },
+  }),
   defaultOptions: {
     queries: {
       staleTime: 30 * SECOND,

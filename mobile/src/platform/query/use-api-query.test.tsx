@@ -1,10 +1,11 @@
-import { QueryClientProvider } from '@tanstack/react-query';
-import { renderHook, waitFor } from '@testing-library/react-native';
+import { notifyManager, QueryClientProvider } from '@tanstack/react-query';
+import { act, renderHook, waitFor } from '@testing-library/react-native';
 
-import { queryClient } from './client';
+import { call } from '../api/call';
+import { queryClient, refreshAll } from './client';
 import { useApiQuery } from './use-api-query';
 
-jest.mock('../api/call', () => ({ call: () => Promise.reject(new Error('Refused')) }));
+jest.mock('../api/call', () => ({ call: jest.fn() }));
 
 const wrapper = ({ children }) => (
   <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
@@ -13,6 +14,7 @@ const wrapper = ({ children }) => (
 afterEach(() => queryClient.clear());
 
 test('a failure reaches a screen whose content has not yet asked about one', async () => {
+  call.mockRejectedValue(new Error('Refused'));
   const { result } = renderHook(
     () => {
       const query = useApiQuery('GET /sites');
@@ -23,4 +25,24 @@ test('a failure reaches a screen whose content has not yet asked about one', asy
 
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
   await waitFor(() => expect(result.current.query.error?.message).toBe('Refused'));
+});
+
+test('a refetch that brings nothing new draws nothing', async () => {
+  call.mockResolvedValue({ items: [] });
+  let renders = 0;
+  const { result } = renderHook(
+    () => {
+      renders++;
+      return useApiQuery('GET /sites').data;
+    },
+    { wrapper },
+  );
+  await waitFor(() => expect(result.current).toEqual({ items: [] }));
+
+  renders = 0;
+  await act(async () => {
+    await refreshAll();
+    await new Promise((resolve) => notifyManager.schedule(resolve));
+  });
+  expect(renders).toBe(0);
 });

@@ -4,11 +4,11 @@ import {
   useQuery,
   type InfiniteData,
   type QueryKey,
+  type UseQueryResult,
 } from '@tanstack/react-query';
 
 import { call } from '../api/call';
 import type { AnyInput, Arguments, Reply } from '../api/route';
-import { queryClient } from './client';
 import { keyOf, type ItemOf, type ListRoute, type Page, type ReadRoute } from './keys';
 
 export interface ReadOptions {
@@ -29,12 +29,18 @@ function toQueryOptions(
   return {
     ...rest,
     queryKey,
-    // A component hears only of the fields that were read. Its content is drawn a frame later, and
-    // would go on loading for ever after a failure that came before that.
-    notifyOnChangeProps: () => (queryClient.getQueryData(queryKey) ? undefined : ('all' as const)),
     meta: { persist, alsoStaleOn },
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   };
+}
+
+/**
+ * A component hears only of the fields that were read, and its content reads them a frame later.
+ * It would go on loading for ever after an outcome that came before that.
+ */
+function hearingOutcome<Result extends UseQueryResult>(result: Result): Result {
+  for (const field of ['data', 'error', 'isPaused']) Reflect.get(result, field);
+  return result;
 }
 
 /** One cached reply: `useApiQuery('GET /sites/:id', { params: { id } })`. */
@@ -42,10 +48,11 @@ export function useApiQuery<Name extends ReadRoute>(
   route: Name,
   ...[input, options]: Arguments<Name, ReadOptions>
 ) {
-  return useQuery<Reply<Name>>({
+  const result = useQuery<Reply<Name>>({
     queryFn: ({ signal }) => call(route, input ?? {}, { signal }),
     ...toQueryOptions(keyOf('one', route, input), options),
   });
+  return hearingOutcome(result);
 }
 
 /** A paged list whose `data` is the items of all loaded pages. Give it to `List` as `paging`. */
@@ -54,7 +61,7 @@ export function useApiList<Name extends ListRoute>(
   ...[input, options]: Arguments<Name, ReadOptions>
 ) {
   const given: AnyInput = input ?? {};
-  return useInfiniteQuery({
+  const result = useInfiniteQuery({
     queryFn: async ({ pageParam: cursor, signal }) => {
       const query = { ...(given.query ?? {}), ...(cursor && { cursor }) };
       const page: unknown = await call(route, { ...given, query }, { signal });
@@ -65,6 +72,7 @@ export function useApiList<Name extends ListRoute>(
     select: flatten<ItemOf<Name>>,
     ...toQueryOptions(keyOf('pages', route, given), options),
   });
+  return hearingOutcome(result);
 }
 
 function flatten<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
