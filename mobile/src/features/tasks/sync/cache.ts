@@ -48,6 +48,18 @@ export function cacheTask(task: Task, { isNew = false } = {}) {
   if (isNew) void queryClient.invalidateQueries({ queryKey: [`/tasks/${task.id}`] });
 }
 
+/** For a task that may no longer be seen, which a closed list would go on offering. */
+export function dropFromLists(id: string) {
+  for (const [key, list] of cachedLists()) {
+    if (!list) continue;
+    const pages = list.pages.map((page) => ({
+      ...page,
+      items: page.items.filter((task) => task.id !== id),
+    }));
+    replaceKeepingAge(key, { ...list, pages });
+  }
+}
+
 /** A patched list is no fresher than it was, and one that was marked stale must stay so. */
 function replaceKeepingAge(key: readonly unknown[], list: Pages) {
   const state = queryClient.getQueryState(key);

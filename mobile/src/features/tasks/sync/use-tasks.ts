@@ -1,14 +1,15 @@
 import type { Zone } from '@allone/domain/calendar';
 import { applyEdit, placeInList, type Task, type TaskFilter } from '@allone/domain/tasks';
 import { sortBy, uniqBy } from 'es-toolkit';
+import { useEffect } from 'react';
 
-import { hasCode } from '@/platform/api';
 import { useQueued } from '@/platform/outbox';
 import { useApiList, useApiQuery } from '@/platform/query';
 import { useAccount } from '@/platform/session';
 import { useCompanyTime, useNow } from '@/platform/time';
+import { isGone } from '@/ui/loaded';
 
-import { findInLists } from './cache';
+import { dropFromLists, findInLists } from './cache';
 import { fitsFilter } from './fits-filter';
 import { taskQueue, type QueuedItem } from './queue';
 
@@ -52,8 +53,12 @@ export function useTask(id: string) {
   const query = useApiQuery('GET /tasks/:id', { params: { id } }, { enabled: isStored });
   const { zone } = useCompanyTime();
 
-  const isGone = isStored && hasCode(query.error, 'not_found');
-  const base = isGone ? undefined : (query.data ?? findInLists(id) ?? waiting[0]?.payload.task);
+  const gone = isStored && isGone(query);
+  useEffect(() => {
+    if (gone) dropFromLists(id);
+  }, [gone, id]);
+
+  const base = gone ? undefined : (query.data ?? findInLists(id) ?? waiting[0]?.payload.task);
   const data = base && {
     attachments: query.data?.attachments ?? [],
     source: query.data?.source ?? null,
