@@ -17,6 +17,7 @@ import {
   write,
 } from './support/chat';
 import { button, press } from './support/controls';
+import { saveFile } from './support/files';
 
 test('two people talk: drafts, replies, reactions, edits, recalls and files', async ({
   company,
@@ -212,12 +213,12 @@ test.describe('with a low rate limit', () => {
     // A photo is shrunk first, so it takes a PNG of noise to stay over the limit.
     const raw = { width: 1920, height: 1920, channels: 4 } as const;
     const noise = sharp(randomBytes(1920 * 1920 * 4), { raw }).png({ compressionLevel: 0 });
-    const buffer = await noise.toBuffer();
+    const scan = await saveFile({ name: 'scan.png', bytes: await noise.toBuffer() });
     await press(page, 'Attach');
     const chooser = page.waitForEvent('filechooser');
     await press(page, 'Photos');
     await composerOf(page).fill('Here is the scan');
-    await (await chooser).setFiles({ name: 'scan.png', mimeType: 'image/png', buffer });
+    await (await chooser).setFiles(scan);
     await expect(page.getByText('The image is larger than 10 MB')).toBeVisible();
     await expect(composerOf(page)).toHaveValue('Here is the scan');
     await expect(button(page, /^Remove/)).toHaveCount(0);

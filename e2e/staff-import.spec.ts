@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { range } from 'es-toolkit';
 import { addOffice, expect, fixAt, shot, submitSignInForm, test } from './support';
 import { button, field, press } from './support/controls';
+import { chooseFiles } from './support/files';
 
 const names = [
   'Trần Văn Đức',
@@ -18,13 +19,8 @@ const rows = range(1, 601).map((n) => {
 const table = (lines) =>
   ['Our staff;;', 'Staff no.;Name;Department;Reports to;Hire date;Remarks', ...lines].join('\r\n');
 
-async function choose(page, text) {
-  const chooser = page.waitForEvent('filechooser');
-  await press(page, /^Choose (a|another) file/);
-  await (
-    await chooser
-  ).setFiles({ name: 'staff.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
-}
+const choose = (page, bytes) =>
+  chooseFiles(button(page, /^Choose (a|another) file/), [{ name: 'staff.csv', bytes }]);
 
 async function download(page, button) {
   const started = page.waitForEvent('download');

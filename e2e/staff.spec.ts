@@ -1,6 +1,7 @@
 import { imageFile } from '../server/src/testing/files';
 import { expect, shot, test } from './support';
 import { button, field, press } from './support/controls';
+import { chooseFiles } from './support/files';
 
 test('HR takes somebody on, moves them and lets their manager go', async ({
   server,
@@ -98,10 +99,7 @@ test('an employee sets a photo, signs a lost phone out and looks colleagues up',
 
   await press(page, /open your profile/);
   await press(page, 'Photo');
-  const chooser = page.waitForEvent('filechooser');
-  await press(page, 'Choose a photo');
-  const { name, bytes } = await imageFile();
-  await (await chooser).setFiles({ name, mimeType: 'image/jpeg', buffer: bytes });
+  await chooseFiles(button(page, 'Choose a photo'), [await imageFile()]);
   await expect(page.getByRole('button', { name: 'Photo' }).locator('img')).toBeVisible();
   await field(page, 'Phone').fill('0900 111');
   await page.route('**/api/media?*', (route) => route.abort(), { times: 1 });

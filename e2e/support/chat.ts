@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { TestCompany } from '../../server/src/testing/test-company';
 import { button, press } from './controls';
+import { chooseFiles } from './files';
 
 export const hireThree = async (company: TestCompany) => [
   await company.hire({ fullName: 'Ana Silva' }),
@@ -70,8 +71,5 @@ export async function attach(
   file: { name: string; bytes: Buffer },
 ) {
   await press(page, 'Attach');
-  const chooser = page.waitForEvent('filechooser');
-  await press(page, source);
-  const mimeType = source === 'Photos' ? 'image/jpeg' : 'application/octet-stream';
-  await (await chooser).setFiles({ name: file.name, mimeType, buffer: file.bytes });
+  await chooseFiles(button(page, source), [file]);
 }

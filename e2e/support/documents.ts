@@ -1,11 +1,8 @@
 import { button, field, press } from './controls';
+import { chooseFiles } from './files';
 import { expect, shot } from './index';
 
-export async function choosePdf(page, { name, bytes }) {
-  const chooser = page.waitForEvent('filechooser');
-  await press(page, /^PDF:/);
-  await (await chooser).setFiles({ name, mimeType: 'application/pdf', buffer: bytes });
-}
+export const choosePdf = (page, file) => chooseFiles(button(page, /^PDF:/), [file]);
 
 /** Signs on a pad that must be blank. */
 export async function draw(page) {
