@@ -169,6 +169,7 @@ test('on a phone a held card scrolls the board to a far column', async ({ compan
   const cancelled = page.getByRole('region', { name: 'Cancelled' });
   // Of the four empty columns, only the one in view is filled in.
   await expect(page.getByText('Nothing here')).toHaveCount(1);
+  await shot(page, 'board');
   const grip = await centreOf(page.getByTestId('drag-handle'));
   await dragByFinger(page, grip, { ...grip, x: page.viewportSize().width - 20 }, () =>
     expect(cancelled).toBeInViewport({ ratio: 1 }),

@@ -10,7 +10,7 @@ const AHEAD = 80;
 
 /**
  * For a sideways scroller whose columns fill only as they come near: how far along it the window
- * has been. It never falls, so a column that was filled stays as it is.
+ * has been. Scrolling back leaves it as it is, so filled columns stay filled.
  */
 export function useReach() {
   const { width } = useWindowDimensions();
