@@ -51,6 +51,7 @@ export function MessageRow({ message }: { message: Message }) {
         <Pressable
           onPress={replyTo.kind === 'hidden' ? undefined : () => jumpTo(replyTo.seq)}
           onLongPress={showActions}
+          reach={2}
         >
           <QuoteBlock quote={replyTo} />
         </Pressable>
