@@ -1,6 +1,6 @@
 import { addSlot, addTemplate, givePattern, giveShift } from '../server/src/testing/shifts';
 import { addOffice, expect, shot, test } from './support';
-import { button } from './support/controls';
+import { button, field, press } from './support/controls';
 
 const item = (page, text) => page.getByRole('group').filter({ hasText: text });
 
@@ -33,9 +33,9 @@ test('people register, the manager decides in bulk, and a colleague covers', asy
 
   const inbox = await signIn(manager, { path: '/approvals' });
   await expect(item(inbox, 'Ben Carter')).toBeVisible();
-  await button(inbox, 'Select all').click();
+  await press(inbox, 'Select all');
   await shot(inbox, 'approvals');
-  await button(inbox, 'Approve 2').click();
+  await press(inbox, 'Approve 2');
   await expect(inbox.getByText('Ben Carter: Shift full')).toBeVisible();
   await expect(item(inbox, 'Anna Kowalska')).toHaveCount(0);
   await button(item(inbox, 'Ben Carter'), 'Reject').click();
@@ -43,16 +43,16 @@ test('people register, the manager decides in bulk, and a colleague covers', asy
   await expect(inbox.getByText('Nothing is waiting')).toBeVisible();
 
   await expect(item(page, '22:00–06:00')).toContainText('Approved');
-  await page.getByRole('button', { name: /^Night/ }).click();
-  await button(page, 'Offer this shift to colleagues').click();
-  await button(page, 'Offer').click();
+  await press(page, /^Night/);
+  await press(page, 'Offer this shift to colleagues');
+  await press(page, 'Offer');
   await expect(page.getByText('2 people have yet to answer')).toBeVisible();
   await shot(page, 'slot-offered');
 
   const colleague = await signIn(ben, { path: '/shifts?view=mine' });
   await expect(colleague.getByText('Anna Kowalska offers this shift')).toBeVisible();
   await shot(colleague, 'invitation');
-  await button(colleague, 'Accept').click();
+  await press(colleague, 'Accept');
   await expect(item(colleague, 'Thursday 14 January')).toContainText('22:00–06:00');
   await expect(page.getByText('Covered by a colleague')).toBeVisible();
 });
@@ -65,14 +65,14 @@ test('leave is requested, approved, shown to the team and withdrawn', async ({
   await givePattern(company, anna);
 
   const page = await signIn(anna, { path: '/shifts/leave' });
-  await button(page, 'Request leave').click();
+  await press(page, 'Request leave');
   await page.getByLabel('From').fill('2027-01-15');
   await expect(page.getByLabel('Until')).toHaveValue('2027-01-15');
   await page.getByLabel('Until').fill('2027-01-18');
   await expect(page.getByText('This covers 2 working days.')).toBeVisible();
   await page.getByLabel('Reason').fill('A wedding');
   await shot(page, 'leave-form');
-  await button(page, 'Request').click();
+  await press(page, 'Request');
   await expect(page.getByText('Pending')).toBeVisible();
 
   const inbox = await signIn(manager, { path: '/approvals' });
@@ -83,7 +83,7 @@ test('leave is requested, approved, shown to the team and withdrawn', async ({
   await expect(inbox.getByText('Anna Kowalska')).toBeVisible();
   await shot(inbox, 'team-leave');
 
-  await button(page, 'Withdraw').click();
+  await press(page, 'Withdraw');
   await button(page, 'Withdraw').last().click();
   await expect(inbox.getByText('Nobody is away on this day')).toBeVisible();
 });
@@ -96,44 +96,44 @@ test('HR makes a template, publishes it and arranges the roster', async ({ compa
   await giveShift(company, anna, '2027-01-13', '14:00-20:00', { name: 'Closing', capacity: 2 });
 
   await page.goto('/shifts/templates');
-  await button(page, 'Add template').click();
-  await page.getByLabel('Name', { exact: true }).fill('Opening');
+  await press(page, 'Add template');
+  await field(page, 'Name').fill('Opening');
   await page.getByLabel('Break starts').fill('12:00');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(page.getByText('Say when the break ends')).toBeVisible();
   await page.getByLabel('Break ends').fill('13:00');
   await shot(page, 'template');
-  await button(page, 'Save').click();
-  await expect(page.getByRole('button', { name: /^Opening/ })).toBeVisible();
+  await press(page, 'Save');
+  await expect(button(page, /^Opening/)).toBeVisible();
 
   await page.goto('/shifts/publish');
   await page.getByRole('checkbox', { name: /^Opening/ }).click();
   await page.getByRole('checkbox', { name: 'Sun' }).click();
   await shot(page, 'publish');
-  await button(page, 'Publish').click();
+  await press(page, 'Publish');
   await expect(page.getByText('6 shifts published')).toBeVisible();
 
   await page.goto('/shifts/roster');
-  await button(page, 'Next').click();
-  await button(page, 'Copy last week').click();
-  await button(page, 'Copy').click();
-  await button(page, 'Anna Kowalska, Wed 20 Jan: 14:00–20:00').click();
-  await button(page, 'Remove or replace').click();
+  await press(page, 'Next');
+  await press(page, 'Copy last week');
+  await press(page, 'Copy');
+  await press(page, 'Anna Kowalska, Wed 20 Jan: 14:00–20:00');
+  await press(page, 'Remove or replace');
   await page.getByLabel('Reason').fill('Training');
-  await page.getByRole('button', { name: /^Replace with/ }).click();
+  await press(page, /^Replace with/);
   await page.getByRole('radio', { name: /Ben Carter/ }).click();
-  await button(page, 'Replace').click();
+  await press(page, 'Replace');
   await expect(button(page, 'Ben Carter, Wed 20 Jan: 14:00–20:00')).toBeVisible();
 
-  await button(page, 'Chloé Martin, Mon 18 Jan: Day off').click();
-  await button(page, 'Assign').click();
+  await press(page, 'Chloé Martin, Mon 18 Jan: Day off');
+  await press(page, 'Assign');
   await expect(page.getByRole('row', { name: /Chloé Martin/ })).toContainText('8 h');
   await shot(page, 'roster');
 
-  await button(page, 'Closing 1/2').click();
+  await press(page, 'Closing 1/2');
   await expect(page.getByText('Who is free')).toBeVisible();
   await shot(page, 'slot');
-  await page.getByRole('button', { name: /^Ask \d people for cover/ }).click();
+  await press(page, /^Ask \d people for cover/);
   await expect(page.getByText('Waiting for cover')).toBeVisible();
 });
 
@@ -149,20 +149,20 @@ test('400 people go on a three-crew rotation for a month', async ({ company, sig
   for (const [name, hours] of Object.entries(shifts)) await addTemplate(company, hours, { name });
 
   const page = await signIn(hr, { path: '/shifts/patterns/new', desktop: true });
-  await page.getByLabel('Name', { exact: true }).fill('Three crews');
+  await field(page, 'Name').fill('Three crews');
   for (const name of Object.keys(shifts)) await page.getByRole('checkbox', { name }).click();
   await shot(page, 'new-pattern');
-  await button(page, 'Save').click();
-  await button(page, 'Assign people').click();
+  await press(page, 'Save');
+  await press(page, 'Assign people');
   await page.getByRole('checkbox', { name: 'Factory' }).click();
-  await button(page, 'Assign').click();
+  await press(page, 'Assign');
   await expect(page.getByText('Crew 1 · 134 people')).toBeVisible();
   await expect(page.getByText('Crew 3 · 133 people')).toBeVisible();
   await shot(page, 'pattern');
 
-  await button(page, 'See the roster').click();
+  await press(page, 'See the roster');
   await page.getByRole('checkbox', { name: 'Month' }).click();
-  await button(page, 'Next').click();
+  await press(page, 'Next');
   await expect(page.getByRole('row', { name: /Worker 100/ })).toContainText('160 h');
   await expect(button(page, 'Worker 100, Mon 1 Feb: 06:00–14:00')).toBeVisible();
   await expect(button(page, 'Worker 101, Mon 1 Feb: 14:00–22:00')).toBeVisible();
@@ -194,26 +194,26 @@ test('HR adds a holiday, edits a pattern and takes somebody off it', async ({
   const page = await signIn(company.hr, { path: '/shifts/holidays', desktop: true });
 
   await button(page, 'Add holiday').first().click();
-  await page.getByLabel('Name', { exact: true }).fill('Founding day');
+  await field(page, 'Name').fill('Founding day');
   await page.getByLabel('From').fill('2027-01-13');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(item(own, 'Wednesday 13 January')).toHaveText(/Founding day$/);
 
   await page.goto(`/shifts/patterns/${pattern.id}`);
-  await button(page, 'Edit').click();
-  await button(page, 'Thu: Shift 08:00').click();
+  await press(page, 'Edit');
+  await press(page, 'Thu: Shift 08:00');
   await page.getByRole('radio', { name: 'Day off' }).click();
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(item(own, 'Thursday 14 January')).toHaveCount(0);
 
-  await button(page, 'See the roster').click();
-  await button(page, 'Anna Kowalska, Fri 15 Jan: 08:00–17:00').click();
-  await button(page, 'Remove or replace').click();
+  await press(page, 'See the roster');
+  await press(page, 'Anna Kowalska, Fri 15 Jan: 08:00–17:00');
+  await press(page, 'Remove or replace');
   await page.getByLabel('Reason').fill('Training');
-  await button(page, 'Remove').click();
+  await press(page, 'Remove');
   await expect(item(own, 'Friday 15 January')).toHaveCount(0);
-  await button(page, 'Anna Kowalska, Fri 15 Jan: Taken off').click();
-  await button(page, 'Put back').click();
+  await press(page, 'Anna Kowalska, Fri 15 Jan: Taken off');
+  await press(page, 'Put back');
   await expect(item(own, 'Friday 15 January')).toContainText('08:00–17:00');
 });
 
@@ -228,33 +228,33 @@ test('HR resizes and calls off a slot, records leave and ends a pattern', async 
   const page = await signIn(company.hr, { path: `/shifts/slots/${slot.id}` });
   await expect(item(own, 'Saturday 16 January')).toContainText('10:00–14:00');
 
-  await page.getByRole('button', { name: /^Capacity/ }).click();
+  await press(page, /^Capacity/);
   await page.getByRole('textbox', { name: 'Capacity' }).fill('1');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(page.getByText('2 people are approved. Remove somebody first')).toBeVisible();
   await shot(page, 'capacity');
   await page.getByRole('textbox', { name: 'Capacity' }).fill('3');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(page.getByText('2 of 3')).toBeVisible();
 
-  await button(page, 'Call off this shift').click();
-  await button(page, 'Call off').click();
+  await press(page, 'Call off this shift');
+  await press(page, 'Call off');
   await expect(page.getByText('No shifts published')).toBeVisible();
   await expect(item(own, 'Saturday 16 January')).toHaveCount(0);
 
   await page.goto('/shifts/leave/team?date=2027-01-14');
-  await button(page, 'Record leave').click();
-  await page.getByRole('button', { name: /^Person/ }).click();
+  await press(page, 'Record leave');
+  await press(page, /^Person/);
   await page.getByRole('radio', { name: /Anna Kowalska/ }).click();
   await expect(page.getByText('This covers 1 working day.')).toBeVisible();
   await shot(page, 'record-leave');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(item(own, 'Thursday 14 January')).toContainText('On leave');
   await expect(page.getByText('Approved', { exact: true })).toBeVisible();
 
   await page.goto(`/shifts/patterns/${pattern.id}`);
-  await button(page, 'End this pattern').click();
-  await button(page, 'End').click();
+  await press(page, 'End this pattern');
+  await press(page, 'End');
   await expect(page.getByText('No patterns yet')).toBeVisible();
   await expect(item(own, 'Friday 15 January')).toHaveCount(0);
 });
