@@ -3,8 +3,9 @@ import { imageFile } from '../server/src/testing/files';
 import { bringTo, taskTeam } from '../server/src/testing/task-team';
 import { expect, shot, test } from './support';
 import { expectAccessibleDialog } from './support/axe';
+import { button, press } from './support/controls';
+import { chooseFiles } from './support/files';
 import { signedInStorage } from './support/sign-in';
-import { button } from './support/controls';
 
 const items = (page) => page.getByRole('checkbox', { name: /^(Shelves|Cellar|Van)$/ });
 
@@ -40,13 +41,13 @@ test('a task goes from its form to review, and comes back with a request', async
 
   const page = await signIn(manager, { path: '/tasks' });
   await button(page, 'New task').first().click();
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(page.getByText('Required')).toBeVisible();
   await page.getByLabel('Title').fill('Count the stock');
   await page.getByLabel('Description').fill('Before the auditors come.');
-  await button(page, /^Assignee/).click();
+  await press(page, /^Assignee/);
   await page.getByRole('radio', { name: /Minh Tran/ }).click();
-  await button(page, /^Priority:/).click();
+  await press(page, /^Priority:/);
   await page.getByRole('radio', { name: 'High' }).click();
   await page.getByLabel('Due date').fill('2027-01-13');
   for (const text of ['Shelves', 'Cellar']) {
@@ -54,42 +55,39 @@ test('a task goes from its form to review, and comes back with a request', async
     await page.keyboard.press('Enter');
   }
   await page.getByLabel('Add an item').fill('Van');
-  await button(page, 'Attach a photo or file').click();
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose photos').click();
-  const photo = { name: 'shelf.jpg', mimeType: 'image/jpeg', buffer: (await imageFile()).bytes };
-  await (await chooser).setFiles(photo);
+  await press(page, 'Attach a photo or file');
+  await chooseFiles(button(page, 'Choose photos'), [{ ...(await imageFile()), name: 'shelf.jpg' }]);
   await expect(page.getByText('shelf.jpg')).toBeVisible();
   await shot(page, 'task-form');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(button(page, /Count the stock.*Minh Tran.*To do.*High.*Tomorrow/)).toBeVisible();
 
-  await button(workers, /Count the stock/).click();
+  await press(workers, /Count the stock/);
   await expect(button(workers, /^shelf.jpg/)).toBeVisible();
   await expect(button(workers, 'Cancel task')).toBeHidden();
-  await button(workers, 'Start').click();
+  await press(workers, 'Start');
   await workers.getByRole('tab', { name: '50%' }).click();
   await items(workers).first().click();
   await items(workers).last().scrollIntoViewIfNeeded();
   const grip = await centreOf(workers.getByTestId('drag-handle').last());
   await dragByFinger(workers, grip, { ...grip, y: grip.y - 110 });
   await expect(items(workers)).toHaveText(['Van', 'Shelves', 'Cellar']);
-  await button(workers, 'Options for “Cellar”').click();
-  await button(workers, 'Move up').click();
+  await press(workers, 'Options for “Cellar”');
+  await press(workers, 'Move up');
   await expect(items(workers)).toHaveText(['Van', 'Cellar', 'Shelves']);
 
   await workers.getByLabel('Write a comment').pressSequentially('Ready, @');
   await workers.getByRole('radio', { name: /Lina Okafor/ }).click();
-  await button(workers, 'Send').click();
+  await press(workers, 'Send');
   await expect(button(workers, 'Options for the comment by Minh Tran')).toBeVisible();
   await shot(workers, 'task-activity');
-  await button(workers, 'Send for review').click();
+  await press(workers, 'Send for review');
   await expect(workers.getByText('Minh Tran sent it for review')).toBeVisible();
   await expect(button(workers, 'Mark done')).toBeHidden();
 
   await button(page, /Count the stock.*In review.*1\/3.*50%/).click();
   await expect(page.getByText('Ready, @Lina Okafor')).toBeVisible();
-  await button(page, 'Request changes').click();
+  await press(page, 'Request changes');
   await page.getByLabel('What should be changed?').fill('The van is missing');
   await expectAccessibleDialog(page);
   await page.getByRole('dialog').getByRole('button', { name: 'Send' }).click();
@@ -97,11 +95,11 @@ test('a task goes from its form to review, and comes back with a request', async
   await expect(button(workers, 'Send for review')).toBeVisible();
 
   await page.goto('/notifications');
-  await button(page, /Minh Tran mentioned you on a task/).click();
+  await press(page, /Minh Tran mentioned you on a task/);
   await expect(page.getByRole('heading', { name: 'Count the stock' })).toBeVisible();
 
   await page.goto('/');
-  await button(page, 'Open tasks: 0').click();
+  await press(page, 'Open tasks: 0');
   await expect(page.getByRole('tab', { name: 'Mine', selected: true })).toBeVisible();
 });
 
@@ -129,11 +127,11 @@ test('the board, the calendar, the filters and the workload', async ({ company, 
   await dragByMouse('To do', 'In progress');
   await expect(card('In progress')).toBeVisible();
   await expect(card('To do')).toBeHidden();
-  await button(page, 'Move “Count the stock”').click();
-  await button(page, 'Send for review').click();
+  await press(page, 'Move “Count the stock”');
+  await press(page, 'Send for review');
   await card('In review').click();
   await expect(page.getByText('Lina Okafor sent it for review')).toBeVisible();
-  await button(page, 'Close').click();
+  await press(page, 'Close');
 
   await page.getByRole('checkbox', { name: 'Overdue' }).click();
   await page.reload();
@@ -143,20 +141,20 @@ test('the board, the calendar, the filters and the workload', async ({ company, 
 
   await page.getByRole('tab', { name: 'Calendar' }).click();
   await expect(button(page, 'Monday 11 January, 1 task due, 1 overdue')).toBeVisible();
-  await button(page, 'Thursday 14 January, 1 task due').click();
+  await press(page, 'Thursday 14 January, 1 task due');
   await expect(button(page, /Đặt trà/)).toBeVisible();
 
   await page.getByRole('tab', { name: 'Assigned by me' }).click();
   await page.getByRole('searchbox').fill('dat tra');
   await expect(button(page, /Count the stock/)).toBeHidden();
   await expect(button(page, /Đặt trà/)).toBeVisible();
-  await button(page, 'Priority').click();
+  await press(page, 'Priority');
   await page.getByRole('radio', { name: 'High' }).click();
-  await button(page, 'Clear filters').click();
+  await press(page, 'Clear filters');
   await expect(button(page, /Count the stock/)).toBeVisible();
 
-  await button(page, 'Team workload').click();
-  await button(page, /Minh Tran.*2 open tasks · 2 in review.*1 overdue/).click();
+  await press(page, 'Team workload');
+  await press(page, /Minh Tran.*2 open tasks · 2 in review.*1 overdue/);
   await expect(page.getByRole('checkbox', { name: 'Minh Tran' })).toBeChecked();
   await expect(card('In review')).toBeVisible();
 });
@@ -174,7 +172,7 @@ test('on a phone a held card scrolls the board to a far column', async ({ compan
   await dragByFinger(page, grip, { ...grip, x: page.viewportSize().width - 20 }, () =>
     expect(cancelled).toBeInViewport({ ratio: 1 }),
   );
-  await button(page, 'Cancel task').click();
+  await press(page, 'Cancel task');
   await expect(cancelled.getByText('Count the stock')).toBeVisible();
 });
 
@@ -210,8 +208,8 @@ test('a task made from a chat message links back to it', async ({ company, signI
   const page = await signIn(manager, { path });
 
   await expect(page.getByLabel('Title')).toHaveValue('We are out of tea');
-  await button(page, 'Save').click();
-  await button(page, /We are out of tea/).click();
-  await button(page, 'Open the chat message').click();
+  await press(page, 'Save');
+  await press(page, /We are out of tea/);
+  await press(page, 'Open the chat message');
   await expect(page).toHaveURL(`/chat/${group.id}?messageId=${id}`);
 });
