@@ -121,3 +121,22 @@ test('the wheel scrolls a list from the margin beside it', async ({ company, sig
   await page.mouse.wheel(0, 600);
   await expect(page.getByText(text)).not.toBeInViewport();
 });
+
+test('the theme follows the system when a screen opens at the same moment', async ({
+  company,
+  signIn,
+}) => {
+  const page = await signIn(company.hr, { path: '/more' });
+  await press(page, 'Departments');
+  await expect(page).toHaveURL('/departments');
+
+  for (const turn of range(4)) {
+    const [colorScheme, step] = turn % 2 === 0 ? ['dark', -1] : ['light', 1];
+    await Promise.all([
+      page.evaluate((step) => history.go(step), step),
+      page.emulateMedia({ colorScheme }),
+    ]);
+    await expect(page.locator(`html.t_${colorScheme}`), `turn ${turn}`).toBeAttached();
+    await expect(page).toHaveURL(step < 0 ? '/more' : '/departments');
+  }
+});

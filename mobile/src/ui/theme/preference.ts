@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useColorScheme } from 'react-native';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+
+import { useSystemScheme } from './system-scheme';
 
 export type ThemePreference = 'system' | 'light' | 'dark';
 
@@ -20,7 +21,6 @@ export const useThemePreference = create<PreferenceState>()(
 /** The theme in force, once the person's preference is applied to the system's. */
 export function useScheme(): 'light' | 'dark' {
   const { preference } = useThemePreference();
-  const system = useColorScheme();
-  if (preference !== 'system') return preference;
-  return system === 'dark' ? 'dark' : 'light';
+  const system = useSystemScheme();
+  return preference === 'system' ? system : preference;
 }
