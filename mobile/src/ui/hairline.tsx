@@ -5,6 +5,7 @@ import { YStack } from './stack';
 /** One pixel of the device. */
 export const HAIRLINE = 1 / PixelRatio.get();
 
+/** A border, because a browser may round a box this thin down to nothing. */
 export function Hairline({ inset = 0 }: { inset?: number }) {
-  return <YStack height={HAIRLINE} marginLeft={inset} backgroundColor="$hairline" />;
+  return <YStack borderTopWidth={HAIRLINE} borderColor="$hairline" marginLeft={inset} />;
 }

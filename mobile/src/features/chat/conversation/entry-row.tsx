@@ -43,7 +43,7 @@ function CentredNote({ text }: { text: string }) {
 }
 
 function UnreadDivider() {
-  const rule = <YStack flex={1} height={HAIRLINE} backgroundColor="$brand" />;
+  const rule = <YStack flex={1} borderTopWidth={HAIRLINE} borderColor="$brand" />;
   return (
     <XStack alignItems="center" gap="$sm" padding="$md">
       {rule}
