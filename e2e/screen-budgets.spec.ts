@@ -60,6 +60,23 @@ test('Home needs at most 800 kB of scripts, even with gzip', async ({
   await expect(page.getByRole('button', { name: 'Check in' })).toBeVisible();
 });
 
+test('a cached Home is whole in its first frame', async ({ company, signIn }) => {
+  const page = await signIn(await company.hire());
+  await page.waitForFunction(() =>
+    Object.values(localStorage).some((saved) => saved.includes('"/home"')),
+  );
+  await page.addInitScript(() => {
+    const observer = new MutationObserver(() => {
+      window.firstText ||= document.querySelector('[role=main]')?.textContent;
+    });
+    observer.observe(document, { childList: true, subtree: true });
+  });
+
+  await page.reload();
+  await expect(button(page, 'Check in')).toBeVisible();
+  expect(await page.evaluate(() => window.firstText)).toContain('Open tasks');
+});
+
 test('a tap renders little before its first frame, however long the lists', async ({
   company,
   signIn,

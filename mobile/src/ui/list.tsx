@@ -1,10 +1,11 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useDeferredValue, type ReactElement, type ReactNode, type Ref } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 
 import { t } from '@/text';
 
 import { Corners } from './corners';
+import { useIsDue } from './deferred';
 import { Hairline } from './hairline';
 import { LoadingState } from './loading-state';
 import { NoticeBar } from './notice-bar';
@@ -59,7 +60,7 @@ export function List<Item>({
 }: ListProps<Item>) {
   const pull = usePullToRefresh(onRefresh);
   // The rows are most of a screen's work, so the tap that opens it is answered without them.
-  const isDue = useDeferredValue(true, false);
+  const isDue = useIsDue();
   const loadMore = () => {
     if (paging?.hasNextPage && !paging.isFetchingNextPage) paging.fetchNextPage();
   };
