@@ -3,7 +3,14 @@ import { chromium } from '@playwright/test';
 import which from 'which';
 import { Failure, run } from './run';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+// The headless shell comes first, as tests run about a sixth faster in it.
+const NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'google-chrome-stable',
+];
 
 /** The setting CHROMIUM_PATH, else a browser on PATH, else where Playwright keeps its own. */
 export function chromiumPath(): string {
