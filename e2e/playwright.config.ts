@@ -8,8 +8,8 @@ export default defineConfig({
   outputDir: '../test-results',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  // A worker's server and browser mostly wait for each other, so together they fill about one core.
-  workers: availableParallelism(),
+  // A worker's server and browser mostly wait for each other, so together they fill just under a core.
+  workers: Math.max(3, availableParallelism()),
   reporter: 'list',
   // Time limits only catch a hang, so they leave room for a busy machine.
   timeout: 300_000,

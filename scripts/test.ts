@@ -16,14 +16,15 @@ await main(async () => {
     script('build', 'server'),
     script('lint'),
     script('types'),
-    script('format', '--check'),
-    script('unused'),
   ]);
 
   const cores = availableParallelism();
   await runSteps([
     script('test:native', `--maxWorkers=${Math.ceil(cores / 2)}`),
     script('test:unit', `--maxWorkers=${cores}`),
+    // These use the core that would wait for the native tests.
+    script('format', '--check'),
+    script('unused'),
   ]);
 
   // The browser has the machine to itself, and is given the release build that users get.
