@@ -7,11 +7,12 @@ import { giveShift } from '../server/src/testing/shifts';
 import { bringTo, taskTeam } from '../server/src/testing/task-team';
 import { checkIn, EVENING_BEFORE, playTenPeople } from '../server/src/testing/ten-people';
 import { addOffice, expect, fixAt, moveTo, shot, submitSignInForm, test } from './support';
-import { attach, bubble, chatRow, queuedFileCount, savedOnDevice, write } from './support/chat';
+import { attach, bubble, chatRow, queuedFileCount, write } from './support/chat';
 import { button, press, tile } from './support/controls';
 import { choosePdf, draw, enterPassword } from './support/documents';
 import { followNotification } from './support/notifications';
 import { passForPhoneOnWifi } from './support/phone';
+import { savedOnDevice } from './support/storage';
 
 test('1. Disabled account', async ({ company, openApp }) => {
   const person = await company.hire();

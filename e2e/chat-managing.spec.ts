@@ -10,11 +10,11 @@ import {
   composerOf,
   hireThree,
   inDialog,
-  savedOnDevice,
   watchCopies,
   write,
 } from './support/chat';
 import { button, press } from './support/controls';
+import { savedOnDevice } from './support/storage';
 
 test('a group is renamed, added to and handed over, with a dropped file and a copied text', async ({
   company,

@@ -12,12 +12,12 @@ import {
   composerOf,
   hireThree,
   inDialog,
-  savedOnDevice,
   watchCopies,
   write,
 } from './support/chat';
 import { button, press } from './support/controls';
 import { saveFile } from './support/files';
+import { savedOnDevice } from './support/storage';
 
 test('two people talk: drafts, replies, reactions, edits, recalls and files', async ({
   company,

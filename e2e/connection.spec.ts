@@ -1,6 +1,7 @@
 import { SECOND } from '@allone/domain/calendar';
 import { addOffice, expect, fixAt, shot, test } from './support';
 import { press } from './support/controls';
+import { savedOnDevice } from './support/storage';
 
 test.describe('with the service worker', () => {
   test.use({ serviceWorkers: 'allow' });
@@ -14,7 +15,7 @@ test.describe('with the service worker', () => {
     await person.call('POST /attendance/check-in', { body: fixAt(20) });
     const page = await signIn(person);
     await page.evaluate(() => navigator.serviceWorker.ready);
-    await page.waitForFunction(() => JSON.stringify({ ...localStorage }).includes('checkInAt'));
+    await expect.poll(() => savedOnDevice(page)).toContain('checkInAt');
 
     await page.context().setOffline(true);
     await page.reload();

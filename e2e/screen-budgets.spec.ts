@@ -8,6 +8,7 @@ import { expect, test } from './support';
 import { bubble, chatRow, composerOf } from './support/chat';
 import { button } from './support/controls';
 import { countRenders, rendersOnTap } from './support/renders';
+import { savedOnDevice } from './support/storage';
 
 const ROWS = 10_000;
 const MOST_MOUNTED = 60;
@@ -62,9 +63,7 @@ test('Home needs at most 800 kB of scripts, even with gzip', async ({
 
 test('a cached Home is whole in its first frame', async ({ company, signIn }) => {
   const page = await signIn(await company.hire());
-  await page.waitForFunction(() =>
-    Object.values(localStorage).some((saved) => saved.includes('"/home"')),
-  );
+  await expect.poll(() => savedOnDevice(page)).toContain('\\"/home\\"');
   await page.addInitScript(() => {
     const observer = new MutationObserver(() => {
       window.firstText ||= document.querySelector('[role=main]')?.textContent;

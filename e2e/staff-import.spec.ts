@@ -3,6 +3,7 @@ import { range } from 'es-toolkit';
 import { addOffice, expect, fixAt, shot, submitSignInForm, test } from './support';
 import { button, field, press } from './support/controls';
 import { chooseFiles } from './support/files';
+import { savedOnDevice } from './support/storage';
 
 const names = [
   'Trần Văn Đức',
@@ -78,7 +79,7 @@ test('600 people go from a spreadsheet to signed in', async ({ company, signIn, 
   await shot(paper, 'slips-on-paper');
   // Chromium draws a tab in the background slowly.
   await paper.close();
-  expect(await page.evaluate(() => JSON.stringify({ ...localStorage }))).not.toContain(password);
+  expect(await savedOnDevice(page)).not.toContain(password);
 
   const phone = await openApp();
   await submitSignInForm(phone, { companyCode, login, password });

@@ -1,6 +1,7 @@
 import { editTask, taskTeam } from '../server/src/testing/task-team';
 import { expect, shot, test } from './support';
 import { button, press } from './support/controls';
+import { savedOnDevice } from './support/storage';
 
 const items = (page) => page.getByRole('checkbox', { name: /^(Shelves|Cellar|Van)$/ });
 
@@ -8,7 +9,7 @@ test.use({ serviceWorkers: 'allow' });
 
 async function goOffline(page) {
   await page.evaluate(() => navigator.serviceWorker.ready);
-  await page.waitForFunction(() => JSON.stringify({ ...localStorage }).includes('the stock'));
+  await expect.poll(() => savedOnDevice(page)).toContain('the stock');
   await page.reload();
   await page.context().setOffline(true);
   await expect(page.getByText(/^Offline/).first()).toBeVisible();

@@ -30,9 +30,6 @@ export async function actOn(page: Page, text: string | RegExp, action: string) {
   await press(page.getByRole('dialog'), action);
 }
 
-export const savedOnDevice = (page: Page) =>
-  page.evaluate(() => JSON.stringify({ ...localStorage }));
-
 /** The files that wait in the outbox. */
 export const queuedFileCount = (page: Page) =>
   page.evaluate(
