@@ -32,7 +32,7 @@ export {
   type StaffChange,
   type StaffRecord,
 } from './extension-points';
-export { peopleMatching, searchTextOf } from './people-search';
+export { searchTextOf } from './people-search';
 export { membersOf } from './department-queries';
 export { isAbove, managersOf, teamOf, teamsOf } from './reporting-lines';
 export { lockStaffList } from './save-staff';

@@ -7,7 +7,7 @@ import type { Actor } from '#platform/auth/index';
 import { fetchPage, type Db } from '#platform/database/index';
 import { forbidden } from '#platform/errors';
 import type { Input, Reading } from '#platform/features/index';
-import { peopleMatching } from './people-search';
+import { searchPeople } from './people-search';
 import { teamOf } from './reporting-lines';
 import {
   byName,
@@ -31,7 +31,7 @@ export async function listUsers({ db, actor }: Reading, { query }: Input<'GET /u
   if (departmentId) users = users.where('departmentId', '=', departmentId);
   if (neverSignedIn) users = users.where(hasNeverSignedIn);
   if (from) users = users.where('sortName', '>=', fold(from));
-  if (search) users = users.where('users.id', 'in', peopleMatching(db, search));
+  if (search) users = users.where((await searchPeople(db, search)).condition);
   if (team) {
     const self = db.selectFrom('users').select('id').where('id', '=', actor.id);
     users = users.where('users.id', 'in', teamOf(db, actor.id).unionAll(self));

@@ -1,7 +1,7 @@
 import { lockRows, type Db } from '#platform/database/index';
 import type { Change, Unattended } from '#platform/features/index';
 import { giveWay } from '#platform/jobs/give-way';
-import { idsMatching, reindex } from '#platform/search/index';
+import { reindex, searchCondition } from '#platform/search/index';
 import type { StaffRecord } from './extension-points';
 
 const SHELF = 'people';
@@ -15,8 +15,9 @@ export function searchTextOf({ fullName, jobTitle, employeeCode, email }: Search
   return [fullName, jobTitle, employeeCode, employeeCode.replace(/^0+/, ''), mailbox].join(' ');
 }
 
-export function peopleMatching(db: Db, search: string) {
-  return idsMatching(db, SHELF, search.replace(/@\S*/g, ''));
+export function searchPeople(db: Db, search: string) {
+  const query = search.replace(/@\S*/g, '');
+  return searchCondition(db, { shelf: SHELF, query, idColumn: 'users.id', reads: 'page' });
 }
 
 const lagging = (db: Db) =>

@@ -9,7 +9,8 @@ import {
 import { membersOf, teamOf } from '#modules/staff/index';
 import { prepareRemembered } from '#platform/database/index';
 import type { Reading, Scope } from '#platform/features/index';
-import { searchTasks } from './task-search';
+import { searchCondition } from '#platform/search/index';
+import { TASK_SHELF } from './store-task';
 import { dueDateIn, tasksOfShape, type Bounds, type Shape } from './task-shapes';
 import { nearestReports, tasksLeftToHr } from './to-review';
 
@@ -82,8 +83,11 @@ export async function filterTasks(context: Scope | Reading, filter: TaskFilter, 
   const { db } = context;
   const { shape, bounds } = await resolveFilter(context, filter);
   const { q, assigneeId, dueDate, finishedOn } = filter;
-  const among = { isCompanyWide: shape.whose === 'company', isPaged: !due };
-  const found = q ? await searchTasks(db, q, among) : undefined;
+  const companyWide = due ? 'all' : 'page';
+  const reads = shape.whose === 'company' ? companyWide : 'few';
+  const found = q
+    ? await searchCondition(db, { shelf: TASK_SHELF, query: q, idColumn: 'tasks.id', reads })
+    : undefined;
   const isNarrowed = Boolean(found?.areFew || assigneeId || dueDate || finishedOn || due);
   let tasks = tasksOfShape(db, { ...shape, isNarrowed }, bounds);
 

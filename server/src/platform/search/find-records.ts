@@ -1,13 +1,19 @@
 import { queryTerms } from '@allone/domain/search';
-import { sql, type SqlBool } from 'kysely';
+import { expressionBuilder, sql } from 'kysely';
 import { prepare, type Db } from '../database';
 
 const MAX_QUERY_TERMS = 8;
 /** A word that begins more terms than this is not looked for under each of them. */
 const MAX_COMPLETIONS = 8;
+/** Up to this many are looked up one by one. For more, walking the list in order is the short way. */
+const FEW_MATCHES = 500;
+/** With more than this a page fills early, so only the rows on the way to it are tested. */
+const MOST_LISTED = 4000;
 
 /** Sorts after any character that a term can hold. */
 const AFTER_ALL = '\u{10ffff}';
+
+const where = expressionBuilder();
 
 /** A query of nothing but punctuation finds nothing. */
 function startsIn(query: string) {
@@ -27,11 +33,6 @@ export function searchShelves(db: Db, shelves: string[], query: string) {
     beginningWith(entriesOn(db, shelves), start).select(['shelf', 'recordId']);
   const [first, ...rest] = startsIn(query);
   return having(first).distinct().intersect(rest.map(having));
-}
-
-/** The same for one shelf, as in `where('id', 'in', idsMatching(db, 'people', query))`. */
-export function idsMatching(db: Db, shelf: string, query: string) {
-  return db.selectFrom(searchShelves(db, [shelf], query).as('found')).select('found.recordId');
 }
 
 const firstTerm = prepare((db, asked: { shelf: string; from: string; before: string }) =>
@@ -58,41 +59,57 @@ async function completionsOf(db: Db, shelf: string, start: string) {
   return null;
 }
 
-/**
- * For a shelf on which a word may have 100,000 records. The index lists a whole term's records in
- * order, so with the words completed, neither way of searching has to read them all.
- */
-export async function searchLongShelf(db: Db, shelf: string, query: string) {
+/** The index lists a whole term's records in order, so a completed word need not be read to its end. */
+async function wordFor(db: Db, shelf: string, start: string) {
   const entries = entriesOn(db, [shelf]);
-  async function wordFor(start: string) {
-    const terms = await completionsOf(db, shelf, start);
-    const own = terms ? entries.where('term', 'in', terms) : beginningWith(entries, start);
-    return { ids: own.select('recordId'), isWhole: terms !== null };
-  }
+  const terms = await completionsOf(db, shelf, start);
+  const own = terms ? entries.where('term', 'in', terms) : beginningWith(entries, start);
+  return { ids: own.select('recordId'), isWhole: terms !== null };
+}
+
+type Word = Awaited<ReturnType<typeof wordFor>>;
+
+/** The ids of the records that have every word, or null if there are more than that many. */
+async function idsUpTo(most: number, [first, ...rest]: readonly [Word, ...Word[]]) {
+  const rows = await first.ids
+    .distinct()
+    .intersect(rest.map(({ ids }) => ids))
+    .orderBy('recordId')
+    .limit(most + 1)
+    .execute();
+  return rows.length > most ? null : rows.map(({ recordId }) => recordId);
+}
+
+interface Search {
+  shelf: string;
+  query: string;
+  /** Such as `users.id`. */
+  idColumn: string;
+  /** What the list would read without the search: a few rows, one page of many, or all of them. */
+  reads: 'few' | 'page' | 'all';
+}
+
+/**
+ * A condition that narrows a list to the records with every word of the query. A word may have
+ * 100,000 records, so its form depends on how many match and on what the list reads.
+ */
+export async function searchCondition(db: Db, { shelf, query, idColumn, reads }: Search) {
+  const id = sql.ref<string>(idColumn);
   const [first, ...rest] = startsIn(query);
-  const words = [await wordFor(first), ...(await Promise.all(rest.map(wordFor)))] as const;
+  const words = await Promise.all([
+    wordFor(db, shelf, first),
+    ...rest.map((start) => wordFor(db, shelf, start)),
+  ]);
 
-  return {
-    /** The matching ids, or null if there are more than that many. */
-    async idsUpTo(most: number) {
-      const [{ ids }, ...others] = words;
-      const all = ids.distinct().intersect(others.map((other) => other.ids));
-      const rows = await all
-        .orderBy('recordId')
-        .limit(most + 1)
-        .execute();
-      return rows.length > most ? null : rows.map(({ recordId }) => recordId);
-    },
+  const ids = await idsUpTo(reads === 'few' ? FEW_MATCHES : MOST_LISTED, words);
+  if (ids) return { areFew: ids.length <= FEW_MATCHES, condition: where(id, 'in', ids) };
 
-    /** Tests the record whose id is in that column by itself. Null if a word is too open for that. */
-    testOf(column: string) {
-      if (!words.every(({ isWhole }) => isWhole)) return null;
-      // Given `exists`, a planner would start from the word's records and sort them all.
-      const tests = words.map(
-        ({ ids }) =>
-          sql`${ids.where('recordId', '=', sql.ref<string>(column)).limit(1)} is not null`,
-      );
-      return sql<SqlBool>`${sql.join(tests, sql` and `)}`;
-    },
-  };
+  if (reads !== 'all' && words.every(({ isWhole }) => isWhole)) {
+    // Given `exists`, a planner would start from the word's records and sort them all.
+    const has = (word: Word) => where(word.ids.where('recordId', '=', id).limit(1), 'is not', null);
+    return { areFew: false, condition: where.and(words.map(has)) };
+  }
+
+  const found = db.selectFrom(searchShelves(db, [shelf], query).as('found'));
+  return { areFew: false, condition: where(id, 'in', found.select('found.recordId')) };
 }

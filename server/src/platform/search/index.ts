@@ -2,7 +2,7 @@ import { searchTerms } from '@allone/domain/search';
 import { difference } from 'es-toolkit';
 import { perStatement, type Db } from '../database';
 
-export { idsMatching, searchLongShelf, searchShelves } from './find-records';
+export { searchCondition, searchShelves } from './find-records';
 
 export interface TextChange {
   /** What is searched together: `people`, `tasks`, or one conversation. */

@@ -1,7 +1,8 @@
 import { matchesQuery } from '@allone/domain/search';
+import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { setUp } from '#testing/vitest';
-import { idsMatching, reindex, searchLongShelf } from './index';
+import { reindex, searchCondition } from './index';
 
 const texts = [
   'Nguyễn Minh Đức',
@@ -12,28 +13,27 @@ const texts = [
   'k9 ninety nines',
 ];
 
-async function indexed() {
+async function indexed(notes = texts) {
   const { server, company } = await setUp();
   const change = (changes) =>
     server
       .app()
       .database.transaction((handles) => reindex(handles.forCompany(company.id), changes));
-  await change(texts.map((after, index) => ({ shelf: 'notes', recordId: `${index}`, after })));
+  await change(notes.map((after, index) => ({ shelf: 'notes', recordId: `${index}`, after })));
   await change([{ shelf: 'other', recordId: '9', after: texts.join(' ') }]);
 
-  /** Each way of searching must agree. */
+  /** What a list reads may change the speed, but never the answer. */
   async function find(query) {
     const db = company.db();
-    const idsOf = async (rows) => (await rows.execute()).map(({ recordId }) => recordId).sort();
-    const ids = await idsOf(idsMatching(db, 'notes', query));
-    const search = await searchLongShelf(db, 'notes', query);
-    const all = db.selectFrom('searchTerms as all').select('recordId').distinct();
-    const oneByOne = search.testOf('all.recordId');
-    expect(oneByOne === null, query).toBe(query.split(' ').includes('k'));
-    if (oneByOne) expect(await idsOf(all.where(oneByOne)), query).toEqual(ids);
-    expect(await search.idsUpTo(ids.length), query).toEqual(ids);
-    if (ids.length > 0) expect(await search.idsUpTo(ids.length - 1), query).toBeNull();
-    return ids.map(Number);
+    const records = db.selectFrom('searchTerms as all').select('recordId').distinct();
+    async function idsFor(reads) {
+      const search = { shelf: 'notes', query, idColumn: 'all.recordId', reads };
+      const rows = await records.where((await searchCondition(db, search)).condition).execute();
+      return rows.map(({ recordId }) => Number(recordId)).sort((a, b) => a - b);
+    }
+    const [ids, ...others] = await Promise.all(['few', 'page', 'all'].map(idsFor));
+    expect(others, query).toEqual([ids, ids]);
+    return ids;
   }
   return { change, find };
 }
@@ -61,6 +61,15 @@ test('words are found by their start, in any order, case, accent or script', asy
     expect(texts.flatMap((text, at) => (matchesQuery(text, query) ? at : []))).toEqual(expected);
   }
   expect(await find('%')).toEqual([]);
+});
+
+test('words that thousands of records have are found just the same', async () => {
+  const notes = range(4800).map((n) => `${n % 10 ? 'boiler' : 'pump'} room${n % 20} bay${n % 2}`);
+  const { find } = await indexed(notes);
+  for (const query of ['boil', 'boil bay', 'boil bay1', 'boil room', 'pump']) {
+    const expected = range(notes.length).filter((n) => matchesQuery(notes[n], query));
+    expect(await find(query), query).toEqual(expected);
+  }
 });
 
 test('an edit forgets the old words, and a removal all of them', async () => {
