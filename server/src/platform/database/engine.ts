@@ -8,7 +8,7 @@ export interface Statement {
   /** The same text will come again, so the engine may keep its plan. */
   reused?: boolean;
   /** Tells these parameters from others, and lets the engine keep the answer while it is true. */
-  rememberAs?: string;
+  rememberAs?: readonly unknown[];
 }
 
 export interface Outcome {

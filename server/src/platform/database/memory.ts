@@ -4,6 +4,8 @@ import type { Outcome, Statement } from './engine';
 
 const MAX_ROWS = 40_000;
 const MAX_ROWS_PER_ANSWER = 500;
+/** In characters: the ids of the people on one page. A longer list is unlikely to come again. */
+const MAX_ASKED_LENGTH = 4000;
 /** A key of this length weighs as much as a row. */
 const CHARACTERS_PER_ROW = 200;
 
@@ -73,10 +75,11 @@ export function createMemory(writing: Sqlite.Database) {
     recall({ sql, rememberAs }: Statement, read: () => Outcome): Outcome {
       if (rememberAs === undefined) return read();
       const question = questionFor(sql);
-      if (question.isUnsettled) return read();
+      const asked = JSON.stringify(rememberAs);
+      if (question.isUnsettled || asked.length > MAX_ASKED_LENGTH) return read();
 
       catchUpWithOthers();
-      const key = `${question.edition} ${rememberAs}`;
+      const key = `${question.edition} ${asked}`;
       let answer = answers.get(key);
       if (!answer) answers.set(key, (answer = read()));
       return answer;

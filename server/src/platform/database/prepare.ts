@@ -5,9 +5,6 @@ import type { EngineName } from './engine';
 import { BINDING, type Db } from './handle';
 import { OnlyItem, Placeholder, placeholders, placeholdersForOne } from './placeholders';
 
-/** In characters: the ids of the people on one page. A longer list is unlikely to come again. */
-const MAX_REMEMBERED_ARGUMENTS = 4000;
-
 type Build<Row, Args> = (db: Db, args: Args) => Compilable<Row>;
 
 interface Compiled {
@@ -44,8 +41,7 @@ function runnerOf<Row, Args>(build: Build<Row, Args>, remembered: boolean) {
       return value === THIS_COMPANY ? companyId : value;
     });
 
-    const key = remembered ? JSON.stringify([companyId, argumentNames.map(argument)]) : undefined;
-    const rememberAs = key && key.length <= MAX_REMEMBERED_ARGUMENTS ? key : undefined;
+    const rememberAs = remembered ? [companyId, ...argumentNames.map(argument)] : undefined;
     const { rows } = await connection.run({ sql: query.sql, parameters, reused: true, rememberAs });
     return rows as Row[];
   };
