@@ -213,3 +213,22 @@ test('a task made from a chat message links back to it', async ({ company, signI
   await press(page, 'Open the chat message');
   await expect(page).toHaveURL(`/chat/${group.id}?messageId=${id}`);
 });
+
+test('a task’s form outlasts the message that it was made from', async ({ company, signIn }) => {
+  const { manager, worker } = await taskTeam(company);
+  const group = await startGroup(manager, [worker]);
+  const { id } = await (await chatAs(manager)).say(group, 'We are out of tea');
+  const page = await signIn(worker, { path: `/tasks/new?messageId=${id}` });
+  await page.getByLabel('Title').fill('Order oolong');
+
+  await page.context().setOffline(true);
+  await expect(page.getByText(/^Offline/)).toBeVisible();
+  const params = { id: group.id, userId: worker.id };
+  await manager.call('DELETE /conversations/:id/members/:userId', { params });
+  const refusal = page.waitForResponse((reply) => reply.url().endsWith(id) && !reply.ok());
+  await page.context().setOffline(false);
+  await (await refusal).finished();
+
+  await page.getByLabel('Description').fill('Two boxes');
+  await expect(page.getByLabel('Title')).toHaveValue('Order oolong');
+});

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 
 import { api } from '@/platform/api';
+import { withData } from '@/platform/query';
 import { t } from '@/text';
 import { Loaded } from '@/ui/loaded';
 import { Screen } from '@/ui/screen';
@@ -27,7 +28,7 @@ export function DirectChatScreen() {
 
   return (
     <Screen title={t('chat.title')} back="/chat">
-      <Loaded query={{ ...started, data: knownId ?? started.data?.id }}>
+      <Loaded query={withData(started, knownId ?? started.data?.id)}>
         {(id) => <Redirect href={`/chat/${id}`} />}
       </Loaded>
     </Screen>

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Plus from 'lucide-react-native/icons/plus';
 
-import { useApiQuery } from '@/platform/query';
+import { useApiQuery, withData } from '@/platform/query';
 import { useCan } from '@/platform/session';
 import { t } from '@/text';
 import { EmptyState } from '@/ui/empty-state';
@@ -28,7 +28,7 @@ export function ShelfScreen() {
       actions={isAdmin ? [{ ...add, icon: Plus }] : []}
       scroll={false}
     >
-      <Loaded query={{ ...shelf, data: shelf.data?.items ?? (kept.length > 0 ? kept : undefined) }}>
+      <Loaded query={withData(shelf, shelf.data?.items ?? (kept.length > 0 ? kept : undefined))}>
         {(books) => (
           <List
             items={books}

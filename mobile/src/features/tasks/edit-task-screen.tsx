@@ -15,7 +15,7 @@ import { TaskForm } from './form/task-form';
 
 export function EditTaskScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useTask(id);
+  const { query } = useTask(id);
   // The form stays as it was opened, even if the task is changed or taken away meanwhile.
   const [opened, setOpened] = useState(query.data);
   if (query.data && opened?.id !== id) setOpened(query.data);

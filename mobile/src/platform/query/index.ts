@@ -5,3 +5,4 @@ export { useApiMutation } from './use-api-mutation';
 export { useApiList, useApiQuery } from './use-api-query';
 export { useSubmit } from './use-submit';
 export { useOneAtATime } from './use-one-at-a-time';
+export { withData } from './with-data';

@@ -4,6 +4,7 @@ import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { call } from '../api/call';
 import { queryClient, refreshAll } from './client';
 import { useApiQuery } from './use-api-query';
+import { withData } from './with-data';
 
 jest.mock('../api/call', () => ({ call: jest.fn() }));
 
@@ -33,11 +34,13 @@ test('a refetch that brings nothing new draws nothing', async () => {
   const { result } = renderHook(
     () => {
       renders++;
-      return useApiQuery('GET /sites').data;
+      const query = useApiQuery('GET /sites');
+      const { data, isSuccess } = withData(query, query.data?.items);
+      return { data, isSuccess };
     },
     { wrapper },
   );
-  await waitFor(() => expect(result.current).toEqual({ items: [] }));
+  await waitFor(() => expect(result.current).toEqual({ data: [], isSuccess: true }));
 
   renders = 0;
   await act(async () => {

@@ -29,7 +29,7 @@ const useItemDrafts = createAccountStore<Partial<Record<string, string>>>('check
 
 /** A screen of its own, or with `onClose` a pane beside a list. */
 export function TaskPage({ id, onClose }: { id: string; onClose?: () => void }) {
-  const query = useTask(id);
+  const { query, isStored } = useTask(id);
   const scroller = useRef<ScrollView>(null);
   const isEditable = query.data && isOpen(query.data.status) && query.data.actions.length > 0;
   const actions = compact([
@@ -64,7 +64,7 @@ export function TaskPage({ id, onClose }: { id: string; onClose?: () => void }) 
                       <Attachments task={task} />
                     </>
                   }
-                  second={<Timeline taskId={id} isStored={query.isStored} />}
+                  second={<Timeline taskId={id} isStored={isStored} />}
                 />
               </YStack>
             </ScrollView>

@@ -2,7 +2,7 @@ import type { TaskChange, TimelineEntry } from '@allone/domain/tasks';
 
 import { CommentRow, Thread } from '@/features/comments';
 import { nameOf } from '@/features/staff';
-import { useApiList } from '@/platform/query';
+import { useApiList, withData } from '@/platform/query';
 import { useCompanyTime } from '@/platform/time';
 import { t } from '@/text';
 import { Group } from '@/ui/group';
@@ -23,7 +23,7 @@ export function Timeline({ taskId: id, isStored }: { taskId: string; isStored: b
     <Group title={t('tasks.activity')}>
       <Thread
         parentId={id}
-        entries={isStored ? entries : { ...entries, data: [] }}
+        entries={isStored ? entries : withData(entries, [])}
         renderEntry={(entry) =>
           entry.type === 'comment' ? <CommentRow comment={entry} /> : <ChangeRow entry={entry} />
         }
@@ -38,7 +38,7 @@ function ChangeRow({ entry }: { entry: ChangeEntry }) {
   const what = entry.changes.map((change) => describe(change, entry)).join(', ');
   return (
     <XStack gap="$md" paddingHorizontal="$lg" paddingVertical={6}>
-      <YStack width={32} height={20} alignItems="center" justifyContent="center">
+      <YStack width={32} alignItems="center" justifyContent="center">
         <YStack width={6} height={6} borderRadius="$full" backgroundColor="$disabled" />
       </YStack>
       <Text flex={1} variant="detail" tone="secondary">

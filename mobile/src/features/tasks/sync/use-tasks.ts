@@ -4,7 +4,7 @@ import { sortBy, uniqBy } from 'es-toolkit';
 import { useEffect } from 'react';
 
 import { useQueued } from '@/platform/outbox';
-import { useApiList, useApiQuery } from '@/platform/query';
+import { useApiList, useApiQuery, withData } from '@/platform/query';
 import { useAccount } from '@/platform/session';
 import { useCompanyTime, useNow } from '@/platform/time';
 import { isGone } from '@/ui/loaded';
@@ -43,7 +43,7 @@ export function useTaskList(filter: TaskFilter) {
   });
 
   const known = list.data !== undefined || tasks.length > 0;
-  return { ...list, data: known ? sortBy(tasks, [placeInList, 'id']) : undefined };
+  return withData(list, known ? sortBy(tasks, [placeInList, 'id']) : undefined);
 }
 
 /** One task likewise. Its files and its source come only with the server's answer. */
@@ -64,5 +64,5 @@ export function useTask(id: string) {
     source: query.data?.source ?? null,
     ...withWaiting(base, waiting, zone),
   };
-  return { ...query, data, waiting, isStored };
+  return { query: withData(query, data), isStored };
 }
