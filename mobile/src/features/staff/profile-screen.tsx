@@ -5,7 +5,7 @@ import { useForm, useFormState } from 'react-hook-form';
 import { pickImages, useUploads, type PickedImage } from '@/features/media';
 import { checkWith } from '@/platform/check-with';
 import { useApiMutation, useSubmit } from '@/platform/query';
-import { useAccount } from '@/platform/session';
+import { useAccount, useCan } from '@/platform/session';
 import { formatDate } from '@/platform/time';
 import { t } from '@/text';
 import { Avatar } from '@/ui/avatar';
@@ -107,6 +107,7 @@ function PhotoRow({
 }
 
 function KeptByHr() {
+  const isHr = useCan('administer');
   const { user } = useAccount();
   const values = {
     fullName: user.fullName,
@@ -121,7 +122,7 @@ function KeptByHr() {
   const known = (Object.keys(values) as (keyof typeof values)[]).filter((field) => values[field]);
 
   return (
-    <Group footer={t('staff.profile.keptByHr')}>
+    <Group footer={t(isHr ? 'staff.profile.keptUnderUsers' : 'staff.profile.keptByHr')}>
       {known.map((field) => (
         <Row
           key={field}

@@ -61,6 +61,8 @@ export const attendanceRecords = {
   emptyMonthHelp: 'Each day with a shift or a check-in appears here. The calendar opens any day.',
   noTeam: 'Nobody is in your team',
   noTeamHelp: 'People appear here once HR makes you their manager.',
+  noColleagues: 'No colleagues yet',
+  noColleaguesHelp: 'Everyone with an account appears here from their start date.',
 
   day: {
     title: 'My day',

@@ -52,6 +52,7 @@ export const staff = {
     removePhoto: 'Remove the photo',
     visible: 'Your colleagues see these in the directory.',
     keptByHr: 'Ask your HR team to change these.',
+    keptUnderUsers: 'Change these under More, in Users.',
     saved: 'Profile saved',
   },
   departments: {

@@ -5,6 +5,7 @@ import Users from 'lucide-react-native/icons/users';
 
 import { PersonRow } from '@/features/staff';
 import { useApiList } from '@/platform/query';
+import { useCan } from '@/platform/session';
 import { t } from '@/text';
 import { EmptyState } from '@/ui/empty-state';
 import { List } from '@/ui/list';
@@ -15,9 +16,10 @@ import { Marks, type Mark } from '../marks';
 import { openDay } from '../open-day';
 import { useDayRow } from './use-day-row';
 
-const nobody = (
-  <EmptyState icon={Users} title={t('attendance.noTeam')} message={t('attendance.noTeamHelp')} />
-);
+function Nobody() {
+  const why = useCan('overseeCompany') ? 'attendance.noColleagues' : 'attendance.noTeam';
+  return <EmptyState icon={Users} title={t(why)} message={t(`${why}Help`)} />;
+}
 
 export function TeamDay({ date }: { date: CalendarDate }) {
   const team = useApiList('GET /attendance/team', { query: { date } }, { staleTime: 0 });
@@ -38,7 +40,7 @@ export function TeamDay({ date }: { date: CalendarDate }) {
           paging={team}
           onRefresh={team.refetch}
           inset={68}
-          empty={nobody}
+          empty={<Nobody />}
         />
       )}
     </Loaded>
@@ -90,7 +92,7 @@ export function TeamMonth({ month }: { month: CalendarMonth }) {
           paging={team}
           onRefresh={team.refetch}
           inset={68}
-          empty={nobody}
+          empty={<Nobody />}
         />
       )}
     </Loaded>

@@ -22,6 +22,7 @@ import { useDescribeJob } from '../use-people';
 /** From a card's edge to the middle of its avatar, where the lines run. */
 const STEM = 33;
 
+const hasTeam = (entry: ChartEntry) => entry.directReports > 0;
 const focusOn = (personId?: string) => router.setParams({ personId });
 const openPage = ({ id }: ChartEntry) => router.push(`/people/${id}`);
 
@@ -45,13 +46,13 @@ export function OrgChartScreen() {
               <Branch last={index === items.length - 1 && !reports.hasNextPage}>
                 <EntryCard
                   entry={entry}
-                  onPress={() => (entry.directReports > 0 ? focusOn(entry.id) : openPage(entry))}
+                  onPress={() => (hasTeam(entry) ? focusOn(entry.id) : openPage(entry))}
                 />
               </Branch>
             )}
             paging={reports}
             onRefresh={reports.refetch}
-            countText={t('staff.chart.help')}
+            countText={items.some(hasTeam) ? t('staff.chart.help') : undefined}
             inset={false}
             rowHeight={72}
           />
