@@ -2,6 +2,7 @@ import { prepareTour } from '../server/src/testing/index';
 import { expect, fixAt, test } from './support';
 import { prepareAxe } from './support/axe';
 import { layoutFaults } from './support/layout-faults';
+import { lengthenNames } from './support/long-names';
 import { DESKTOP, PHONE } from './support/sizes';
 
 // The sample company is in this machine's zone, and at work at this hour.
@@ -15,7 +16,7 @@ const drawn = () =>
   );
 
 async function startTour(server, signIn) {
-  const { hr, paths } = await prepareTour(server);
+  const { companyId, hr, paths } = await prepareTour(server);
   const page = await signIn(hr, { position: fixAt(20) });
   const faults = [];
   let screen = '/';
@@ -42,7 +43,7 @@ async function startTour(server, signIn) {
     if (process.env.SHOTS) await page.screenshot({ path: picture });
   }
 
-  return { page, paths, faults, open, inspect };
+  return { companyId, page, paths, faults, open, inspect };
 }
 
 test('every screen opens from its address, and passes axe and the layout checks on a dark desktop and a light phone', async ({
@@ -68,17 +69,22 @@ test('every screen opens from its address, and passes axe and the layout checks 
   expect(faults).toEqual([]);
 });
 
-test('every screen opens from its address on a phone, and passes the layout checks with text at 200%', async ({
+test('every screen passes the layout checks with long names and text at 200%, on a phone and a desktop', async ({
   server,
   signIn,
 }) => {
-  const { page, paths, faults, open, inspect } = await startTour(server, signIn);
+  const { companyId, page, paths, faults, open, inspect } = await startTour(server, signIn);
+  await lengthenNames(server, companyId);
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
 
   for (const path of paths) {
+    await page.setViewportSize(PHONE);
     await open(path);
-    await inspect('large-text');
+    await inspect('large-phone');
+
+    await page.setViewportSize(DESKTOP);
+    await inspect('large-desktop');
   }
   expect(faults).toEqual([]);
   await page.goto('/more');

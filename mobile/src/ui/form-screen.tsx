@@ -9,7 +9,8 @@ import { KeyboardScrollView } from './keyboard';
 import { NoticeBar } from './notice-bar';
 import { ScreenFrame, type ScreenFrameProps } from './screen-frame';
 import { YStack } from './stack';
-import { contentWidths, space } from './theme/metrics';
+import { space } from './theme/metrics';
+import { useContentWidth } from './use-content-width';
 
 interface FormScreenProps extends ScreenFrameProps {
   submit: Action & { busy?: boolean };
@@ -21,16 +22,17 @@ interface FormScreenProps extends ScreenFrameProps {
 
 export function FormScreen({ submit, error, after, children, ...frame }: FormScreenProps) {
   const insets = useSafeAreaInsets();
+  const maxWidth = useContentWidth('narrow');
   const submitFromKeyboard = () => {
     if (!submit.disabled && !submit.busy) submit.onPress();
   };
 
   return (
-    <ScreenFrame {...frame} maxWidth={contentWidths.narrow}>
+    <ScreenFrame {...frame} maxWidth={maxWidth}>
       <KeyboardScrollView keyboardShouldPersistTaps="handled">
         <YStack
           width="100%"
-          maxWidth={contentWidths.narrow}
+          maxWidth={maxWidth}
           alignSelf="center"
           gap="$lg"
           paddingTop="$sm"

@@ -51,7 +51,7 @@ export function HeaderBar({ title, leading, actions = [] }: HeaderBarProps) {
           icon ? (
             <IconButton key={action.label} icon={icon} badge={badge} {...action} />
           ) : (
-            <TextButton key={action.label} {...action} />
+            <TextButton key={action.label} {...action} maxTextScale={BAR_TEXT_SCALE} />
           ),
         )}
       </View>

@@ -7,7 +7,7 @@ import { InsetGroups } from './group';
 import { PaneContext } from './pane';
 import { ScreenFrame, type ScreenFrameProps } from './screen-frame';
 import { YStack } from './stack';
-import { contentWidths } from './theme/metrics';
+import { useContentWidth, type ContentWidth } from './use-content-width';
 import { useIsWide } from './use-is-wide';
 import { usePullToRefresh } from './use-pull-to-refresh';
 
@@ -19,7 +19,7 @@ interface ScreenProps extends ScreenFrameProps {
   /** `false` when the content scrolls by itself, as a `List` or a `Table` does. */
   scroll?: boolean;
   onRefresh?: () => Promise<unknown>;
-  width?: keyof typeof contentWidths;
+  width?: ContentWidth;
 }
 
 export function Screen({
@@ -33,7 +33,7 @@ export function Screen({
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const pull = usePullToRefresh(onRefresh);
-  const column = { width: '100%', maxWidth: contentWidths[width], alignSelf: 'center' } as const;
+  const column = { width: '100%', maxWidth: useContentWidth(width), alignSelf: 'center' } as const;
   const pane = use(PaneContext);
   const roomy = useIsWide() && !pane.isList;
   const inset = roomy && (scroll || width !== 'full');

@@ -2,15 +2,14 @@ import { router, Stack, usePathname, type Href } from 'expo-router';
 import { createContext, use, type ReactNode } from 'react';
 
 import { EmptyState } from './empty-state';
-import { HAIRLINE } from './hairline';
 import type { Glyph } from './icon';
+import { ListPane } from './list-pane';
 import { PaneContext } from './pane';
 import { sceneLayout } from './scenes';
 import { ScreenBanner } from './screen-banner';
 import { XStack, YStack } from './stack';
 import { useIsWide } from './use-is-wide';
 
-const LIST_WIDTH = 320;
 const IndexContent = createContext<ReactNode>(null);
 
 interface SplitViewProps {
@@ -30,11 +29,7 @@ export function SplitView({ href, list, prompt, icon }: SplitViewProps) {
 
   return (
     <XStack flex={1}>
-      {wide && (
-        <YStack width={LIST_WIDTH} borderRightWidth={HAIRLINE} borderColor="$hairline">
-          <PaneContext value={{ isList: true, detailOpen: pathname !== href }}>{list}</PaneContext>
-        </YStack>
-      )}
+      {wide && <ListPane detailOpen={pathname !== href}>{list}</ListPane>}
       <YStack flex={1}>
         <IndexContent value={wide ? <EmptyState icon={icon} message={prompt} /> : list}>
           <PaneContext value={{ visibleList: wide ? href : undefined }}>

@@ -11,6 +11,8 @@ import { useLargeText } from './use-text-scale';
 
 /** Leaves two tiles to a line on a phone. */
 const LARGE_TEXT_TILE_WIDTH = 170;
+/** Keeps "168:00" on one line of such a tile. */
+const LARGEST_FIGURE_SCALE = 1.5;
 
 interface StatGridProps {
   minTileWidth?: number;
@@ -65,7 +67,7 @@ export function StatTile({ label, value, detail, tone, selected, onPress }: Stat
         </Text>
         {onPress && <Icon icon={ChevronRight} size={14} color="disabled" />}
       </XStack>
-      <Text variant="figure" tone={tone}>
+      <Text variant="figure" tone={tone} maxFontSizeMultiplier={LARGEST_FIGURE_SCALE}>
         {value}
       </Text>
       {detail ? (

@@ -1,14 +1,20 @@
 import type { Action } from './action';
 import { Pressable } from './pressable';
 import { Text } from './text';
-import { BAR_TEXT_SCALE, TOUCH_TARGET } from './theme/metrics';
+import { TOUCH_TARGET } from './theme/metrics';
 
-export function TextButton({ label, onPress, disabled }: Action) {
+export function TextButton({
+  label,
+  onPress,
+  disabled,
+  maxTextScale,
+}: Action & { maxTextScale?: number }) {
   return (
     <Pressable
       onPress={onPress}
       disabled={disabled}
       minWidth={TOUCH_TARGET}
+      maxWidth="100%"
       minHeight={TOUCH_TARGET}
       paddingHorizontal="$md"
       borderRadius="$md"
@@ -17,7 +23,7 @@ export function TextButton({ label, onPress, disabled }: Action) {
       <Text
         weight="medium"
         color={disabled ? '$disabled' : '$brand'}
-        maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        maxFontSizeMultiplier={maxTextScale}
       >
         {label}
       </Text>

@@ -1,6 +1,6 @@
 import { styled, Text as BaseText } from '@tamagui/core';
 import { mapValues } from 'es-toolkit';
-import type { TextProps } from 'react-native';
+import { Platform, type TextProps } from 'react-native';
 
 import { flatten } from './theme/flatten';
 import { typeScale } from './theme/metrics';
@@ -13,9 +13,15 @@ const sizes = mapValues(
       textSize(variant, props.maxFontSizeMultiplier ?? undefined),
 );
 
+/** Left to itself, a browser shrinks every text in a row, but never below its longest word. */
+const asOnPhones = Platform.select({
+  web: { flexShrink: 0, minWidth: 0, maxWidth: '100%' } as const,
+});
+
 const StyledText = styled(BaseText, {
   fontFamily: '$body',
   color: '$text',
+  ...asOnPhones,
 
   variants: {
     variant: sizes,

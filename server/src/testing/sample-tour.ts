@@ -39,7 +39,9 @@ export async function prepareTour(server: TestServer) {
   const password = (await prepareSample(server.app()))?.match(/the password (\w+)/)?.[1] ?? '';
   const as = (login: string) => ({ credentials: { companyCode: SAMPLE_CODE, login, password } });
   const hr = as(signInsByRole['HR admin']);
-  const { accessToken } = await server.client().call('POST /auth/login', { body: hr.credentials });
+  const { accessToken, company } = await server
+    .client()
+    .call('POST /auth/login', { body: hr.credentials });
 
   async function withRecord(path: string) {
     const [before = '', after] = path.split(/\/\[\w+\]/);
@@ -55,6 +57,7 @@ export async function prepareTour(server: TestServer) {
   }
 
   return {
+    companyId: company.id,
     hr,
     employee: as(signInsByRole.Employee),
     manager: as(signInsByRole.Manager),

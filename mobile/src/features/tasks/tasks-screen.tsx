@@ -22,7 +22,7 @@ import { ScreenBanner } from '@/ui/screen-banner';
 import { SearchBar } from '@/ui/search-bar';
 import { Segmented } from '@/ui/segmented';
 import { XStack, YStack } from '@/ui/stack';
-import { contentWidths } from '@/ui/theme/metrics';
+import { useContentWidth } from '@/ui/use-content-width';
 import { useIsWide } from '@/ui/use-is-wide';
 
 import { Board } from './board/board';
@@ -76,8 +76,9 @@ function TaskViews() {
     setTyped('');
   }
 
+  const toolbarWidth = useContentWidth('regular');
   const toolbar = (
-    <YStack width="100%" maxWidth={contentWidths.regular} alignSelf="center">
+    <YStack width="100%" maxWidth={toolbarWidth} alignSelf="center">
       <Segmented
         label={t('tasks.view')}
         options={views.map((value) => ({ value, label: t(`tasks.views.${value}`) }))}

@@ -7,8 +7,9 @@ import { InsetGroups } from '../group';
 import { AboveKeyboard } from '../keyboard';
 import { mayAnimate } from '../motion';
 import { YStack } from '../stack';
-import { contentWidths, radius, space } from '../theme/metrics';
+import { radius, space } from '../theme/metrics';
 import { useColors } from '../theme/use-colors';
+import { useContentWidth } from '../use-content-width';
 import { useIsWide } from '../use-is-wide';
 import { Layer, type LayerProps } from './layer';
 
@@ -24,6 +25,7 @@ export function Panel({ shape, dismissible = true, label, onClose, children }: P
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const centred = useIsWide() || shape === 'dialog';
+  const maxWidth = useContentWidth('narrow');
   const entrance = useEntrance();
   useFocusReturn();
   const rise = entrance.interpolate({ inputRange: [0, 1], outputRange: [centred ? 8 : 64, 0] });
@@ -48,7 +50,9 @@ export function Panel({ shape, dismissible = true, label, onClose, children }: P
         >
           <Animated.View
             style={[
-              centred ? styles.centred : { ...styles.docked, paddingBottom: insets.bottom },
+              centred
+                ? { ...styles.centred, maxWidth }
+                : { ...styles.docked, paddingBottom: insets.bottom },
               styles[shape],
               {
                 backgroundColor: colors.sheet,
@@ -93,6 +97,6 @@ const styles = {
   dialog: { width: '84%', maxWidth: 320 },
   sheet: { width: '100%' },
   tallSheet: { width: '100%', height: '85%' },
-  centred: { maxWidth: contentWidths.narrow, borderRadius: radius.lg },
+  centred: { borderRadius: radius.lg },
   docked: { borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
 } as const;

@@ -2,9 +2,8 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 
 import { t } from '@/text';
 import { EmptyState } from '@/ui/empty-state';
-import { HAIRLINE } from '@/ui/hairline';
-import { PaneContext } from '@/ui/pane';
-import { XStack, YStack } from '@/ui/stack';
+import { ListPane } from '@/ui/list-pane';
+import { XStack } from '@/ui/stack';
 import { useIsWide } from '@/ui/use-is-wide';
 
 import { ChatList } from './chat-list';
@@ -14,11 +13,9 @@ export function ChatListScreen() {
   if (!useIsWide()) return <ChatList />;
   return (
     <XStack flex={1} backgroundColor="$page">
-      <YStack width={320} borderRightWidth={HAIRLINE} borderColor="$hairline">
-        <PaneContext value={{ isList: true }}>
-          <ChatList />
-        </PaneContext>
-      </YStack>
+      <ListPane detailOpen={false}>
+        <ChatList />
+      </ListPane>
       <EmptyState icon={MessageCircle} message={t('chat.choose')} />
     </XStack>
   );

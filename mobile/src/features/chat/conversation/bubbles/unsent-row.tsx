@@ -64,7 +64,7 @@ function Failure({ unsent, reason }: { unsent: Unsent; reason: string }) {
   return (
     <YStack role="alert" alignItems="flex-end" maxWidth="100%">
       <Status icon={CircleAlert} tone="danger" text={t('chat.failed', { reason })} />
-      <XStack>
+      <XStack maxWidth="100%" flexWrap="wrap" justifyContent="flex-end">
         {unsent.payload.text ? (
           <TextButton label={t('common.edit')} onPress={() => takeBack(unsent)} />
         ) : null}
