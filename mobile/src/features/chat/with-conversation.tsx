@@ -4,6 +4,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import { Fragment, type ReactNode } from 'react';
 
+import { withData } from '@/platform/query';
 import { t } from '@/text';
 import { EmptyState } from '@/ui/empty-state';
 import { Loaded } from '@/ui/loaded';
@@ -37,7 +38,7 @@ export function WithConversation({ children }: Props) {
 
   return (
     <Screen title={t('chat.title')} back="/chat">
-      <Loaded query={{ ...opening, data }}>
+      <Loaded query={withData(opening, data)}>
         {() => (
           <EmptyState
             icon={MessageCircleOff}

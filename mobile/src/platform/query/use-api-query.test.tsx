@@ -1,10 +1,10 @@
-import { notifyManager, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryClientProvider, useQuery } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 
 import { call } from '../api/call';
 import { queryClient, refreshAll } from './client';
+import { withData } from './results';
 import { useApiQuery } from './use-api-query';
-import { withData } from './with-data';
 
 jest.mock('../api/call', () => ({ call: jest.fn() }));
 
@@ -14,19 +14,28 @@ const wrapper = ({ children }) => (
 
 afterEach(() => queryClient.clear());
 
-test('a failure reaches a screen whose content has not yet asked about one', async () => {
-  call.mockRejectedValue(new Error('Refused'));
-  const { result } = renderHook(
-    () => {
-      const query = useApiQuery('GET /sites');
-      return { data: query.data, query };
-    },
-    { wrapper },
-  );
+const useSites = () => useApiQuery('GET /sites');
+function useOtherData() {
+  const query = useQuery({ queryKey: ['other'], queryFn: call });
+  return withData(query, query.data?.id);
+}
 
-  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
-  await waitFor(() => expect(result.current.query.error?.message).toBe('Refused'));
-});
+test.each([useSites, useOtherData])(
+  '%p tells of a failure that nothing has asked about',
+  async (useRequest) => {
+    call.mockRejectedValue(new Error('Refused'));
+    const { result } = renderHook(
+      () => {
+        const query = useRequest();
+        return { data: query.data, query };
+      },
+      { wrapper },
+    );
+
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    await waitFor(() => expect(result.current.query.error?.message).toBe('Refused'));
+  },
+);
 
 test('a refetch that brings nothing new draws nothing', async () => {
   call.mockResolvedValue({ items: [] });

@@ -4,12 +4,12 @@ import {
   useQuery,
   type InfiniteData,
   type QueryKey,
-  type UseQueryResult,
 } from '@tanstack/react-query';
 
 import { call } from '../api/call';
 import type { AnyInput, Arguments, Reply } from '../api/route';
 import { keyOf, type ItemOf, type ListRoute, type Page, type ReadRoute } from './keys';
+import { hearingOutcome } from './results';
 
 export interface ReadOptions {
   enabled?: boolean;
@@ -32,15 +32,6 @@ function toQueryOptions(
     meta: { persist, alsoStaleOn },
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   };
-}
-
-/**
- * A component hears only of the fields that were read, and its content reads them a frame later.
- * It would go on loading for ever after an outcome that came before that.
- */
-function hearingOutcome<Result extends UseQueryResult>(result: Result): Result {
-  for (const field of ['data', 'error', 'isPaused']) Reflect.get(result, field);
-  return result;
 }
 
 /** One cached reply: `useApiQuery('GET /sites/:id', { params: { id } })`. */

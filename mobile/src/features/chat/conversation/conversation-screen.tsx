@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAccount } from '@/platform/session';
+import { withData } from '@/platform/query';
 import { t } from '@/text';
 import { AfterFirstFrame, Lagging } from '@/ui/deferred';
 import { AboveKeyboard } from '@/ui/keyboard';
@@ -98,7 +99,7 @@ function ConversationBody({ conversation, opening }: Props) {
       <AboveKeyboard>
         {/* Squeezed to nothing as a window narrows, the list would lose its place. */}
         <YStack flex={1} minWidth={280}>
-          <Loaded query={{ ...opening, data: shownAt }}>
+          <Loaded query={withData(opening, shownAt)}>
             {(at) => (
               // New rows are slow to place, so Send is answered first.
               <Lagging>

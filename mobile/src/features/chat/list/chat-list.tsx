@@ -3,6 +3,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Search from 'lucide-react-native/icons/search';
 
 import { useQueued } from '@/platform/outbox';
+import { withData } from '@/platform/query';
 import { t } from '@/text';
 import { EmptyState } from '@/ui/empty-state';
 import { Icon } from '@/ui/icon';
@@ -40,7 +41,7 @@ export function ChatList() {
       actions={[{ ...start, icon: CirclePlus }]}
       scroll={false}
     >
-      <Loaded query={{ ...catchUp, data: conversations }}>
+      <Loaded query={withData(catchUp, conversations)}>
         {(items) => (
           <List
             ref={list}
