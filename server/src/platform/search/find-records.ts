@@ -13,7 +13,7 @@ const MOST_LISTED = 4000;
 /** Sorts after any character that a term can hold. */
 const AFTER_ALL = '\u{10ffff}';
 
-const where = expressionBuilder();
+const expression = expressionBuilder();
 
 /** A query of nothing but punctuation finds nothing. */
 function startsIn(query: string) {
@@ -69,12 +69,16 @@ async function wordFor(db: Db, shelf: string, start: string) {
 
 type Word = Awaited<ReturnType<typeof wordFor>>;
 
+const areWhole = (words: readonly Word[]) => words.every(({ isWhole }) => isWhole);
+
 /** The ids of the records that have every word, or null if there are more than that many. */
-async function idsUpTo(most: number, [first, ...rest]: readonly [Word, ...Word[]]) {
+async function idsUpTo(most: number, words: readonly [Word, ...Word[]]) {
+  const [first, ...rest] = words;
   const rows = await first.ids
     .distinct()
     .intersect(rest.map(({ ids }) => ids))
-    .orderBy('recordId')
+    // In the index's own order the reading can stop early. Any other order means a sort.
+    .$if(areWhole(words), (all) => all.orderBy('recordId'))
     .limit(most + 1)
     .execute();
   return rows.length > most ? null : rows.map(({ recordId }) => recordId);
@@ -102,14 +106,15 @@ export async function searchCondition(db: Db, { shelf, query, idColumn, reads }:
   ]);
 
   const ids = await idsUpTo(reads === 'few' ? FEW_MATCHES : MOST_LISTED, words);
-  if (ids) return { areFew: ids.length <= FEW_MATCHES, condition: where(id, 'in', ids) };
+  if (ids) return { areFew: ids.length <= FEW_MATCHES, condition: expression(id, 'in', ids) };
 
-  if (reads !== 'all' && words.every(({ isWhole }) => isWhole)) {
+  if (reads !== 'all' && areWhole(words)) {
     // Given `exists`, a planner would start from the word's records and sort them all.
-    const has = (word: Word) => where(word.ids.where('recordId', '=', id).limit(1), 'is not', null);
-    return { areFew: false, condition: where.and(words.map(has)) };
+    const has = (word: Word) =>
+      expression(word.ids.where('recordId', '=', id).limit(1), 'is not', null);
+    return { areFew: false, condition: expression.and(words.map(has)) };
   }
 
   const found = db.selectFrom(searchShelves(db, [shelf], query).as('found'));
-  return { areFew: false, condition: where(id, 'in', found.select('found.recordId')) };
+  return { areFew: false, condition: expression(id, 'in', found.select('found.recordId')) };
 }

@@ -64,8 +64,10 @@ test('words are found by their start, in any order, case, accent or script', asy
 });
 
 test('words that thousands of records have are found just the same', async () => {
-  const notes = range(4800).map((n) => `${n % 10 ? 'boiler' : 'pump'} room${n % 20} bay${n % 2}`);
-  const { find } = await indexed(notes);
+  const placeOf = (n) => (n % 47 ? `room${n % 20}` : 'yard');
+  const notes = range(4800).map((n) => `${n % 10 ? 'boiler' : 'pump'} ${placeOf(n)} bay${n % 2}`);
+  const { change, find } = await indexed(notes);
+  await change([{ shelf: 'other', recordId: '0', after: 'boiler room1 bay1' }]);
   for (const query of ['boil', 'boil bay', 'boil bay1', 'boil room', 'pump']) {
     const expected = range(notes.length).filter((n) => matchesQuery(notes[n], query));
     expect(await find(query), query).toEqual(expected);
