@@ -85,7 +85,7 @@ test('a task goes from its form to review, and comes back with a request', async
   await expect(workers.getByText('Minh Tran sent it for review')).toBeVisible();
   await expect(button(workers, 'Mark done')).toBeHidden();
 
-  await button(page, /Count the stock.*In review.*1\/3.*50%/).click();
+  await press(page, /Count the stock.*In review.*1\/3.*50%/);
   await expect(page.getByText('Ready, @Lina Okafor')).toBeVisible();
   await press(page, 'Request changes');
   await page.getByLabel('What should be changed?').fill('The van is missing');

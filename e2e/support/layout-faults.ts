@@ -32,11 +32,11 @@ export function layoutFaults() {
     const limit = scrollsSideways(element) ? box.right : Math.min(box.right, innerWidth);
     const sticksOut = ({ left, right }) => left < box.left - 2 || right > limit + 2;
     // Word by word, since the space at the end of a line may hang outside.
-    for (const { 0: word, index } of text.data.matchAll(/\d+:\d\d|[\p{L}\d]+/gu)) {
+    for (const { 0: word, index } of text.data.matchAll(/\d+:\d\d|[\p{L}\d]+…?/gu)) {
       const pieces = piecesOf(text, index, index + word.length);
       const lines = new Set(pieces.map(({ top }) => top));
       if (box.width > 0 && pieces.some(sticksOut)) faults.add(`sticks out: ${text.data}`);
-      if (lines.size > 1 && /^([a-z]{2,12}|[\d:]{2,6})$/i.test(word))
+      if (lines.size > 1 && /^([a-z]{2,12}…?|[\d:]{2,6})$/i.test(word))
         faults.add(`broken word: ${word}`);
     }
   }

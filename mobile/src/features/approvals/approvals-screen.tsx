@@ -8,12 +8,12 @@ import { Requires } from '@/features/accounts';
 import { useApiList } from '@/platform/query';
 import { t } from '@/text';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { EmptyState } from '@/ui/empty-state';
 import { List } from '@/ui/list';
 import { Loaded } from '@/ui/loaded';
 import { NoticeBar } from '@/ui/notice-bar';
 import { Screen } from '@/ui/screen';
-import { XStack, YStack } from '@/ui/stack';
 
 import { InboxFilters, type InboxFilter } from './inbox-filters';
 import { RequestRow } from './request-row';
@@ -69,23 +69,19 @@ function Inbox() {
       }
       footer={
         count > 0 && (
-          <XStack gap="$sm">
-            <YStack flex={1}>
-              <Button
-                variant="quiet"
-                label={t('approvals.rejectCount', { count })}
-                disabled={busy}
-                onPress={() => decide(checked, false)}
-              />
-            </YStack>
-            <YStack flex={1}>
-              <Button
-                label={t('approvals.approveCount', { count })}
-                busy={busy}
-                onPress={() => decide(checked, true)}
-              />
-            </YStack>
-          </XStack>
+          <ButtonRow>
+            <Button
+              variant="quiet"
+              label={t('approvals.rejectCount', { count })}
+              disabled={busy}
+              onPress={() => decide(checked, false)}
+            />
+            <Button
+              label={t('approvals.approveCount', { count })}
+              busy={busy}
+              onPress={() => decide(checked, true)}
+            />
+          </ButtonRow>
         )
       }
     >

@@ -11,12 +11,14 @@ import { useCan } from '@/platform/session';
 import { useCompanyTime } from '@/platform/time';
 import { t } from '@/text';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { Chip, ChipBar } from '@/ui/chip';
 import { ChoiceChip } from '@/ui/choice-chip';
 import { NoticeBar } from '@/ui/notice-bar';
 import { PeriodStepper } from '@/ui/period-stepper';
 import { Screen } from '@/ui/screen';
-import { XStack, YStack } from '@/ui/stack';
+import { YStack } from '@/ui/stack';
+import { useContentWidth } from '@/ui/use-content-width';
 
 import { PeriodSheet } from './timesheet/period-sheet';
 import { DepartmentsTable, PeopleTable } from './timesheet/tables';
@@ -74,27 +76,26 @@ export function TimesheetScreen() {
     </>
   );
 
+  const footerWidth = useContentWidth('narrow');
   const footer = (
-    <XStack gap="$sm" width="100%" maxWidth={440} alignSelf="center">
-      {administers && (
-        <YStack flex={1}>
+    <YStack width="100%" maxWidth={footerWidth} alignSelf="center">
+      <ButtonRow>
+        {administers && (
           <Button
             variant="quiet"
             icon={Lock}
             label={t('attendance.lock.open')}
             onPress={() => router.push({ pathname: '/attendance/lock', params: { ...period } })}
           />
-        </YStack>
-      )}
-      <YStack flex={1}>
+        )}
         <Button
           icon={Download}
           label={t('attendance.timesheet.export')}
           busy={exporting.busy}
           onPress={() => exporting.start(selection)}
         />
-      </YStack>
-    </XStack>
+      </ButtonRow>
+    </YStack>
   );
 
   return (

@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { useApiMutation } from '@/platform/query';
 import { t } from '@/text';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { askText } from '@/ui/overlay/ask';
 import { showFailure } from '@/ui/overlay/show-failure';
-import { XStack, YStack } from '@/ui/stack';
 
 import { SignSheet } from './sign-sheet';
 
@@ -38,19 +38,19 @@ export function AnswerButtons({ document, onAnswered }: AnswerButtonsProps) {
   }
 
   return (
-    <XStack gap="$sm">
-      <Button
-        variant="quiet"
-        label={t('documents.decline')}
-        busy={decline.isPending}
-        onPress={askToDecline}
-      />
-      <YStack flex={1}>
+    <>
+      <ButtonRow>
+        <Button
+          variant="quiet"
+          label={t('documents.decline')}
+          busy={decline.isPending}
+          onPress={askToDecline}
+        />
         <Button label={t('documents.sign')} onPress={() => setSigning(true)} />
-      </YStack>
+      </ButtonRow>
       {signing && (
         <SignSheet document={document} onClose={() => setSigning(false)} onSigned={onAnswered} />
       )}
-    </XStack>
+    </>
   );
 }

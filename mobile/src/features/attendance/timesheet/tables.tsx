@@ -82,7 +82,7 @@ const departmentColumns: TableColumn<DepartmentTotals>[] = [
   {
     key: 'name',
     title: t('attendance.timesheet.department'),
-    width: 130,
+    width: 170,
     pinned: true,
     render: ({ name }) => name,
   },

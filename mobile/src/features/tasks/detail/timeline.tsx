@@ -8,6 +8,8 @@ import { t } from '@/text';
 import { Group } from '@/ui/group';
 import { XStack, YStack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { typeScale } from '@/ui/theme/metrics';
+import { useTextScale } from '@/ui/use-text-scale';
 
 import { describeDue, moveName } from '../wording';
 
@@ -35,10 +37,11 @@ export function Timeline({ taskId: id, isStored }: { taskId: string; isStored: b
 function ChangeRow({ entry }: { entry: ChangeEntry }) {
   const { dateTime } = useCompanyTime();
   const name = entry.author ? nameOf(entry.author) : t('common.appName');
+  const firstLine = typeScale.detail.lineHeight * useTextScale();
   const what = entry.changes.map((change) => describe(change, entry)).join(', ');
   return (
     <XStack gap="$md" paddingHorizontal="$lg" paddingVertical={6}>
-      <YStack width={32} alignItems="center" justifyContent="center">
+      <YStack width={32} height={firstLine} alignItems="center" justifyContent="center">
         <YStack width={6} height={6} borderRadius="$full" backgroundColor="$disabled" />
       </YStack>
       <Text flex={1} variant="detail" tone="secondary">
