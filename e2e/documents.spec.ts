@@ -62,6 +62,21 @@ test("the viewer draws an earlier signature's stamp, also with Safari's streams"
   expect(atTheFoot).toEqual([0, 0, 255, 255]);
 });
 
+test('a page stays sharp when it is zoomed, and when the phone is turned', async ({
+  company: { hr },
+  signIn,
+}) => {
+  const { id } = await addDocument(hr, { fileKey: await upload(hr, signedPdfFile(), 'pdf') });
+  const page = await signIn(hr, { path: `/documents/${id}` });
+  const canvas = page.locator('canvas');
+
+  await expect(canvas).toHaveAttribute('width', '360');
+  await press(page, 'Zoom in');
+  await expect(canvas).toHaveAttribute('width', '540');
+  await page.setViewportSize({ width: 700, height: 360 });
+  await expect(canvas).toHaveAttribute('width', '1050');
+});
+
 test('HR replaces a signer who left, and the new one declines', async ({ company, signIn }) => {
   const { hr } = company;
   const leaver = await company.hire({ fullName: 'Tom Becker' });

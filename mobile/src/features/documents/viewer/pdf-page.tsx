@@ -10,13 +10,13 @@ const MOST_PIXELS = 16_000_000;
 interface PdfPageProps {
   pdf: PDFDocumentProxy;
   number: number;
-  zoom: number;
+  pixelWidth: number;
   scroller: HTMLElement;
   onFail: () => Promise<void>;
 }
 
 /** One page. It holds pixels only while it is near the screen, so a long file takes little memory. */
-export function PdfPage({ pdf, number, zoom, scroller, onFail }: PdfPageProps) {
+export function PdfPage({ pdf, number, pixelWidth, scroller, onFail }: PdfPageProps) {
   const frame = useRef<HTMLDivElement>(null);
   const [near, setNear] = useState(false);
   const [aspectRatio, setAspectRatio] = useState(A4);
@@ -33,7 +33,7 @@ export function PdfPage({ pdf, number, zoom, scroller, onFail }: PdfPageProps) {
   }, [scroller]);
 
   useEffect(() => {
-    if (!near) return;
+    if (!near || pixelWidth === 0) return;
     const canvas = document.createElement('canvas');
     let drawing: RenderTask | undefined;
     let wanted = true;
@@ -42,10 +42,9 @@ export function PdfPage({ pdf, number, zoom, scroller, onFail }: PdfPageProps) {
       const page = await pdf.getPage(number);
       if (!wanted || !frame.current) return;
       const { width, height } = page.getViewport({ scale: 1 });
-      const sharp = (frame.current.clientWidth * devicePixelRatio) / width;
-      const scale = Math.min(sharp, Math.sqrt(MOST_PIXELS / (width * height)));
-      canvas.width = width * scale;
-      canvas.height = height * scale;
+      const scale = Math.min(pixelWidth / width, Math.sqrt(MOST_PIXELS / (width * height)));
+      canvas.width = Math.round(width * scale);
+      canvas.height = Math.round(height * scale);
       canvas.style.cssText = 'position: absolute; width: 100%; height: 100%';
       setAspectRatio(width / height);
       frame.current.append(canvas);
@@ -63,7 +62,7 @@ export function PdfPage({ pdf, number, zoom, scroller, onFail }: PdfPageProps) {
       drawing?.cancel();
       canvas.remove();
     };
-  }, [pdf, number, zoom, near]);
+  }, [pdf, number, pixelWidth, near]);
 
   return (
     <div

@@ -8,6 +8,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { PdfPage } from './pdf-page';
 import { SupportFiles } from './support-files';
+import { usePixelWidth } from './use-pixel-width';
 
 // A phone's web view cannot start a worker from the app's files, so pdf.js runs it in place.
 Object.assign(globalThis, { pdfjsWorker: { WorkerMessageHandler } });
@@ -25,6 +26,7 @@ interface PdfPagesProps {
 export default function PdfPages({ url, zoom, onLoad, onFail }: PdfPagesProps) {
   const [pdf, setPdf] = useState<PDFDocumentProxy>();
   const [scroller, setScroller] = useState<HTMLElement | null>(null);
+  const pixelWidth = usePixelWidth(scroller) * zoom;
   const report = useEffectEvent((loaded: boolean) => (loaded ? onLoad() : onFail()));
 
   useEffect(() => {
@@ -52,7 +54,7 @@ export default function PdfPages({ url, zoom, onLoad, onFail }: PdfPagesProps) {
         {pdf &&
           scroller &&
           range(1, pdf.numPages + 1).map((number) => (
-            <PdfPage key={number} {...{ pdf, number, zoom, scroller, onFail }} />
+            <PdfPage key={number} {...{ pdf, number, pixelWidth, scroller, onFail }} />
           ))}
       </div>
     </div>
