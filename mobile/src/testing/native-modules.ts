@@ -29,7 +29,9 @@ jest.mock('expo-linking', () => ({
 }));
 
 jest.mock('expo-device', () => ({
-  isDevice: require('./phone').phone.isDevice,
+  get isDevice() {
+    return require('./phone').phone.isDevice;
+  },
   modelName: 'Test phone',
 }));
 

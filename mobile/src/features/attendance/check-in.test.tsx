@@ -1,21 +1,29 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
+import { notificationAsync } from 'expo-haptics';
 import { openSettings } from 'expo-linking';
 
 import { openApp, press, signInThroughForm, withServer } from '@/testing/app';
 import { phone } from '@/testing/phone';
 
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: jest.fn(async () => {}),
+}));
+
 const server = withServer();
 
-async function openCheckIn(prepare) {
-  const site = await server.addOffice();
+const standAt = ({ lat, lng }) => (phone.fix = { lat, lng, accuracyM: 5 });
+
+async function openCheckIn(prepare, siteFields = {}) {
+  const site = await server.addOffice(siteFields);
   const worker = await server.hire();
   prepare(site);
   openApp();
   await signInThroughForm(worker.credentials);
   await press('Check in');
   const records = async () => (await server.call(worker.id, 'GET /attendance/records')).items;
-  return { worker, records };
+  return { site, worker, records };
 }
 
 test('on a listed Wi-Fi with no GPS fix, check-in succeeds by Wi-Fi', async () => {
@@ -72,4 +80,33 @@ test.each([
   await openCheckIn(() => Object.assign(phone, state, { wifi: { ssid: null } }));
   await screen.findByText(advice);
   expect(screen.getByRole('button', { name: 'Check in' })).toBeDisabled();
+});
+
+test('a refused check-in and one that succeeds each feel different', async () => {
+  const elsewhere = { addressRanges: ['203.0.113.9'], requireNetwork: true };
+  const { site } = await openCheckIn(standAt, elsewhere);
+  await screen.findByText('You are at Head office');
+  notificationAsync.mockClear();
+  await press('Check in');
+  await screen.findByText(/Join its Wi-Fi, and switch off any VPN/);
+  expect(notificationAsync.mock.calls).toEqual([['error']]);
+
+  const relaxed = { params: { id: site.id }, body: { requireNetwork: false } };
+  await server.call(server.hr.id, 'PATCH /sites/:id', relaxed);
+  await press('Retry');
+  await screen.findByRole('button', { name: 'Check out' });
+  expect(notificationAsync.mock.calls).toEqual([['error'], ['success']]);
+});
+
+test('a simulator is told to use a real phone, and HR hears of it', async () => {
+  phone.isDevice = false;
+  await openCheckIn(standAt);
+  await screen.findByText('Simulator detected');
+  screen.getByText('Use the app on a real phone.');
+  expect(screen.getByRole('button', { name: 'Check in' })).toBeDisabled();
+
+  await waitFor(async () => {
+    const { items } = await server.call(server.hr.id, 'GET /attendance/exceptions');
+    expect(items).toMatchObject([{ flags: ['mock_blocked'] }]);
+  });
 });
