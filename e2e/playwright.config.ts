@@ -21,7 +21,14 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     // Precaching the build in every test is slow. A test of offline reloads allows it.
     serviceWorkers: 'block',
-    // A test's pages are too short-lived to earn back what optimising their code costs.
-    launchOptions: launchOptions('--js-flags=--no-turbofan --no-maglev'),
+    launchOptions: launchOptions(
+      // A test's pages are too short-lived to earn back what optimising their code costs.
+      '--js-flags=--no-turbofan --no-maglev',
+      // Frames and requests then pass through fewer processes. The last feature is Playwright's.
+      '--disable-gpu',
+      '--disable-software-rasterizer',
+      '--in-process-gpu',
+      '--enable-features=NetworkServiceInProcess2,CDPScreenshotNewSurface',
+    ),
   },
 });
