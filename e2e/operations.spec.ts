@@ -31,8 +31,13 @@ test('a crash while offline is reported later, and the page can reach no other s
   await expect(page.getByText('Hana').first()).toBeVisible();
 
   await page.context().setOffline(true);
-  await page.evaluate(() => void Promise.reject(new TypeError('Nothing is not a function')));
-  await expect.poll(() => pageErrors.splice(0).length).toBe(1);
+  await page.evaluate(() => {
+    void Promise.reject(new TypeError('Nothing is not a function'));
+    // A script that could not be fetched is no crash, and must not take its place.
+    void Promise.reject(Object.assign(new Error('Loading failed'), { name: 'AsyncRequireError' }));
+  });
+  await expect.poll(() => pageErrors.map(String)).toEqual(['TypeError: Nothing is not a function']);
+  pageErrors.shift();
   await page.context().setOffline(false);
 
   const scope = server.services.unattended(await server.services.companies.withCode(company.code));
