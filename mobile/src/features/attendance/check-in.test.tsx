@@ -83,10 +83,10 @@ test.each([
 });
 
 test('a refused check-in and one that succeeds each feel different', async () => {
+  notificationAsync.mockClear();
   const elsewhere = { addressRanges: ['203.0.113.9'], requireNetwork: true };
   const { site } = await openCheckIn(standAt, elsewhere);
   await screen.findByText('You are at Head office');
-  notificationAsync.mockClear();
   await press('Check in');
   await screen.findByText(/Join its Wi-Fi, and switch off any VPN/);
   expect(notificationAsync.mock.calls).toEqual([['error']]);
